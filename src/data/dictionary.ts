@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+import { idSchema } from "./primitives";
+
+export const dictionarySchema = z.object({ id: idSchema });

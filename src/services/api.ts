@@ -1,0 +1,2 @@
+/** The backend's API. */
+export type Api = object;

@@ -1,0 +1,2 @@
+/** The app store's subscription billing. */
+export type Billing = object;

@@ -1,0 +1,2 @@
+/** Screen brightness, orientation and sleep. */
+export type Display = object;

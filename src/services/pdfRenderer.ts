@@ -1,0 +1,2 @@
+/** Renders the study sheet as PDF. */
+export type PdfRenderer = object;

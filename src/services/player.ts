@@ -1,0 +1,2 @@
+/** Playback of one media item. */
+export type Player = object;

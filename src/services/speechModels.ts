@@ -1,0 +1,2 @@
+/** Downloads and stores speech recognition models. */
+export type SpeechModels = object;

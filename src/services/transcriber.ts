@@ -1,0 +1,2 @@
+/** On-device speech recognition. */
+export type Transcriber = object;
