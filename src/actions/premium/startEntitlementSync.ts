@@ -1,0 +1,5 @@
+import type { AppContext } from "../appContext";
+
+export const startEntitlementSync = async (
+  _context: AppContext,
+): Promise<void> => {};

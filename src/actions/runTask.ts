@@ -1,0 +1,53 @@
+import omit from "lodash/omit";
+
+import { CancellationError, type TaskOptions } from "@/src/domain/cancellation";
+import { UserFacingError } from "@/src/domain/errors";
+import type { RunningTask } from "@/src/storage/taskStore";
+
+import type { AppContext } from "./appContext";
+
+export type TaskControls = Required<TaskOptions> & {
+  setLabel(label: string): void;
+};
+
+/**
+ * Runs `operation` as a cancellable task that any screen can observe with `useTask(key)`.
+ * Every action that creates files runs as a task, which protects them from `deleteOrphanFiles`.
+ */
+export const runTask = async <Result>(
+  { tasks }: AppContext,
+  { key, label }: { key: string; label: string },
+  operation: (controls: TaskControls) => Promise<Result>,
+): Promise<Result> => {
+  if (tasks.getState()[key])
+    throw new UserFacingError(
+      "That's already in progress. Wait for it to finish, or cancel it.",
+    );
+
+  const controller = new AbortController();
+  const updateTask = <Field extends keyof RunningTask>(
+    field: Field,
+    value: RunningTask[Field],
+  ): void => {
+    const task = tasks.getState()[key];
+    if (task && task[field] !== value)
+      tasks.setState({ [key]: { ...task, [field]: value } });
+  };
+
+  tasks.setState({
+    [key]: { label, progress: null, cancelTask: () => controller.abort() },
+  });
+  try {
+    return await operation({
+      signal: controller.signal,
+      // Rounding to whole percent limits a task to 100 renders.
+      onProgress: (fraction) =>
+        updateTask("progress", Math.round(fraction * 100) / 100),
+      setLabel: (newLabel) => updateTask("label", newLabel),
+    });
+  } catch (error) {
+    throw controller.signal.aborted ? new CancellationError() : error;
+  } finally {
+    tasks.setState((current) => omit(current, [key]), true);
+  }
+};

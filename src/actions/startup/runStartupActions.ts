@@ -1,0 +1,33 @@
+import { UserFacingError } from "@/src/domain/errors";
+
+import type { AppContext } from "../appContext";
+import { failInterruptedJobs } from "../generate/failInterruptedJobs";
+import { startEntitlementSync } from "../premium/startEntitlementSync";
+import { showError } from "../toasts";
+import { deleteOrphanFiles } from "./deleteOrphanFiles";
+
+const reportInvalidRecords = async ({
+  database,
+}: AppContext): Promise<void> => {
+  if (database.invalidRecordCount === 0) return;
+  // An empty transaction commits the move to quarantine, so the message appears once.
+  await database.runTransaction(() => undefined);
+  throw new UserFacingError(
+    "Some saved data couldn't be read and was set aside. The rest of your library is intact.",
+  );
+};
+
+/** Starts the background work that follows the first render. */
+export const runStartupActions = async (context: AppContext): Promise<void> => {
+  const actions = [
+    reportInvalidRecords,
+    failInterruptedJobs,
+    startEntitlementSync,
+    deleteOrphanFiles,
+  ];
+  await Promise.all(
+    actions.map((action) =>
+      action(context).catch((error: unknown) => showError(context, error)),
+    ),
+  );
+};

@@ -1,0 +1,53 @@
+import type { z } from "zod";
+
+import type { KeyValueStore } from "@/src/services/keyValueStore";
+
+import type { Entries } from "./keys";
+
+/** Marks a removed key, so that writes and removals can share one atomic `setMany`. */
+const TOMBSTONE = "";
+
+export const readEntries = async (
+  store: KeyValueStore,
+  keys: string[],
+): Promise<Entries> => {
+  const values = await store.getMany(keys);
+  return new Map(
+    keys.map((key) => [key, values[key] === TOMBSTONE ? null : values[key]]),
+  );
+};
+
+/** Applies all of `entries` or none of them. */
+export const writeEntries = async (
+  store: KeyValueStore,
+  entries: Entries,
+): Promise<void> => {
+  const removedKeys = [...entries.keys()].filter(
+    (key) => entries.get(key) === null,
+  );
+  if (removedKeys.length === entries.size) {
+    // A pure removal needs no free space, so it succeeds on a full disk.
+    return store.removeMany(removedKeys);
+  }
+  await store.setMany(
+    Object.fromEntries(
+      [...entries].map(([key, value]) => [key, value ?? TOMBSTONE]),
+    ),
+  );
+  if (removedKeys.length > 0) {
+    // The change is committed at this point: a remaining tombstone reads as an absent key.
+    await store.removeMany(removedKeys).catch(console.warn);
+  }
+};
+
+/** Returns undefined when `json` is malformed or does not match `schema`. */
+export const parseEntry = <Value>(
+  json: string,
+  schema: z.ZodType<Value>,
+): Value | undefined => {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+};

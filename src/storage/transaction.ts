@@ -1,0 +1,92 @@
+import type { CueContent } from "@/src/data/cue";
+
+import { listCuePageKeys, serializeCuePages } from "./cuePages";
+import {
+  createCuePageKey,
+  createRecordKey,
+  DOCUMENT_KEY_PREFIX,
+  type Entries,
+} from "./keys";
+import {
+  TABLE_SCHEMAS,
+  type TableName,
+  type TableRecord,
+  type Tables,
+} from "./tables";
+
+export type RecordReader = {
+  getRecord<Table extends TableName>(
+    table: Table,
+    id: string,
+  ): TableRecord<Table> | undefined;
+};
+
+/** Collects changes that commit together. `getRecord` sees the transaction's earlier changes. */
+export type Transaction = RecordReader & {
+  putRecord<Table extends TableName>(
+    table: Table,
+    id: string,
+    record: TableRecord<Table>,
+  ): void;
+  /** Does nothing when the record does not exist. */
+  updateRecord<Table extends TableName>(
+    table: Table,
+    id: string,
+    changes: Partial<TableRecord<Table>>,
+  ): void;
+  deleteRecord(table: TableName, id: string): void;
+  /** `ownerId` is the id of a track or of a generation job. */
+  appendCues(ownerId: string, cues: readonly CueContent[]): void;
+  deleteCues(ownerId: string): void;
+  /** A document is a JSON value under 1 MB that is read on demand instead of at start-up. */
+  putDocument(name: string, value: unknown): void;
+  deleteDocument(name: string): void;
+};
+
+export const createTransaction = (
+  tables: Tables,
+  hasStoredKey: (key: string) => boolean,
+): { transaction: Transaction; entries: Entries } => {
+  const entries: Entries = new Map();
+  const hasKey = (key: string): boolean =>
+    entries.has(key) ? entries.get(key) !== null : hasStoredKey(key);
+
+  const transaction: Transaction = {
+    getRecord(table, id) {
+      const json = entries.get(createRecordKey(table, id));
+      if (json === undefined) return tables[table].get(id);
+      return json === null ? undefined : JSON.parse(json);
+    },
+    putRecord(table, id, record) {
+      entries.set(
+        createRecordKey(table, id),
+        JSON.stringify(TABLE_SCHEMAS[table].parse(record)),
+      );
+    },
+    updateRecord(table, id, changes) {
+      const record = transaction.getRecord(table, id);
+      if (record) transaction.putRecord(table, id, { ...record, ...changes });
+    },
+    deleteRecord(table, id) {
+      entries.set(createRecordKey(table, id), null);
+    },
+    appendCues(ownerId, cues) {
+      const pageCount = listCuePageKeys(ownerId, hasKey).length;
+      serializeCuePages(cues).forEach((page, index) =>
+        entries.set(createCuePageKey(ownerId, pageCount + index), page),
+      );
+    },
+    deleteCues(ownerId) {
+      for (const key of listCuePageKeys(ownerId, hasKey))
+        entries.set(key, null);
+    },
+    putDocument(name, value) {
+      entries.set(DOCUMENT_KEY_PREFIX + name, JSON.stringify(value));
+    },
+    deleteDocument(name) {
+      entries.set(DOCUMENT_KEY_PREFIX + name, null);
+    },
+  };
+
+  return { transaction, entries };
+};
