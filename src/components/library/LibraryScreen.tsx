@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+const LibraryScreen = (): ReactNode => null;
+
+export default LibraryScreen;

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+const PracticeScreen = (): ReactNode => null;
+
+export default PracticeScreen;

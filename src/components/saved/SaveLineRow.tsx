@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+
+import type { ChosenWord } from "@/src/data/chosenWord";
+import type { SelectedLine } from "@/src/domain/playback/selectedLine";
+
+type Props = { line: SelectedLine; word: ChosenWord | null };
+
+const SaveLineRow = (_props: Props): ReactNode => null;
+
+export default SaveLineRow;

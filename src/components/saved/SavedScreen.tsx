@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+
+import ScreenLayout from "../ui/ScreenLayout";
+
+const SavedScreen = (): ReactNode => (
+  <ScreenLayout title="Saved">{null}</ScreenLayout>
+);
+
+export default SavedScreen;

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+const StreamScreen = (): ReactNode => null;
+
+export default StreamScreen;

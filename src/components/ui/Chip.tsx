@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { RADII, SPACING } from "@/src/theme/metrics";
+import { usePalette } from "@/src/theme/usePalette";
+
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+type Props = { label: string; isSelected: boolean; onPress: () => void };
+
+const Chip = ({ label, isSelected, onPress }: Props): ReactNode => {
+  const palette = usePalette();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? palette.brand : palette.surfaceMuted },
+      ]}
+    >
+      <AppText variant="label" color={isSelected ? "onBrand" : "textPrimary"}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+});
+
+export default Chip;

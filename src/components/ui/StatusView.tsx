@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { RADII, SPACING } from "@/src/theme/metrics";
+import { usePalette } from "@/src/theme/usePalette";
+
+import AppIcon, { type GlyphName } from "./AppIcon";
+import AppText from "./AppText";
+
+type Props = {
+  icon: GlyphName;
+  title: string;
+  message?: string;
+  /** The buttons that lead out of this state. */
+  children?: ReactNode;
+};
+
+/** A screen's empty, offline or error state. */
+const StatusView = ({ icon, title, message, children }: Props): ReactNode => {
+  const palette = usePalette();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <View
+        style={[styles.iconCircle, { backgroundColor: palette.brandMuted }]}
+      >
+        <AppIcon name={icon} size={40} color="brand" />
+      </View>
+      <AppText role="heading" variant="heading" style={styles.text}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      ) : null}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+  iconCircle: { padding: SPACING.lg, borderRadius: RADII.pill },
+  text: { maxWidth: 420, textAlign: "center" },
+  actions: { minWidth: 180, marginTop: SPACING.sm, gap: SPACING.sm },
+});
+
+export default StatusView;

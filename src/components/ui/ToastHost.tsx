@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { dismissToast } from "@/src/actions/toasts";
+import { useAppContext } from "@/src/hooks/useAppContext";
+import { CONTENT_COLUMN, RADII, TOAST_SHADOW } from "@/src/theme/metrics";
+
+import Banner from "./Banner";
+import { HEADER_HEIGHT } from "./ScreenLayout";
+
+const DURATION_MS = { info: 3000, error: 10_000 };
+
+/** Displays the current toast below the header, where neither a sheet nor the keyboard covers it. */
+const ToastHost = (): ReactNode => {
+  const context = useAppContext();
+  const insets = useSafeAreaInsets();
+  const toast = useStore(context.toasts, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => dismissToast(context),
+      DURATION_MS[toast.severity],
+    );
+    return () => clearTimeout(timer);
+  }, [context, toast]);
+
+  if (!toast) return null;
+  return (
+    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+      <View style={styles.toast}>
+        <Banner
+          severity={toast.severity}
+          message={toast.message}
+          action={{ label: "Dismiss", onPress: () => dismissToast(context) }}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    ...CONTENT_COLUMN,
+    position: "absolute",
+    pointerEvents: "box-none",
+  },
+  toast: { borderRadius: RADII.card, boxShadow: TOAST_SHADOW },
+});
+
+export default ToastHost;

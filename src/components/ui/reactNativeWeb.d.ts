@@ -1,0 +1,10 @@
+import type { KeyboardEvent } from "react";
+
+/** Props that react-native-web forwards to the DOM and that React Native's types lack. */
+declare module "react-native" {
+  interface ViewProps {
+    inert?: boolean;
+    onKeyDown?: (event: KeyboardEvent) => void;
+    onKeyDownCapture?: (event: KeyboardEvent) => void;
+  }
+}
