@@ -1,0 +1,40 @@
+import type { Services } from "@/src/services/services";
+
+import { createCommonServices } from "../common/createCommonServices";
+import { createBrowserBilling } from "./billing/createBrowserBilling";
+import { createBrowserSharing } from "./createBrowserSharing";
+import { createTabCoordinator } from "./createTabCoordinator";
+import { createBrowserFilePicker } from "./files/createBrowserFilePicker";
+import { createBrowserFileStore } from "./files/createBrowserFileStore";
+import { createBrowserMediaToolkit } from "./media/createBrowserMediaToolkit";
+import { createBrowserPdfRenderer } from "./pdf/createBrowserPdfRenderer";
+import { createBrowserDisplay } from "./player/createBrowserDisplay";
+import { createBrowserPlayer } from "./player/createBrowserPlayer";
+import { createBrowserTranscriber } from "./speech/createBrowserTranscriber";
+import { createSpeechModels } from "../common/speech/createSpeechModels";
+
+export const createBrowserServices = (backendUrl: string): Services => {
+  const { services, dependencies } = createCommonServices(
+    backendUrl,
+    createBrowserFileStore(),
+  );
+  const media = createBrowserMediaToolkit(dependencies);
+  const speechModels = createSpeechModels(dependencies);
+  return {
+    ...services,
+    billing: createBrowserBilling(),
+    createPlayer: createBrowserPlayer,
+    display: createBrowserDisplay(),
+    filePicker: createBrowserFilePicker(),
+    instanceCoordinator: createTabCoordinator(),
+    media,
+    pdfRenderer: createBrowserPdfRenderer(dependencies),
+    sharing: createBrowserSharing(),
+    speechModels,
+    transcriber: createBrowserTranscriber({
+      ...dependencies,
+      media,
+      speechModels,
+    }),
+  };
+};

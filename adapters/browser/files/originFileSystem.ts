@@ -1,0 +1,46 @@
+import { StorageFullError } from "@/src/domain/errors";
+import { isAppUri, parseAppUri } from "@/src/domain/files/appUri";
+
+/** Picked files by object URL. Fetching the URL instead would copy the whole file. */
+const pickedFiles = new Map<string, File>();
+
+export const registerPickedFile = (objectUrl: string, file: File): void => {
+  pickedFiles.set(objectUrl, file);
+};
+
+export const getDirectoryHandle = async (
+  directory: string,
+): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(directory, {
+    create: true,
+  });
+
+export const getFileHandle = async (
+  appUri: string,
+  options?: FileSystemGetFileOptions,
+): Promise<FileSystemFileHandle> => {
+  const { directory, fileName } = parseAppUri(appUri);
+  return (await getDirectoryHandle(directory)).getFileHandle(fileName, options);
+};
+
+/** Returns a disk-backed File for an app URI or a picked file's URI, without reading it. */
+export const getFile = async (uri: string): Promise<File> => {
+  if (isAppUri(uri)) return (await getFileHandle(uri)).getFile();
+  const file = pickedFiles.get(uri);
+  if (!file)
+    throw new DOMException(
+      `No picked file has the URI "${uri}"`,
+      "NotFoundError",
+    );
+  return file;
+};
+
+export const isNotFoundError = (error: unknown): boolean =>
+  error instanceof DOMException && error.name === "NotFoundError";
+
+/** Rethrows `error`, as StorageFullError when the origin's quota is exhausted. */
+export const rethrowWriteError = (error: unknown): never => {
+  const isQuotaError =
+    error instanceof DOMException && error.name === "QuotaExceededError";
+  throw isQuotaError ? new StorageFullError({ cause: error }) : error;
+};

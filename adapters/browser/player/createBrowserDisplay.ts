@@ -1,0 +1,3 @@
+import type { Display } from "@/src/services/display";
+
+export const createBrowserDisplay = (): Display => ({}) as Display;

@@ -1,0 +1,3 @@
+import type { Billing } from "@/src/services/billing";
+
+export const createPhoneBilling = (): Billing => ({}) as Billing;

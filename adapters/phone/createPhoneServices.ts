@@ -1,0 +1,40 @@
+import type { Services } from "@/src/services/services";
+
+import { createCommonServices } from "../common/createCommonServices";
+import { createPhoneBilling } from "./billing/createPhoneBilling";
+import { createPhoneSharing } from "./createPhoneSharing";
+import { createSingleInstanceCoordinator } from "./createSingleInstanceCoordinator";
+import { createPhoneFilePicker } from "./files/createPhoneFilePicker";
+import { createPhoneFileStore } from "./files/createPhoneFileStore";
+import { createPhoneMediaToolkit } from "./media/createPhoneMediaToolkit";
+import { createPhonePdfRenderer } from "./pdf/createPhonePdfRenderer";
+import { createPhoneDisplay } from "./player/createPhoneDisplay";
+import { createPhonePlayer } from "./player/createPhonePlayer";
+import { createPhoneTranscriber } from "./speech/createPhoneTranscriber";
+import { createSpeechModels } from "../common/speech/createSpeechModels";
+
+export const createPhoneServices = (backendUrl: string): Services => {
+  const { services, dependencies } = createCommonServices(
+    backendUrl,
+    createPhoneFileStore(),
+  );
+  const media = createPhoneMediaToolkit(dependencies);
+  const speechModels = createSpeechModels(dependencies);
+  return {
+    ...services,
+    billing: createPhoneBilling(),
+    createPlayer: createPhonePlayer,
+    display: createPhoneDisplay(),
+    filePicker: createPhoneFilePicker(),
+    instanceCoordinator: createSingleInstanceCoordinator(),
+    media,
+    pdfRenderer: createPhonePdfRenderer(dependencies),
+    sharing: createPhoneSharing(),
+    speechModels,
+    transcriber: createPhoneTranscriber({
+      ...dependencies,
+      media,
+      speechModels,
+    }),
+  };
+};

@@ -1,0 +1,6 @@
+import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
+import type { PdfRenderer } from "@/src/services/pdfRenderer";
+
+export const createPhonePdfRenderer = (
+  _dependencies: AdapterDependencies,
+): PdfRenderer => ({}) as PdfRenderer;

@@ -1,0 +1,3 @@
+import type { Player } from "@/src/services/player";
+
+export const createPhonePlayer = (): Player => ({}) as Player;

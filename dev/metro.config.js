@@ -1,0 +1,3 @@
+module.exports = require("./createNestedProjectConfig").createMetroConfig(
+  __dirname,
+);

@@ -1,0 +1,3 @@
+import type { Api } from "@/src/services/api";
+
+export const createFakeApi = (): Api => ({});

@@ -1,0 +1,6 @@
+import { createBrowserServices } from "@/adapters/browser/createBrowserServices";
+import { registerApp } from "@/app/registerApp";
+
+registerApp(
+  createBrowserServices(process.env.EXPO_PUBLIC_BACKEND_URL ?? location.origin),
+);

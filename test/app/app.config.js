@@ -1,0 +1,2 @@
+module.exports =
+  require("../../dev/createNestedProjectConfig").createAppConfig();
