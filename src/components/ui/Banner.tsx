@@ -47,7 +47,7 @@ const Banner = ({ severity, message, icon, action }: Props): ReactNode => {
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <AppText variant="label" color={appearance.content}>
             {action.label}
           </AppText>

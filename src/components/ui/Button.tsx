@@ -52,7 +52,7 @@ const Button = ({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, fill && { backgroundColor: palette[fill] }, style]}
     >
       <AppText variant="label" color={content} style={styles.label}>

@@ -15,7 +15,7 @@ const Chip = ({ label, isSelected, onPress }: Props): ReactNode => {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.chip,
         { backgroundColor: isSelected ? palette.brand : palette.surfaceMuted },

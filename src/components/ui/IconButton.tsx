@@ -30,7 +30,7 @@ const IconButton = ({
   <Touchable
     aria-label={label}
     disabled={disabled}
-    onPress={() => onPress()}
+    onPress={onPress}
     style={styles.button}
   >
     <AppIcon name={icon} size={size} color={color} />

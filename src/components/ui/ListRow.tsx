@@ -35,7 +35,7 @@ const ListRow = ({
     <Touchable
       aria-label={title}
       accessibilityHint={detail}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...pressableProps}
     >
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: "flex-start", gap: 2 },
 });
 
 export default ListRow;
