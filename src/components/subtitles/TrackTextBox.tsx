@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { SubtitleStyle } from "@/src/data/subtitleStyle";
+import type { TrackSlot } from "@/src/data/subtitleTrack";
+import type { StyledText } from "@/src/domain/subtitle-layout/cueParagraphs";
+import {
+  getTextBoxColor,
+  TEXT_BOX_EM,
+} from "@/src/domain/subtitle-layout/subtitleMetrics";
+import {
+  SUBTITLE_FONT_FAMILIES,
+  SUBTITLE_TEXT_SHADOW,
+} from "@/src/theme/subtitleText";
+
+import CueText from "./CueText";
+
+const FONT_WEIGHTS = { a: "600", b: "500" } as const;
+
+type Props = {
+  slot: TrackSlot;
+  cues: readonly StyledText[];
+  style: SubtitleStyle;
+  fontSize: number;
+  isConcealed?: boolean;
+  testID: string;
+};
+
+/** The cues that one track displays at a moment, on their background. */
+const TrackTextBox = ({
+  slot,
+  cues,
+  style,
+  fontSize,
+  isConcealed,
+  testID,
+}: Props): ReactNode => (
+  <View
+    testID={testID}
+    style={{
+      maxWidth: "100%",
+      paddingHorizontal: fontSize * TEXT_BOX_EM.paddingHorizontal,
+      paddingVertical: fontSize * TEXT_BOX_EM.paddingVertical,
+      borderRadius: fontSize * TEXT_BOX_EM.cornerRadius,
+      backgroundColor: getTextBoxColor(style.bgOpacity),
+    }}
+  >
+    {cues.map((cue, index) => (
+      <CueText
+        key={index}
+        cue={cue}
+        isCentered
+        isConcealed={isConcealed}
+        allowFontScaling={false}
+        textStyle={{
+          ...SUBTITLE_TEXT_SHADOW,
+          color: style.color,
+          fontFamily: SUBTITLE_FONT_FAMILIES[style.font],
+          fontSize,
+          fontWeight: FONT_WEIGHTS[slot],
+          lineHeight: fontSize * TEXT_BOX_EM.lineHeight,
+        }}
+      />
+    ))}
+  </View>
+);
+
+export default TrackTextBox;

@@ -1,0 +1,36 @@
+export type Size = { width: number; height: number };
+
+/** The dimensions of a track's text box, as multiples of its font size. */
+export const TEXT_BOX_EM = {
+  lineHeight: 1.3,
+  paddingHorizontal: 0.45,
+  paddingVertical: 0.12,
+  cornerRadius: 0.25,
+  rubyFontSize: 0.55,
+};
+
+const FONT_SIZE_PER_SHORT_SIDE = 0.052;
+const MIN_BASE_FONT_SIZE = 17;
+const MARGIN_PER_SHORT_SIDE = 0.035;
+
+const getShortSide = ({ width, height }: Size): number =>
+  Math.min(width, height);
+
+/** Returns the font size in the unit of `pictureSize`. */
+export const getSubtitleFontSize = (
+  pictureSize: Size,
+  sizePct: number,
+): number => {
+  const baseFontSize = Math.max(
+    MIN_BASE_FONT_SIZE,
+    getShortSide(pictureSize) * FONT_SIZE_PER_SHORT_SIDE,
+  );
+  return (baseFontSize * sizePct) / 100;
+};
+
+/** Returns the distance that text boxes keep from each edge of the picture. */
+export const getSubtitleMargin = (pictureSize: Size): number =>
+  getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
+
+export const getTextBoxColor = (bgOpacity: number): string =>
+  `rgba(0, 0, 0, ${bgOpacity})`;
