@@ -2,6 +2,7 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { getRandomBytes } from "expo-crypto";
 import { getLocales } from "expo-localization";
+import { AppState } from "react-native";
 import { v4 as createUuid } from "uuid";
 
 import type { FileStore } from "@/src/services/fileStore";
@@ -22,6 +23,12 @@ const createSystem = (): System => ({
   // Hermes has no global crypto, so uuid receives its random bytes from expo-crypto.
   createId: () => createUuid({ random: getRandomBytes(16) }),
   getDeviceLanguage: () => getLocales()[0].languageTag,
+  addForegroundListener(listener) {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") listener();
+    });
+    return () => subscription.remove();
+  },
 });
 
 /** Builds the services that are identical on phones and in browsers. */

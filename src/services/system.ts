@@ -4,4 +4,6 @@ export type System = {
   createId(): string;
   /** Returns the device's preferred language as a BCP 47 tag. */
   getDeviceLanguage(): string;
+  /** Calls `listener` whenever the app returns to the foreground. Returns a function that removes it. */
+  addForegroundListener(listener: () => void): () => void;
 };

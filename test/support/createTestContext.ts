@@ -18,6 +18,7 @@ export const createTestServices = (overrides = {}) => ({
     appVersion: "1.0.0",
     createId: randomUUID,
     getDeviceLanguage: () => "en-US",
+    addForegroundListener: () => () => {},
   },
   ...overrides,
 });
