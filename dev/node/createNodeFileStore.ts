@@ -19,6 +19,12 @@ export const createNodeFileStore = (rootDirectory: string): FileStore => {
   const getPath = (uri: string): string =>
     isAppUri(uri) ? getAppPath(uri) : uri;
 
+  const copyFile: FileStore["copyFile"] = async (sourceUri, destinationAppUri, { signal, onProgress } = {}) => {
+    throwIfCancelled(signal);
+    await fs.copyFile(getPath(sourceUri), getAppPath(destinationAppUri));
+    onProgress?.(1);
+  };
+
   return {
     getFileSize: (uri) =>
       fs.stat(getPath(uri)).then(
@@ -38,11 +44,8 @@ export const createNodeFileStore = (rootDirectory: string): FileStore => {
       fs.statfs(rootDirectory).then((stats) => stats.bavail * stats.bsize),
     resolveUri: async (uri) => getPath(uri),
 
-    async copyFile(sourceUri, destinationAppUri, { signal, onProgress } = {}) {
-      throwIfCancelled(signal);
-      await fs.copyFile(getPath(sourceUri), getAppPath(destinationAppUri));
-      onProgress?.(1);
-    },
+    copyFile,
+    importFile: copyFile,
 
     async openReader(uri) {
       const handle = await fs.open(getPath(uri));

@@ -30,6 +30,8 @@ export type FileStore = {
     destinationAppUri: string,
     options?: TaskOptions,
   ): Promise<void>;
+  /** As `copyFile`, but moves the file when `pickedUri` is already a temporary copy made by FilePicker. */
+  importFile(pickedUri: string, destinationAppUri: string, options?: TaskOptions): Promise<void>;
   /** Replaces an existing destination. */
   moveFile(sourceAppUri: string, destinationAppUri: string): Promise<void>;
   /** Does nothing when the file is missing. */

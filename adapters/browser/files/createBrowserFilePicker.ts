@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import type { FilePicker, PickedFile } from "@/src/services/filePicker";
 
-import { registerPickedFile } from "./originFileSystem";
+import { registerPickedFile, unregisterPickedFile } from "./originFileSystem";
 
 const pickFiles = async (multiple: boolean): Promise<PickedFile[]> => {
   const { assets } = await getDocumentAsync({ multiple, base64: false });
@@ -16,8 +16,10 @@ export const createBrowserFilePicker = (): FilePicker => ({
   async pickMediaFiles() {
     const files = await pickFiles(true);
     // Without persistence the browser may evict the private copies when the disk is low.
-    if (files.length > 0) void navigator.storage.persist();
+    if (files.length > 0) navigator.storage.persist().catch(console.warn);
     return files;
   },
   pickDocument: async () => (await pickFiles(false))[0] ?? null,
+  releaseFile: async (uri) => unregisterPickedFile(uri),
+  openSystemSettings: null,
 });

@@ -15,13 +15,18 @@ type MovableFileHandle = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, fileName: string): Promise<void>;
 };
 
+const getFreeBytes = async (): Promise<number> => {
+  const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+};
+
 /** Stores app files in the origin private file system, which survives a reload. */
 export const createBrowserFileStore = (): FileStore => {
-  const objectUrls = new Map<string, string>();
+  const objectUrls = new Map<string, { url: string; lastModified: number }>();
 
   const revokeObjectUrl = (appUri: string): void => {
-    const objectUrl = objectUrls.get(appUri);
-    if (objectUrl) URL.revokeObjectURL(objectUrl);
+    const cached = objectUrls.get(appUri);
+    if (cached) URL.revokeObjectURL(cached.url);
     objectUrls.delete(appUri);
   };
 
@@ -70,14 +75,18 @@ export const createBrowserFileStore = (): FileStore => {
     }
   };
 
+  const copyFile: FileStore["copyFile"] = async (sourceUri, destinationAppUri, options) =>
+    writeBlob(destinationAppUri, await getFile(sourceUri), options);
+
   return {
     deleteFile,
     readFile: async (uri) =>
       new Uint8Array(await (await getFile(uri)).arrayBuffer()),
     writeFile: (appUri, bytes) =>
       writeBlob(appUri, new Blob([bytes as Uint8Array<ArrayBuffer>])),
-    copyFile: async (sourceUri, destinationAppUri, options) =>
-      writeBlob(destinationAppUri, await getFile(sourceUri), options),
+    copyFile,
+    importFile: copyFile,
+    getFreeBytes,
 
     async getFileSize(uri) {
       try {
@@ -129,17 +138,16 @@ export const createBrowserFileStore = (): FileStore => {
       return uris;
     },
 
-    async getFreeBytes() {
-      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      return quota - usage;
-    },
-
     async resolveUri(uri) {
       if (!isAppUri(uri)) return uri;
-      const objectUrl =
-        objectUrls.get(uri) ?? URL.createObjectURL(await getFile(uri));
-      objectUrls.set(uri, objectUrl);
-      return objectUrl;
+      const file = await getFile(uri);
+      const cached = objectUrls.get(uri);
+      // An object URL stops loading once a worker or another tab rewrites its file.
+      if (cached?.lastModified === file.lastModified) return cached.url;
+      revokeObjectUrl(uri);
+      const url = URL.createObjectURL(file);
+      objectUrls.set(uri, { url, lastModified: file.lastModified });
+      return url;
     },
   };
 };

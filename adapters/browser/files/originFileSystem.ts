@@ -1,5 +1,6 @@
 import { StorageFullError } from "@/src/domain/errors";
 import { isAppUri, parseAppUri } from "@/src/domain/files/appUri";
+import { StoragePermissionError } from "@/src/domain/files/storagePermissionError";
 
 /** Picked files by object URL. Fetching the URL instead would copy the whole file. */
 const pickedFiles = new Map<string, File>();
@@ -8,10 +9,24 @@ export const registerPickedFile = (objectUrl: string, file: File): void => {
   pickedFiles.set(objectUrl, file);
 };
 
+export const unregisterPickedFile = (objectUrl: string): void => {
+  pickedFiles.delete(objectUrl);
+  URL.revokeObjectURL(objectUrl);
+};
+
+const getRootDirectoryHandle = async (): Promise<FileSystemDirectoryHandle> => {
+  try {
+    return await navigator.storage.getDirectory();
+  } catch (error) {
+    const isDenied = error instanceof DOMException && error.name === "SecurityError";
+    throw isDenied ? new StoragePermissionError({ cause: error }) : error;
+  }
+};
+
 export const getDirectoryHandle = async (
   directory: string,
 ): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle(directory, {
+  (await getRootDirectoryHandle()).getDirectoryHandle(directory, {
     create: true,
   });
 
