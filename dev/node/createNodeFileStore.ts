@@ -19,7 +19,11 @@ export const createNodeFileStore = (rootDirectory: string): FileStore => {
   const getPath = (uri: string): string =>
     isAppUri(uri) ? getAppPath(uri) : uri;
 
-  const copyFile: FileStore["copyFile"] = async (sourceUri, destinationAppUri, { signal, onProgress } = {}) => {
+  const copyFile: FileStore["copyFile"] = async (
+    sourceUri,
+    destinationAppUri,
+    { signal, onProgress } = {},
+  ) => {
     throwIfCancelled(signal);
     await fs.copyFile(getPath(sourceUri), getAppPath(destinationAppUri));
     onProgress?.(1);

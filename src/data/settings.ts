@@ -25,9 +25,11 @@ export const settingsSchema = z.object({
     .min(LINE_PADDING_RANGE_MS.minimum)
     .max(LINE_PADDING_RANGE_MS.maximum),
   hasSeenBoostWarning: z.boolean(),
+  librarySort: z.enum(["name", "dateAdded", "duration", "lastPlayed"]),
 });
 
 export type AppSettings = z.infer<typeof settingsSchema>;
+export type LibrarySort = AppSettings["librarySort"];
 
 export const DEFAULT_SETTINGS: AppSettings = {
   theme: "system",
@@ -44,4 +46,5 @@ export const DEFAULT_SETTINGS: AppSettings = {
   translationLanguage: null,
   linePaddingMs: 0,
   hasSeenBoostWarning: false,
+  librarySort: "dateAdded",
 };

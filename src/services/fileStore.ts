@@ -31,7 +31,11 @@ export type FileStore = {
     options?: TaskOptions,
   ): Promise<void>;
   /** As `copyFile`, but moves the file when `pickedUri` is already a temporary copy made by FilePicker. */
-  importFile(pickedUri: string, destinationAppUri: string, options?: TaskOptions): Promise<void>;
+  importFile(
+    pickedUri: string,
+    destinationAppUri: string,
+    options?: TaskOptions,
+  ): Promise<void>;
   /** Replaces an existing destination. */
   moveFile(sourceAppUri: string, destinationAppUri: string): Promise<void>;
   /** Does nothing when the file is missing. */

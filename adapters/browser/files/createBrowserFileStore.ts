@@ -75,8 +75,11 @@ export const createBrowserFileStore = (): FileStore => {
     }
   };
 
-  const copyFile: FileStore["copyFile"] = async (sourceUri, destinationAppUri, options) =>
-    writeBlob(destinationAppUri, await getFile(sourceUri), options);
+  const copyFile: FileStore["copyFile"] = async (
+    sourceUri,
+    destinationAppUri,
+    options,
+  ) => writeBlob(destinationAppUri, await getFile(sourceUri), options);
 
   return {
     deleteFile,

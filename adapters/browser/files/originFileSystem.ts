@@ -18,7 +18,8 @@ const getRootDirectoryHandle = async (): Promise<FileSystemDirectoryHandle> => {
   try {
     return await navigator.storage.getDirectory();
   } catch (error) {
-    const isDenied = error instanceof DOMException && error.name === "SecurityError";
+    const isDenied =
+      error instanceof DOMException && error.name === "SecurityError";
     throw isDenied ? new StoragePermissionError({ cause: error }) : error;
   }
 };

@@ -35,7 +35,10 @@ const openReader: FileStore["openReader"] = async (uri) => {
   };
 };
 
-const openWriter: FileStore["openWriter"] = async (appUri, { append = false } = {}) => {
+const openWriter: FileStore["openWriter"] = async (
+  appUri,
+  { append = false } = {},
+) => {
   const file = getAppFile(appUri);
   // iOS does not create a file when it opens one for writing.
   if (!file.exists) file.create();
@@ -58,7 +61,11 @@ const copyChunks = async (
   assertFreeBytes(reader.sizeBytes);
   const writer = await openWriter(destinationAppUri);
   try {
-    for (let offset = 0; offset < reader.sizeBytes; offset += COPY_CHUNK_BYTES) {
+    for (
+      let offset = 0;
+      offset < reader.sizeBytes;
+      offset += COPY_CHUNK_BYTES
+    ) {
       throwIfCancelled(signal);
       const chunk = await reader.readBytes(offset, COPY_CHUNK_BYTES);
       await writer.writeBytes(chunk);
@@ -69,7 +76,11 @@ const copyChunks = async (
   }
 };
 
-const copyFile: FileStore["copyFile"] = async (sourceUri, destinationAppUri, options = {}) => {
+const copyFile: FileStore["copyFile"] = async (
+  sourceUri,
+  destinationAppUri,
+  options = {},
+) => {
   const reader = await openReader(sourceUri);
   try {
     await copyChunks(reader, destinationAppUri, options);
@@ -110,8 +121,11 @@ export const createPhoneFileStore = (): FileStore => ({
 
   async importFile(pickedUri, destinationAppUri, options) {
     // Android picks the learner's own file; only iOS hands over a copy.
-    if (Platform.OS === "android") return copyFile(pickedUri, destinationAppUri, options);
+    if (Platform.OS === "android")
+      return copyFile(pickedUri, destinationAppUri, options);
     throwIfCancelled(options?.signal);
-    await getNativeFile(pickedUri).move(getAppFile(destinationAppUri), { overwrite: true });
+    await getNativeFile(pickedUri).move(getAppFile(destinationAppUri), {
+      overwrite: true,
+    });
   },
 });
