@@ -1,11 +1,7 @@
-import { useStore } from "zustand";
-
-import { isPremiumActive } from "@/src/domain/premium/entitlement";
 import type { PremiumFeature } from "@/src/domain/premium/premiumFeatures";
-import { SINGLETON_ID, type Tables } from "@/src/storage/tables";
 
-import { useAppContext } from "../useAppContext";
 import { useAppNavigation } from "../useAppNavigation";
+import { usePremiumStatus } from "./usePremiumStatus";
 
 type PremiumGate = {
   isLocked: boolean;
@@ -13,12 +9,9 @@ type PremiumGate = {
   runIfUnlocked(callback: () => void): void;
 };
 
-const selectIsPremium = (tables: Tables): boolean =>
-  isPremiumActive(tables.entitlement.get(SINGLETON_ID), Date.now());
-
 export const usePremiumGate = (feature: PremiumFeature): PremiumGate => {
   const navigation = useAppNavigation();
-  const isPremium = useStore(useAppContext().database.records, selectIsPremium);
+  const isPremium = usePremiumStatus() === "active";
   return {
     isLocked: !isPremium,
     runIfUnlocked: (callback) =>

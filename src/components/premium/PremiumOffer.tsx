@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+
+import type { PremiumFeature } from "@/src/domain/premium/premiumFeatures";
+import { usePremiumStatus } from "@/src/hooks/premium/usePremiumStatus";
+import { useAppContext } from "@/src/hooks/useAppContext";
+import { SPACING } from "@/src/theme/metrics";
+
+import CheckoutPanel from "./CheckoutPanel";
+import FeatureList from "./FeatureList";
+import SubscriptionTerms from "./SubscriptionTerms";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Card from "../ui/Card";
+import ScrollContent from "../ui/ScrollContent";
+
+type Props = { requestedFeature?: PremiumFeature };
+
+/** The features scroll, while the price stays in view below them or, in landscape, beside them. */
+const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
+  const { store } = useAppContext().services.billing;
+  const status = usePremiumStatus();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+
+  return (
+    <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
+      <View style={styles.features}>
+        <ScrollContent>
+          {status === "unverified" && (
+            <Banner
+              severity="warning"
+              icon="cloud-off"
+              message="Your subscription needs to be confirmed again. Go online, then use Restore."
+            />
+          )}
+          <AppText role="heading" variant="display">
+            Learn from every line
+          </AppText>
+          <FeatureList requestedFeature={requestedFeature} />
+          {store && <SubscriptionTerms store={store} />}
+        </ScrollContent>
+      </View>
+      <Card style={isLandscape ? styles.sideCheckout : styles.bottomCheckout}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.checkoutContent}
+        >
+          {store ? (
+            <CheckoutPanel />
+          ) : (
+            <Banner
+              severity="info"
+              icon="smartphone"
+              message="Subscriptions are sold in the phone app. Get Cuewren for iPhone or Android to use Premium there."
+            />
+          )}
+        </ScrollView>
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, width: "100%", maxWidth: 960, alignSelf: "center" },
+  landscapeContainer: { flexDirection: "row" },
+  features: { flex: 1 },
+  bottomCheckout: { maxHeight: "60%", margin: SPACING.sm, marginTop: 0 },
+  sideCheckout: {
+    width: "38%",
+    maxHeight: "88%",
+    alignSelf: "flex-start",
+    marginTop: SPACING.lg,
+    marginRight: SPACING.lg,
+  },
+  checkoutContent: { padding: SPACING.md },
+});
+
+export default PremiumOffer;
