@@ -1,0 +1,7 @@
+import { rejectOnAbort } from "@/src/domain/rejectOnAbort";
+
+export const waitForDelay = (
+  delayMs: number,
+  signal: AbortSignal | undefined,
+): Promise<void> =>
+  rejectOnAbort(new Promise((resolve) => setTimeout(resolve, delayMs)), signal);
