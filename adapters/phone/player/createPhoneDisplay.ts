@@ -1,3 +1,55 @@
+import {
+  getBrightnessAsync,
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from "expo-brightness";
+import {
+  lockAsync,
+  OrientationLock,
+  unlockAsync,
+} from "expo-screen-orientation";
+import { Platform } from "react-native";
+
 import type { Display } from "@/src/services/display";
 
-export const createPhoneDisplay = (): Display => ({}) as Display;
+import { keepScreenAwake } from "../../common/player/keepScreenAwake";
+
+/** Some Android devices turn the backlight off at 0. */
+const MINIMUM_BRIGHTNESS = 0.01;
+
+export const createPhoneDisplay = (): Display => {
+  const fullScreenListeners = new Set<(isFullScreen: boolean) => void>();
+  let originalBrightness: Promise<number> | undefined;
+
+  return {
+    canSetBrightness: true,
+    getBrightness: getBrightnessAsync,
+    keepScreenAwake,
+
+    async setBrightness(brightness) {
+      originalBrightness ??= getBrightnessAsync();
+      await originalBrightness;
+      await setBrightnessAsync(Math.max(brightness, MINIMUM_BRIGHTNESS));
+    },
+
+    async restoreBrightness() {
+      const brightness = await originalBrightness;
+      if (brightness === undefined) return;
+      originalBrightness = undefined;
+      // Android overrides the brightness of the app's window, whereas iOS changes the system's.
+      if (Platform.OS === "android") await restoreSystemBrightnessAsync();
+      else await setBrightnessAsync(brightness);
+    },
+
+    async setFullScreen(isFullScreen) {
+      if (isFullScreen) await lockAsync(OrientationLock.LANDSCAPE);
+      else await unlockAsync();
+      for (const listener of fullScreenListeners) listener(isFullScreen);
+    },
+
+    addFullScreenListener(listener) {
+      fullScreenListeners.add(listener);
+      return () => void fullScreenListeners.delete(listener);
+    },
+  };
+};

@@ -1,0 +1,167 @@
+import clamp from "lodash/clamp";
+import debounce from "lodash/debounce";
+
+import type { MediaItem } from "@/src/data/mediaItem";
+import type { LineStep } from "@/src/domain/playback/machineState";
+import type { PlaybackErrorKind } from "@/src/domain/playback/playbackError";
+import { getResumePositionMs } from "@/src/domain/playback/resumePosition";
+import {
+  createPlaybackStore,
+  type PlaybackStore,
+} from "@/src/storage/playbackStore";
+import { getPlayerPrefs } from "@/src/storage/preferences";
+
+import type { AppContext } from "../appContext";
+import { showError } from "../toasts";
+import { updatePlayerPrefs } from "../updatePreferences";
+import {
+  openPlayback,
+  type Playback,
+  type PlaybackConfig,
+} from "./openPlayback";
+
+const MAXIMUM_VOLUME = 2;
+
+/** A volume gesture changes the value on every frame. */
+const VOLUME_SAVE_DELAY_MS = 400;
+
+/** The playback of one media item on the Player screen. Commands have no effect unless the status is "ready". */
+export type PlaybackSession = {
+  store: PlaybackStore;
+  play(): void;
+  pause(): void;
+  togglePlayback(): void;
+  seekTo(positionMs: number): void;
+  seekBy(deltaMs: number): void;
+  stepLine(step: LineStep): void;
+  /** Exact, whereas the store's position changes a few times a second. */
+  getPositionMs(): number;
+  setVolume(volume: number): void;
+  selectAudioTrack(index: number): Promise<void>;
+  retryLoad(): void;
+};
+
+/** What `usePlaybackSession` calls to keep a session in step with the app. */
+type SessionLifecycle = {
+  /** Resumes from the saved position, or from where `closeMedia` left off. */
+  openMedia(): void;
+  closeMedia(): void;
+  setConfig(config: PlaybackConfig): void;
+  setFocused(isFocused: boolean): void;
+  handleAppHidden(): void;
+};
+
+/** Has no side effects until `openMedia` is called. */
+export const createPlaybackSession = (
+  context: AppContext,
+  mediaId: string,
+): PlaybackSession & SessionLifecycle => {
+  const store = createPlaybackStore();
+  let playback: Playback | undefined;
+  let config: PlaybackConfig | undefined;
+  let resumePoint: { positionMs: number; isPlaying: boolean } | undefined;
+  let isFocused = true;
+
+  const reportError = (error: unknown): void => showError(context, error);
+  const getItem = (): MediaItem | undefined =>
+    context.database.getRecord("mediaItems", mediaId);
+  const getReadyPlayback = (): Playback | undefined =>
+    store.getState().status === "ready" ? playback : undefined;
+  const getPositionMs = (): number =>
+    getReadyPlayback()?.driver.getPositionMs() ?? store.getState().positionMs;
+  const play = (): void => getReadyPlayback()?.driver.play();
+  const pause = (): void => getReadyPlayback()?.driver.pause();
+  const seekTo = (positionMs: number): void =>
+    getReadyPlayback()?.driver.seekTo(positionMs);
+
+  const applyVolume = (requestedVolume: number): void => {
+    const { canBoostVolume } = store.getState();
+    const volume = clamp(
+      requestedVolume,
+      0,
+      canBoostVolume ? MAXIMUM_VOLUME : 1,
+    );
+    store.setState({ volume });
+    getReadyPlayback()?.setVolume(volume);
+  };
+
+  const saveVolumeBoost = debounce(() => {
+    const volumeBoost = Math.max(1, store.getState().volume);
+    updatePlayerPrefs(context, mediaId, { volumeBoost }).catch(reportError);
+  }, VOLUME_SAVE_DELAY_MS);
+
+  const closeMedia = (): void => {
+    if (!playback) return;
+    if (getReadyPlayback()) {
+      const { isPlaying } = store.getState();
+      resumePoint = { positionMs: getPositionMs(), isPlaying };
+    }
+    saveVolumeBoost.flush();
+    playback.close();
+    playback = undefined;
+  };
+
+  const handleError = (errorKind: PlaybackErrorKind): void => {
+    closeMedia();
+    store.setState({ status: "error", errorKind });
+  };
+
+  const loadMedia = (shouldPlay: boolean): void => {
+    const item = getItem();
+    if (!item) return handleError("missingFile");
+    if (!resumePoint)
+      applyVolume(getPlayerPrefs(context.database, mediaId).volumeBoost);
+    playback = openPlayback(context, {
+      item,
+      store,
+      startMs: resumePoint?.positionMs ?? getResumePositionMs(item),
+      onError: handleError,
+      onReady() {
+        if (config) playback?.applyConfig(config);
+        applyVolume(store.getState().volume);
+        if (shouldPlay && isFocused) play();
+      },
+    });
+  };
+
+  return {
+    store,
+    play,
+    pause,
+    seekTo,
+    getPositionMs,
+    closeMedia,
+    openMedia: () => loadMedia(resumePoint?.isPlaying ?? true),
+    togglePlayback: () => (store.getState().isPlaying ? pause() : play()),
+    seekBy: (deltaMs) => seekTo(getPositionMs() + deltaMs),
+    stepLine: (step) => getReadyPlayback()?.driver.stepLine(step),
+    setVolume(volume) {
+      applyVolume(volume);
+      saveVolumeBoost();
+    },
+    selectAudioTrack: (audioTrackIndex) =>
+      updatePlayerPrefs(context, mediaId, { audioTrackIndex }).catch(
+        reportError,
+      ),
+    retryLoad() {
+      closeMedia();
+      loadMedia(true);
+    },
+    setConfig(newConfig) {
+      config = newConfig;
+      getReadyPlayback()?.applyConfig(config);
+    },
+    setFocused(newIsFocused) {
+      if (newIsFocused === isFocused) return;
+      isFocused = newIsFocused;
+      const item = getItem();
+      if (!isFocused) pause();
+      else if (item && playback?.hasForeignPosition())
+        seekTo(item.lastPositionMs);
+    },
+    handleAppHidden() {
+      if (!config?.backgroundPlayback) pause();
+      playback?.savePosition();
+    },
+  };
+};

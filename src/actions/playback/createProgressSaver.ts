@@ -1,0 +1,74 @@
+import isMatch from "lodash/isMatch";
+
+import type { MediaItem } from "@/src/data/mediaItem";
+import type { PlaybackView } from "@/src/domain/playback/playbackView";
+import type { MediaInfo } from "@/src/services/player";
+
+import type { AppContext } from "../appContext";
+import { showError } from "../toasts";
+import { SYSTEM_CLOCK } from "./systemClock";
+
+/** Bounds the progress that is lost when the app is killed during playback. */
+const SAVE_INTERVAL_MS = 30_000;
+
+export type ProgressSaver = {
+  saveMediaInfo(info: MediaInfo): void;
+  savePosition(positionMs: number): void;
+  /** Saves the position when playback starts or stops, and at a slow interval in between. */
+  handleViewChange(view: PlaybackView): void;
+  /** True when another screen has stored a position since this saver last did. */
+  hasForeignPosition(): boolean;
+};
+
+export const createProgressSaver = (
+  context: AppContext,
+  item: MediaItem,
+): ProgressSaver => {
+  const { database } = context;
+  let savedPositionMs = item.lastPositionMs;
+  let savedAtMs = SYSTEM_CLOCK.getTimeMs();
+  let wasPlaying = false;
+
+  const updateItem = (changes: Partial<MediaItem>): void => {
+    database
+      .runTransaction((transaction) => {
+        const storedItem = transaction.getRecord("mediaItems", item.id);
+        if (storedItem && !isMatch(storedItem, changes))
+          transaction.updateRecord("mediaItems", item.id, changes);
+      })
+      .catch((error: unknown) => showError(context, error));
+  };
+
+  const writePosition = (positionMs: number): void => {
+    savedPositionMs = Math.round(positionMs);
+    savedAtMs = SYSTEM_CLOCK.getTimeMs();
+    updateItem({
+      lastPositionMs: savedPositionMs,
+      lastPlayedAt: new Date().toISOString(),
+    });
+  };
+
+  // Writing an unchanged position again could overwrite the one that casting stored.
+  const savePosition = (positionMs: number): void => {
+    if (Math.round(positionMs) !== savedPositionMs) writePosition(positionMs);
+  };
+
+  return {
+    savePosition,
+    saveMediaInfo({ durationMs, aspectRatio }) {
+      // A local file was probed on import.
+      if (item.source !== "local" || item.durationMs === 0)
+        updateItem({ durationMs, hasVideo: aspectRatio !== null });
+    },
+    handleViewChange({ isPlaying, positionMs }) {
+      const isSaveDue =
+        SYSTEM_CLOCK.getTimeMs() - savedAtMs >= SAVE_INTERVAL_MS;
+      if (isPlaying && !wasPlaying) writePosition(positionMs);
+      else if (!isPlaying || isSaveDue) savePosition(positionMs);
+      wasPlaying = isPlaying;
+    },
+    hasForeignPosition: () =>
+      database.getRecord("mediaItems", item.id)?.lastPositionMs !==
+      savedPositionMs,
+  };
+};
