@@ -27,7 +27,11 @@ const boundaryZones = [
     message: "Only entry points import adapters.",
   },
   {
-    target: ["./adapters", "./server", "./tv"],
+    target: "./tv",
+    from: ["./app", "./src/hooks", "./src/actions", "./src/storage"],
+  },
+  {
+    target: ["./adapters", "./server"],
     from: [
       "./app",
       "./src/components",
