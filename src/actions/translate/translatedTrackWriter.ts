@@ -1,0 +1,81 @@
+import type { CueContent } from "@/src/data/cue";
+import type { SubtitleTrack } from "@/src/data/subtitleTrack";
+import { CancellationError } from "@/src/domain/cancellation";
+import { findTranslatedTrack } from "@/src/domain/translate/trackTranslation";
+import { getPlayerPrefs, putPlayerPrefs } from "@/src/storage/preferences";
+import type { Transaction } from "@/src/storage/transaction";
+
+import type { AppContext } from "../appContext";
+import { insertTrack } from "../tracks/insertTrack";
+
+type TranslatedTrackWriter = {
+  /** Replaces the track's cues. The first call creates the track if necessary and displays it as B. */
+  saveCues(cues: readonly CueContent[]): Promise<void>;
+  /** Deletes the track if this writer created it, and restores the previous track B. */
+  discardTrack(): Promise<void>;
+};
+
+/** Writes to the earlier translation of `sourceTrack` into `language` when there is one. */
+export const createTranslatedTrackWriter = (
+  { database, services }: AppContext,
+  sourceTrack: SubtitleTrack,
+  language: string,
+): TranslatedTrackWriter => {
+  const { mediaId } = sourceTrack;
+  const earlierTrack = findTranslatedTrack(
+    database.listRecords("tracks"),
+    sourceTrack.id,
+    language,
+  );
+  const id = earlierTrack?.id ?? services.system.createId();
+  const previousTrackBId = getPlayerPrefs(database, mediaId).trackBId;
+  let hasSaved = false;
+
+  const putTrack = (transaction: Transaction, cues: readonly CueContent[]): void => {
+    const storedTrack = transaction.getRecord("tracks", id);
+    // The learner deleted the track or its media item during the translation.
+    if (hasSaved && !storedTrack) throw new CancellationError();
+    const isTrackA = getPlayerPrefs(transaction, mediaId).trackAId === id;
+    transaction.deleteCues(id);
+    insertTrack(transaction, {
+      id,
+      mediaId,
+      origin: "translated",
+      language,
+      label: cues.length < sourceTrack.cueCount ? "Unfinished" : null,
+      offsetMs: (storedTrack ?? sourceTrack).offsetMs,
+      parentTrackId: sourceTrack.id,
+      cues,
+      slot: hasSaved || isTrackA ? "none" : "b",
+    });
+  };
+
+  const restoreSlots = (transaction: Transaction): void => {
+    const { trackAId, trackBId } = getPlayerPrefs(transaction, mediaId);
+    if (trackAId === id) putPlayerPrefs(transaction, mediaId, { trackAId: null });
+    if (trackBId !== id) return;
+    const isRestorable =
+      previousTrackBId !== null &&
+      previousTrackBId !== trackAId &&
+      transaction.getRecord("tracks", previousTrackBId) !== undefined;
+    putPlayerPrefs(transaction, mediaId, {
+      trackBId: isRestorable ? previousTrackBId : null,
+    });
+  };
+
+  return {
+    async saveCues(cues) {
+      await database.runTransaction((transaction) => putTrack(transaction, cues));
+      hasSaved = true;
+    },
+
+    async discardTrack() {
+      if (earlierTrack || !hasSaved) return;
+      await database.runTransaction((transaction) => {
+        transaction.deleteRecord("tracks", id);
+        transaction.deleteCues(id);
+        restoreSlots(transaction);
+      });
+    },
+  };
+};
