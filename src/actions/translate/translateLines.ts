@@ -30,7 +30,10 @@ const FORBIDDEN_STATUS = 403;
 type Options = {
   signal?: AbortSignal;
   /** Awaited after each batch, with all translations so far and the completed fraction. */
-  onBatchTranslated?: (translations: Translations, fraction: number) => Promise<void>;
+  onBatchTranslated?: (
+    translations: Translations,
+    fraction: number,
+  ) => Promise<void>;
 };
 
 /** The backend answers 403 until it has seen the receipt of a renewal. */
@@ -64,15 +67,26 @@ export const translateLines = async (
   }
   const { database } = context;
   const segments = uniq(lines.flatMap(splitIntoSegments));
-  const translations = await loadCachedTranslations(database, languages, segments);
+  const translations = await loadCachedTranslations(
+    database,
+    languages,
+    segments,
+  );
   const missingSegments = segments.filter((text) => !translations.has(text));
 
   for (const texts of createBatches(missingSegments)) {
-    const { results } = await requestTranslation(context, { texts, ...languages }, signal);
+    const { results } = await requestTranslation(
+      context,
+      { texts, ...languages },
+      signal,
+    );
     const batch = new Map(texts.map((text, index) => [text, results[index]]));
     await cacheTranslations(database, languages, batch);
     for (const [text, result] of batch) translations.set(text, result);
-    await onBatchTranslated?.(translations, translations.size / segments.length);
+    await onBatchTranslated?.(
+      translations,
+      translations.size / segments.length,
+    );
   }
   throwIfCancelled(signal);
   return translations;
@@ -84,6 +98,8 @@ export const translateLine = async (
   languages: LanguagePair,
   signal?: AbortSignal,
 ): Promise<string> => {
-  const translations = await translateLines(context, [line], languages, { signal });
+  const translations = await translateLines(context, [line], languages, {
+    signal,
+  });
   return assembleLine(line, translations, languages.target) ?? "";
 };

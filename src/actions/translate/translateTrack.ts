@@ -27,7 +27,10 @@ const runTranslation = async (
   const sourceCues = await database.loadCues(sourceTrack.id);
   const positionMs =
     database.getRecord("mediaItems", sourceTrack.mediaId)?.lastPositionMs ?? 0;
-  const lines = orderLinesFromPlayhead(sourceCues, positionMs - sourceTrack.offsetMs);
+  const lines = orderLinesFromPlayhead(
+    sourceCues,
+    positionMs - sourceTrack.offsetMs,
+  );
   const writer = createTranslatedTrackWriter(context, sourceTrack, target);
   let unsavedTranslations: Translations | null = null;
   let lastSaveMs = 0;
@@ -35,13 +38,19 @@ const runTranslation = async (
   const saveTrack = (translations: Translations): Promise<void> => {
     unsavedTranslations = null;
     lastSaveMs = Date.now();
-    return writer.saveCues(buildTranslatedCues(sourceCues, translations, target));
+    return writer.saveCues(
+      buildTranslatedCues(sourceCues, translations, target),
+    );
   };
 
-  const handleBatch = async (translations: Translations, fraction: number): Promise<void> => {
+  const handleBatch = async (
+    translations: Translations,
+    fraction: number,
+  ): Promise<void> => {
     onProgress(fraction);
     unsavedTranslations = translations;
-    if (Date.now() - lastSaveMs >= SAVE_INTERVAL_MS) await saveTrack(translations);
+    if (Date.now() - lastSaveMs >= SAVE_INTERVAL_MS)
+      await saveTrack(translations);
   };
 
   try {

@@ -31,7 +31,10 @@ export const createTranslatedTrackWriter = (
   const previousTrackBId = getPlayerPrefs(database, mediaId).trackBId;
   let hasSaved = false;
 
-  const putTrack = (transaction: Transaction, cues: readonly CueContent[]): void => {
+  const putTrack = (
+    transaction: Transaction,
+    cues: readonly CueContent[],
+  ): void => {
     const storedTrack = transaction.getRecord("tracks", id);
     // The learner deleted the track or its media item during the translation.
     if (hasSaved && !storedTrack) throw new CancellationError();
@@ -52,7 +55,8 @@ export const createTranslatedTrackWriter = (
 
   const restoreSlots = (transaction: Transaction): void => {
     const { trackAId, trackBId } = getPlayerPrefs(transaction, mediaId);
-    if (trackAId === id) putPlayerPrefs(transaction, mediaId, { trackAId: null });
+    if (trackAId === id)
+      putPlayerPrefs(transaction, mediaId, { trackAId: null });
     if (trackBId !== id) return;
     const isRestorable =
       previousTrackBId !== null &&
@@ -65,7 +69,9 @@ export const createTranslatedTrackWriter = (
 
   return {
     async saveCues(cues) {
-      await database.runTransaction((transaction) => putTrack(transaction, cues));
+      await database.runTransaction((transaction) =>
+        putTrack(transaction, cues),
+      );
       hasSaved = true;
     },
 

@@ -21,10 +21,18 @@ type Props = {
   onChangeLanguage: () => void;
 };
 
-const LineTranslation = ({ text, languages, onChangeLanguage }: Props): ReactNode => {
+const LineTranslation = ({
+  text,
+  languages,
+  onChangeLanguage,
+}: Props): ReactNode => {
   const palette = usePalette();
   const context = useAppContext();
-  const { data: result, error, refetch } = useQuery({
+  const {
+    data: result,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ["lineTranslation", languages, text],
     queryFn: ({ signal }) => translateLine(context, text, languages, signal),
     staleTime: Infinity,
@@ -44,7 +52,13 @@ const LineTranslation = ({ text, languages, onChangeLanguage }: Props): ReactNod
   }
 
   return (
-    <View style={[styles.container, styles.panel, { backgroundColor: palette.brandMuted }]}>
+    <View
+      style={[
+        styles.container,
+        styles.panel,
+        { backgroundColor: palette.brandMuted },
+      ]}
+    >
       <AppText
         selectable
         aria-live="polite"

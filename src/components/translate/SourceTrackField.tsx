@@ -17,7 +17,11 @@ type Props = {
   onSelect: (trackId: string) => void;
 };
 
-const SourceTrackField = ({ tracks, selectedTrack, onSelect }: Props): ReactNode => {
+const SourceTrackField = ({
+  tracks,
+  selectedTrack,
+  onSelect,
+}: Props): ReactNode => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const selectTrack = (trackId: string): void => {

@@ -18,13 +18,18 @@ type Props = {
 
 const TargetLanguageField = (props: Props): ReactNode => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const language = props.selectedTag ? describeLanguage(props.selectedTag) : null;
+  const language = props.selectedTag
+    ? describeLanguage(props.selectedTag)
+    : null;
   return (
     <TitledGroup title={TITLE}>
       <Card role="group" aria-label={TITLE}>
         <ListRow
           title={language?.name ?? "Choose a language"}
-          detail={language?.nativeName ?? `${TRANSLATION_LANGUAGE_TAGS.length} languages`}
+          detail={
+            language?.nativeName ??
+            `${TRANSLATION_LANGUAGE_TAGS.length} languages`
+          }
           icon="expand-more"
           onPress={() => setIsSheetOpen(true)}
         />

@@ -13,8 +13,14 @@ type Props = {
   onClose: () => void;
 };
 
-const TargetLanguageSheet = ({ sourceLanguage, ...sheetProps }: Props): ReactNode => {
-  const sourceTag = findClosestLanguage(sourceLanguage, TRANSLATION_LANGUAGE_TAGS);
+const TargetLanguageSheet = ({
+  sourceLanguage,
+  ...sheetProps
+}: Props): ReactNode => {
+  const sourceTag = findClosestLanguage(
+    sourceLanguage,
+    TRANSLATION_LANGUAGE_TAGS,
+  );
   return (
     <LanguageSheet
       title="Translate into"

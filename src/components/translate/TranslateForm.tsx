@@ -31,14 +31,20 @@ const TranslateForm = ({ tracks, defaultTrack }: Props): ReactNode => {
   const [sourceTrackId, setSourceTrackId] = useState(defaultTrack.id);
   const [target, setTarget] = useState(useTargetLanguage());
 
-  if (task) return <TranslationProgress task={task} mediaId={defaultTrack.mediaId} />;
+  if (task)
+    return <TranslationProgress task={task} mediaId={defaultTrack.mediaId} />;
 
-  const sourceTrack = tracks.find(({ id }) => id === sourceTrackId) ?? defaultTrack;
-  const isTargetValid = !isSameLanguage({ source: sourceTrack.language, target });
+  const sourceTrack =
+    tracks.find(({ id }) => id === sourceTrackId) ?? defaultTrack;
+  const isTargetValid = !isSameLanguage({
+    source: sourceTrack.language,
+    target,
+  });
   const earlierTrack = findTranslatedTrack(tracks, sourceTrack.id, target);
   const hasFailed =
     translation.isError && !(translation.error instanceof CancellationError);
-  const startTranslation = (): void => translation.mutate({ sourceTrack, target });
+  const startTranslation = (): void =>
+    translation.mutate({ sourceTrack, target });
 
   return (
     <ScrollContent>
@@ -77,8 +83,9 @@ const TranslateForm = ({ tracks, defaultTrack }: Props): ReactNode => {
         onPress={startTranslation}
       />
       <AppText variant="secondary" color="textSecondary">
-        The translation becomes track B. The subtitle text is sent to the Cuewren
-        server, which keeps none of it. Machine translation can make mistakes.
+        The translation becomes track B. The subtitle text is sent to the
+        Cuewren server, which keeps none of it. Machine translation can make
+        mistakes.
       </AppText>
     </ScrollContent>
   );

@@ -21,7 +21,10 @@ const TranslateScreen = ({ navigation, route }: Props): ReactNode => {
     <ScreenLayout title="Translate">
       <PremiumGuard feature="translation">
         {!item && (
-          <StatusView icon="search-off" title="This item is no longer in your library">
+          <StatusView
+            icon="search-off"
+            title="This item is no longer in your library"
+          >
             <Button label="Go back" onPress={() => navigation.goBack()} />
           </StatusView>
         )}
@@ -38,7 +41,10 @@ const TranslateScreen = ({ navigation, route }: Props): ReactNode => {
           </StatusView>
         )}
         {tracks.length > 0 && (
-          <TranslateForm tracks={tracks} defaultTrack={tracksBySlot.a ?? tracks[0]} />
+          <TranslateForm
+            tracks={tracks}
+            defaultTrack={tracksBySlot.a ?? tracks[0]}
+          />
         )}
       </PremiumGuard>
     </ScreenLayout>

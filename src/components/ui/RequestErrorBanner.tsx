@@ -9,7 +9,11 @@ import OfflineBanner from "./OfflineBanner";
 type Props = { error: unknown; offlineMessage: string; onRetry: () => void };
 
 /** The failure of a backend request: the offline banner, or the backend's own message. */
-const RequestErrorBanner = ({ error, offlineMessage, onRetry }: Props): ReactNode =>
+const RequestErrorBanner = ({
+  error,
+  offlineMessage,
+  onRetry,
+}: Props): ReactNode =>
   error instanceof ApiOfflineError ? (
     <OfflineBanner message={offlineMessage} onRetry={onRetry} />
   ) : (

@@ -15,7 +15,9 @@ const TAG_ALIASES: [RegExp, string][] = [
 ];
 
 const normalizeTag = (tag: string): string =>
-  (TAG_ALIASES.find(([pattern]) => pattern.test(tag))?.[1] ?? tag).toLowerCase();
+  (
+    TAG_ALIASES.find(([pattern]) => pattern.test(tag))?.[1] ?? tag
+  ).toLowerCase();
 
 /** Returns the candidate equal to `tag`, or else the first one with the same primary subtag. */
 export const findClosestLanguage = (
@@ -25,16 +27,20 @@ export const findClosestLanguage = (
   const normalizedTag = normalizeTag(tag);
   const primarySubtag = getPrimarySubtag(normalizedTag);
   return (
-    candidateTags.find((candidate) => normalizeTag(candidate) === normalizedTag) ??
     candidateTags.find(
-      (candidate) => getPrimarySubtag(normalizeTag(candidate)) === primarySubtag,
+      (candidate) => normalizeTag(candidate) === normalizedTag,
+    ) ??
+    candidateTags.find(
+      (candidate) =>
+        getPrimarySubtag(normalizeTag(candidate)) === primarySubtag,
     )
   );
 };
 
 /** Returns the supported target language that is closest to `preferredTag`. */
 export const resolveTargetLanguage = (preferredTag: string): string =>
-  findClosestLanguage(preferredTag, TRANSLATION_LANGUAGE_TAGS) ?? FALLBACK_LANGUAGE;
+  findClosestLanguage(preferredTag, TRANSLATION_LANGUAGE_TAGS) ??
+  FALLBACK_LANGUAGE;
 
 export const isSameLanguage = ({ source, target }: LanguagePair): boolean =>
   findClosestLanguage(source, TRANSLATION_LANGUAGE_TAGS) === target;

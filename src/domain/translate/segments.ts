@@ -15,7 +15,8 @@ const getFirstSegment = (text: string): string => {
   if (text.length <= MAX_TRANSLATION_BATCH_LENGTH) return text;
   const prefix = text.slice(0, MAX_TRANSLATION_BATCH_LENGTH);
   const match =
-    PREFIX_TO_LAST_SENTENCE_END.exec(prefix) ?? PREFIX_TO_LAST_WORD_END.exec(prefix);
+    PREFIX_TO_LAST_SENTENCE_END.exec(prefix) ??
+    PREFIX_TO_LAST_WORD_END.exec(prefix);
   return match?.[0] ?? prefix.replace(TRAILING_HIGH_SURROGATE, "");
 };
 
@@ -37,9 +38,13 @@ export const assembleLine = (
   translations: Translations,
   targetLanguage: string,
 ): string | null => {
-  const results = splitIntoSegments(line).map((segment) => translations.get(segment));
+  const results = splitIntoSegments(line).map((segment) =>
+    translations.get(segment),
+  );
   if (results.includes(undefined)) return null;
-  const hasSpaces = !LANGUAGES_WITHOUT_SPACES.includes(getPrimarySubtag(targetLanguage));
+  const hasSpaces = !LANGUAGES_WITHOUT_SPACES.includes(
+    getPrimarySubtag(targetLanguage),
+  );
   return results.join(hasSpaces ? " " : "");
 };
 

@@ -7,5 +7,7 @@ import { useSettings } from "../useSettings";
 export const useTargetLanguage = (): string => {
   const { system } = useAppContext().services;
   const { translationLanguage } = useSettings();
-  return resolveTargetLanguage(translationLanguage ?? system.getDeviceLanguage());
+  return resolveTargetLanguage(
+    translationLanguage ?? system.getDeviceLanguage(),
+  );
 };

@@ -13,7 +13,11 @@ import { useAppNavigation } from "../useAppNavigation";
 type Variables = { sourceTrack: SubtitleTrack; target: string };
 
 /** The translation outlives the calling screen; its outcome is then reported as a toast. */
-export const useTrackTranslation = (): UseMutationResult<void, Error, Variables> => {
+export const useTrackTranslation = (): UseMutationResult<
+  void,
+  Error,
+  Variables
+> => {
   const context = useAppContext();
   const navigation = useAppNavigation();
   return useMutation({

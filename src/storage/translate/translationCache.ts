@@ -23,10 +23,14 @@ const bucketSchema = z.array(cachedTranslationSchema);
 
 const createKey = (text: string, { source, target }: LanguagePair): string =>
   bytesToHex(
-    sha256(utf8ToBytes(`${source} ${target} ${text}`)).subarray(0, KEY_BYTE_COUNT),
+    sha256(utf8ToBytes(`${source} ${target} ${text}`)).subarray(
+      0,
+      KEY_BYTE_COUNT,
+    ),
   );
 
-const getBucketName = (key: string): string => DOCUMENT_PREFIX + key.slice(0, 2);
+const getBucketName = (key: string): string =>
+  DOCUMENT_PREFIX + key.slice(0, 2);
 
 const loadBucket = async (
   database: Database,
@@ -34,7 +38,9 @@ const loadBucket = async (
 ): Promise<CachedTranslation[]> =>
   (await database.loadDocument(name, bucketSchema)) ?? [];
 
-const evictOldestEntries = (bucket: CachedTranslation[]): CachedTranslation[] => {
+const evictOldestEntries = (
+  bucket: CachedTranslation[],
+): CachedTranslation[] => {
   let jsonLength = 0;
   return takeWhile(bucket, (entry) => {
     jsonLength += JSON.stringify(entry).length;
@@ -73,7 +79,10 @@ export const cacheTranslations = async (
   const buckets = new Map<string, CachedTranslation[]>();
   for (const [name, newEntries] of Object.entries(entriesByBucket)) {
     const storedEntries = await loadBucket(database, name);
-    buckets.set(name, evictOldestEntries(unionBy(newEntries, storedEntries, "key")));
+    buckets.set(
+      name,
+      evictOldestEntries(unionBy(newEntries, storedEntries, "key")),
+    );
   }
   await database.runTransaction((transaction) => {
     for (const [name, bucket] of buckets) transaction.putDocument(name, bucket);
