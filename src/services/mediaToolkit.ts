@@ -1,10 +1,9 @@
-import type { MediaItem } from "@/src/data/mediaItem";
 import type { TaskOptions } from "@/src/domain/cancellation";
-
-export type MediaProbe = Pick<
-  MediaItem,
-  "durationMs" | "hasVideo" | "audioTracks"
->;
+import type {
+  ConversionPlan,
+  PlaybackCapabilities,
+} from "@/src/domain/media/conversionPlan";
+import type { MediaProbe } from "@/src/domain/media/mediaProbe";
 
 export type FrameRequest = {
   sourceUri: string;
@@ -24,12 +23,33 @@ export type AudioExtractRequest = AudioSource & {
   outputUri: string;
 };
 
-/** On-device media processing. A `sourceUri` is a FileStore URI or an http(s) URL; an `outputUri` is an app URI. */
+export type ConversionRequest = {
+  sourceUri: string;
+  probe: MediaProbe;
+  plan: ConversionPlan;
+  outputUri: string;
+};
+
+/**
+ * On-device media processing. A `sourceUri` is a FileStore URI or an http(s) URL; an `outputUri` is an
+ * app URI, at which no file remains after a failure or cancellation. `probeMedia` and `convertMedia`
+ * accept any format; the other methods need one that the platform plays (see `getPlayableUri`).
+ */
 export type MediaToolkit = {
-  probeMedia(sourceUri: string): Promise<MediaProbe>;
-  /** Writes one frame as JPEG. */
-  captureFrame(request: FrameRequest): Promise<void>;
-  /** Streams audio from `startMs` to the end as contiguous chunks of 16 kHz mono samples. */
+  getPlaybackCapabilities(): Promise<PlaybackCapabilities>;
+  /** Rejects with UnreadableMediaError or UnreadableStreamError when the source cannot be parsed. */
+  probeMedia(sourceUri: string, signal?: AbortSignal): Promise<MediaProbe>;
+  /** Remuxes or transcodes a local file. */
+  convertMedia(
+    request: ConversionRequest,
+    options?: TaskOptions,
+  ): Promise<void>;
+  /** Writes one upright frame as JPEG. At position 0 of an audio file it writes the cover art. */
+  captureFrame(request: FrameRequest, signal?: AbortSignal): Promise<void>;
+  /**
+   * Streams audio from `startMs` to the end as contiguous chunks of 16 kHz mono samples.
+   * Decoding advances only as fast as the chunks are consumed.
+   */
   decodeAudio(
     source: AudioSource,
     signal?: AbortSignal,

@@ -1,0 +1,54 @@
+import {
+  AudioSample,
+  canEncodeAudio,
+  type ConversionAudioOptions,
+  type InputAudioTrack,
+  Quality,
+} from "mediabunny";
+
+import { concatenateSamples } from "@/src/domain/media/concatenateSamples";
+import { downmixToStereo } from "@/src/domain/media/downmix";
+import {
+  AAC_BITRATE_PER_CHANNEL,
+  AAC_SAMPLE_RATE,
+  getAacChannelCount,
+} from "@/src/domain/media/encodingSettings";
+
+import { copyChannels } from "./decodeAudioChunks";
+
+/** The rates that every AAC encoder accepts. */
+const ENCODABLE_SAMPLE_RATES = [44_100, AAC_SAMPLE_RATE];
+
+/** Mediabunny's own downmix drops the centre channel, which carries the dialogue, from layouts other than 5.1. */
+const downmixSample = (sample: AudioSample): AudioSample =>
+  new AudioSample({
+    data: concatenateSamples(downmixToStereo(copyChannels(sample))),
+    format: "f32-planar",
+    numberOfChannels: 2,
+    sampleRate: sample.sampleRate,
+    timestamp: sample.timestamp,
+  });
+
+/** Loads an AAC encoder if the browser has none, and returns the options that transcode `track` with it. */
+export const prepareAacEncoding = async (
+  track: InputAudioTrack,
+): Promise<ConversionAudioOptions> => {
+  if (!(await canEncodeAudio("aac")))
+    (await import("@mediabunny/aac-encoder")).registerAacEncoder();
+  const channelCount = await track.getNumberOfChannels();
+  const sampleRate = await track.getSampleRate();
+  return {
+    codec: "aac",
+    forceTranscode: true,
+    quality: new Quality({
+      bitrate: getAacChannelCount(channelCount) * AAC_BITRATE_PER_CHANNEL,
+    }),
+    sampleRate: ENCODABLE_SAMPLE_RATES.includes(sampleRate)
+      ? sampleRate
+      : AAC_SAMPLE_RATE,
+    ...(channelCount > 2 && {
+      process: downmixSample,
+      processedNumberOfChannels: 2,
+    }),
+  };
+};

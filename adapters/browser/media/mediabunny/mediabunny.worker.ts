@@ -1,0 +1,30 @@
+import { expose, proxy, transfer } from "comlink";
+
+import type { AudioSource } from "@/src/services/mediaToolkit";
+
+import { captureJpeg } from "./captureJpeg";
+import { canConvertFile, convertFile, extractAudioRange } from "./convertInput";
+import { decodeAudioChunks } from "./decodeAudioChunks";
+import type { MediaSource } from "./openInput";
+import { probeInput } from "./probeInput";
+
+const mediabunnyWorkerApi = {
+  canConvertFile,
+  captureJpeg,
+  convertFile,
+  extractAudioRange,
+  probeInput,
+
+  /** Returns a function that decodes the next chunk on each call, and returns null after the last. */
+  openAudioReader(source: MediaSource, request: AudioSource) {
+    const chunks = decodeAudioChunks(source, request);
+    return proxy(async (): Promise<Float32Array | null> => {
+      const { done, value } = await chunks.next();
+      return done ? null : transfer(value, [value.buffer]);
+    });
+  },
+};
+
+export type MediabunnyWorkerApi = typeof mediabunnyWorkerApi;
+
+expose(mediabunnyWorkerApi);

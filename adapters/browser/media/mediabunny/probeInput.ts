@@ -1,0 +1,130 @@
+import {
+  FLAC,
+  type Input,
+  type InputAudioTrack,
+  type InputFormat,
+  type InputTrack,
+  type InputVideoTrack,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+} from "mediabunny";
+
+import { convertContainerLanguage } from "@/src/domain/media/containerLanguage";
+import type {
+  AudioTrackProbe,
+  Container,
+  MediaProbe,
+  VideoTrackProbe,
+} from "@/src/domain/media/mediaProbe";
+
+import { type MediaSource, openInput } from "./openInput";
+import { parsePixelFormat } from "./parsePixelFormat";
+
+const CONTAINERS = new Map<InputFormat, Container>([
+  [MP4, "mp4"],
+  [QTFF, "mp4"],
+  [MATROSKA, "matroska"],
+  [WEBM, "matroska"],
+  [OGG, "ogg"],
+  [MP3, "mp3"],
+  [FLAC, "flac"],
+  [WAVE, "wav"],
+]);
+
+/** Mediabunny's codec names that differ from FFmpeg's. */
+const FFMPEG_CODEC_NAMES: Partial<Record<string, string>> = {
+  avc: "h264",
+  "pcm-s16": "pcm_s16le",
+  "pcm-s24": "pcm_s24le",
+  "pcm-f32": "pcm_f32le",
+};
+
+/** The first page of every stream precedes all other pages in an Ogg file. */
+const OGG_HEADER_BYTES = 4096;
+
+const getCodec = async (track: InputTrack): Promise<string> => {
+  const codec = (await track.getCodec()) ?? "unknown";
+  return FFMPEG_CODEC_NAMES[codec] ?? codec;
+};
+
+const describeVideoTrack = async (
+  track: InputVideoTrack,
+): Promise<VideoTrackProbe> => ({
+  codec: await getCodec(track),
+  codecTag: String(await track.getInternalCodecId()),
+  pixelFormat: parsePixelFormat((await track.getCodecParameterString()) ?? ""),
+  width: await track.getCodedWidth(),
+  height: await track.getCodedHeight(),
+  hasPresentationTimestamps: true,
+});
+
+const describeAudioTrack = async (
+  track: InputAudioTrack,
+): Promise<AudioTrackProbe> => ({
+  codec: await getCodec(track),
+  channelCount: await track.getNumberOfChannels(),
+  language: convertContainerLanguage(await track.getLanguageCode()),
+  label: await track.getName(),
+});
+
+/**
+ * Tells whether Mediabunny identifies every track of `file`. Its MPEG-TS and Ogg demuxers omit tracks
+ * of unknown codecs (MPEG-2, Theora), which would turn a film into an audio file.
+ */
+export const canIdentifyAllTracks = async (
+  input: Input,
+  file: Blob,
+): Promise<boolean> => {
+  try {
+    const format = await input.getFormat();
+    if (format === MPEG_TS) return false;
+    if (format === OGG) {
+      const header = await file.slice(0, OGG_HEADER_BYTES).text();
+      if (/theora|video|OVP80/.test(header)) return false;
+    }
+    const tracks = [
+      ...(await input.getVideoTracks()),
+      ...(await input.getAudioTracks()),
+    ];
+    const codecs = await Promise.all(tracks.map((track) => track.getCodec()));
+    return codecs.length > 0 && !codecs.includes(null);
+  } catch {
+    // FFmpeg decides whether a file that Mediabunny cannot parse is damaged.
+    return false;
+  }
+};
+
+const getDurationMs = async (input: Input): Promise<number> => {
+  const [firstTrack] = await input.getTracks();
+  if (!firstTrack || (await firstTrack.isLive())) return 0;
+  const endSeconds =
+    (await input.getDurationFromMetadata()) || (await input.computeDuration());
+  const startSeconds = Math.max(0, await input.getFirstTimestamp());
+  return Math.round(Math.max(0, endSeconds - startSeconds) * 1000);
+};
+
+/** Returns null for a local file that needs FFmpeg. */
+export const probeInput = async (
+  source: MediaSource,
+): Promise<MediaProbe | null> => {
+  const input = openInput(source);
+  if (source instanceof Blob && !(await canIdentifyAllTracks(input, source)))
+    return null;
+  const [videoTrack] = await input.getVideoTracks();
+  const audioTracks = await input.getAudioTracks();
+  const { images = [] } = await input.getMetadataTags();
+  return {
+    container: CONTAINERS.get(await input.getFormat()) ?? "other",
+    durationMs: await getDurationMs(input),
+    hasVideo: videoTrack !== undefined,
+    hasCoverArt: images.length > 0,
+    videoTrack: videoTrack ? await describeVideoTrack(videoTrack) : null,
+    audioTracks: await Promise.all(audioTracks.map(describeAudioTrack)),
+  };
+};

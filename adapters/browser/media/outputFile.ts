@@ -1,0 +1,59 @@
+import { StorageFullError } from "@/src/domain/errors";
+
+import { getFileHandle, rethrowWriteError } from "../files/originFileSystem";
+
+/** Chromium waits 2 s before it forces a busy worker to stop. */
+const UNLOCK_TIMEOUT_MS = 10_000;
+const UNLOCK_POLL_INTERVAL_MS = 25;
+
+/** This worker-only API is missing from TypeScript's DOM library. */
+type WorkerFileHandle = FileSystemFileHandle & {
+  createSyncAccessHandle(): Promise<{
+    write(bytes: Uint8Array, options: { at: number }): number;
+    flush(): void;
+    close(): void;
+  }>;
+};
+
+export type OutputFile = {
+  /** Throws StorageFullError when the origin's quota is exhausted. */
+  writeBytes(bytes: Uint8Array, position: number): void;
+  closeFile(): void;
+};
+
+/** Opens an app file for synchronous random-access writes. It works in workers only, and locks the file. */
+export const openOutputFile = async (appUri: string): Promise<OutputFile> => {
+  const handle = await getFileHandle(appUri, { create: true })
+    .then((file) => (file as WorkerFileHandle).createSyncAccessHandle())
+    .catch(rethrowWriteError);
+  return {
+    writeBytes(bytes, position) {
+      try {
+        if (handle.write(bytes, { at: position }) !== bytes.length)
+          throw new StorageFullError();
+      } catch (error) {
+        rethrowWriteError(error);
+      }
+    },
+    closeFile() {
+      handle.flush();
+      handle.close();
+    },
+  };
+};
+
+/** A terminated worker releases its lock asynchronously, without an event; until then the file cannot be deleted. */
+export const waitForFileUnlock = async (appUri: string): Promise<void> => {
+  const deadlineMs = Date.now() + UNLOCK_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    try {
+      const writable = await (await getFileHandle(appUri)).createWritable();
+      return await writable.abort();
+    } catch (error) {
+      if ((error as DOMException).name !== "NoModificationAllowedError") return;
+    }
+    await new Promise((resolve) =>
+      setTimeout(resolve, UNLOCK_POLL_INTERVAL_MS),
+    );
+  }
+};

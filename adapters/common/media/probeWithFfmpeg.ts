@@ -1,0 +1,121 @@
+import { z } from "zod";
+
+import { throwIfCancelled } from "@/src/domain/cancellation";
+import { convertContainerLanguage } from "@/src/domain/media/containerLanguage";
+import {
+  UnreadableMediaError,
+  UnreadableStreamError,
+} from "@/src/domain/media/mediaErrors";
+import type {
+  AudioTrackProbe,
+  Container,
+  MediaProbe,
+  PixelFormat,
+  VideoTrackProbe,
+} from "@/src/domain/media/mediaProbe";
+import { isRemoteUri } from "@/src/domain/media/remoteUri";
+
+import { buildInputArguments } from "./ffmpegArguments";
+import type { FfmpegRunner } from "./ffmpegRunner";
+
+const streamSchema = z.object({
+  codec_type: z.string().optional(),
+  codec_name: z.string().optional(),
+  codec_tag_string: z.string().default(""),
+  pix_fmt: z.string().default(""),
+  width: z.number().default(0),
+  height: z.number().default(0),
+  has_b_frames: z.number().default(0),
+  channels: z.number().default(0),
+  disposition: z.object({ attached_pic: z.number() }),
+  tags: z.record(z.string(), z.string()).default({}),
+});
+
+const reportSchema = z.object({
+  streams: z.array(streamSchema),
+  format: z.object({
+    format_name: z.string(),
+    duration: z.coerce.number().nonnegative().catch(0),
+  }),
+});
+
+type Stream = z.infer<typeof streamSchema>;
+
+const CONTAINERS_BY_DEMUXER: Partial<Record<string, Container>> = {
+  mov: "mp4",
+  matroska: "matroska",
+  ogg: "ogg",
+  mp3: "mp3",
+  flac: "flac",
+  wav: "wav",
+};
+
+const classifyPixelFormat = (name: string): PixelFormat => {
+  // FFmpeg reports no pixel format for a codec that it has no decoder for, such as AV1 on phones.
+  if (/^(yuv[aj]?420p)?$/.test(name)) return "8-bit";
+  return name === "yuv420p10le" ? "10-bit" : "other";
+};
+
+/** A codec that FFmpeg does not know is named by its FourCC, if that is printable. */
+const getCodec = ({ codec_name, codec_tag_string }: Stream): string =>
+  codec_name ?? (/^\w+$/.test(codec_tag_string) ? codec_tag_string : "unknown");
+
+const describeVideoStream = (
+  stream: Stream,
+  demuxer: string,
+): VideoTrackProbe => ({
+  codec: getCodec(stream),
+  codecTag: stream.codec_tag_string,
+  pixelFormat: classifyPixelFormat(stream.pix_fmt),
+  width: stream.width,
+  height: stream.height,
+  hasPresentationTimestamps: demuxer !== "avi" || stream.has_b_frames === 0,
+});
+
+const describeAudioStream = (stream: Stream): AudioTrackProbe => ({
+  codec: getCodec(stream),
+  channelCount: stream.channels,
+  language: convertContainerLanguage(stream.tags.language),
+  label: stream.tags.title ?? null,
+});
+
+const parseReport = (json: string): MediaProbe => {
+  const { streams, format } = reportSchema.parse(JSON.parse(json));
+  const [demuxer] = format.format_name.split(",");
+  const videoStream = streams.find(
+    ({ codec_type, disposition }) =>
+      codec_type === "video" && !disposition.attached_pic,
+  );
+  return {
+    container: CONTAINERS_BY_DEMUXER[demuxer] ?? "other",
+    durationMs: Math.round(format.duration * 1000),
+    hasVideo: videoStream !== undefined,
+    hasCoverArt: streams.some(({ disposition }) => disposition.attached_pic),
+    videoTrack: videoStream ? describeVideoStream(videoStream, demuxer) : null,
+    audioTracks: streams
+      .filter(({ codec_type }) => codec_type === "audio")
+      .map(describeAudioStream),
+  };
+};
+
+export const probeWithFfmpeg = async (
+  runner: FfmpegRunner,
+  sourceUri: string,
+  signal?: AbortSignal,
+): Promise<MediaProbe> => {
+  const json = await runner.runFfprobe(
+    [
+      ...["-v", "error", "-of", "json", "-show_format", "-show_streams"],
+      ...buildInputArguments(sourceUri),
+    ],
+    signal,
+  );
+  throwIfCancelled(signal);
+  try {
+    return parseReport(json);
+  } catch (cause) {
+    throw isRemoteUri(sourceUri)
+      ? new UnreadableStreamError({ cause })
+      : new UnreadableMediaError({ cause });
+  }
+};

@@ -1,0 +1,66 @@
+import type { MediaItem } from "@/src/data/mediaItem";
+import { planConversion } from "@/src/domain/media/conversionPlan";
+import { UnreadableMediaError } from "@/src/domain/media/mediaErrors";
+
+import type { AppContext } from "../appContext";
+import type { TaskControls } from "../runTask";
+import { assertFileComplete } from "./assertFileComplete";
+import { createConvertedCopy } from "./createConvertedCopy";
+import { assertAudioDecodes, createThumbnail } from "./verifyDecoding";
+
+type PreparedMedia = Pick<
+  MediaItem,
+  "durationMs" | "hasVideo" | "audioTracks" | "convertedUri" | "thumbnailUri"
+>;
+
+/**
+ * Makes a local file playable on this platform and verifies that it decodes. It commits no record,
+ * and leaves no file after a failure or cancellation.
+ */
+export const prepareMedia = async (
+  context: AppContext,
+  { mediaId, sourceUri }: { mediaId: string; sourceUri: string },
+  { signal, onProgress, setLabel }: TaskControls,
+): Promise<PreparedMedia> => {
+  const { files, media } = context.services;
+  await assertFileComplete(files, sourceUri);
+  const probe = await media.probeMedia(sourceUri, signal);
+  if (!probe.hasVideo && probe.audioTracks.length === 0)
+    throw new UnreadableMediaError();
+
+  const plan = planConversion(probe, await media.getPlaybackCapabilities());
+  let convertedUri: string | null = null;
+  if (plan) {
+    setLabel("Converting for this device");
+    onProgress(0);
+    convertedUri = await createConvertedCopy(
+      context,
+      { mediaId, sourceUri, probe, plan },
+      { signal, onProgress },
+    );
+  }
+
+  try {
+    const playable = {
+      mediaId,
+      sourceUri: convertedUri ?? sourceUri,
+      probe: convertedUri
+        ? await media.probeMedia(convertedUri, signal)
+        : probe,
+    };
+    await assertAudioDecodes(context, playable, signal);
+    return {
+      // A source without an index has only an estimated duration; its copy has the exact one.
+      durationMs: playable.probe.durationMs,
+      hasVideo: probe.hasVideo,
+      audioTracks: probe.audioTracks
+        .filter((_track, index) => plan?.audioActions[index] !== "discard")
+        .map(({ language, label }) => ({ language, label })),
+      convertedUri,
+      thumbnailUri: await createThumbnail(context, playable, signal),
+    };
+  } catch (error) {
+    if (convertedUri) await files.deleteFile(convertedUri);
+    throw error;
+  }
+};

@@ -1,0 +1,115 @@
+import maxBy from "lodash/maxBy";
+
+import type {
+  AudioTrackProbe,
+  Container,
+  MediaProbe,
+  VideoTrackProbe,
+} from "./mediaProbe";
+
+/** What a platform's player decodes. Codecs have FFmpeg's names. */
+export type PlaybackCapabilities = {
+  codecsByContainer: Partial<Record<Container, readonly string[]>>;
+  tenBitCodecs: readonly string[];
+  /** Tags that the player refuses although it decodes the codec. Remuxing replaces the tag. */
+  unsupportedCodecTags: readonly string[];
+};
+
+/** Video is transcoded to 8-bit H.264, and audio to mono or stereo AAC. */
+export type TrackAction = "copy" | "transcode" | "discard";
+
+type OutputContainer = "mp4" | "matroska";
+
+export type ConversionPlan = {
+  container: OutputContainer;
+  videoAction: TrackAction;
+  /** One action for each of the probe's `audioTracks`. */
+  audioActions: TrackAction[];
+};
+
+const canDecodeVideo = (
+  { codec, pixelFormat }: VideoTrackProbe,
+  container: Container,
+  { codecsByContainer, tenBitCodecs }: PlaybackCapabilities,
+): boolean =>
+  Boolean(codecsByContainer[container]?.includes(codec)) &&
+  (pixelFormat === "8-bit" ||
+    (pixelFormat === "10-bit" && tenBitCodecs.includes(codec)));
+
+const canPlayDirectly = (
+  { container, videoTrack, audioTracks }: MediaProbe,
+  capabilities: PlaybackCapabilities,
+): boolean => {
+  const codecs = capabilities.codecsByContainer[container] ?? [];
+  const canPlayVideo =
+    !videoTrack ||
+    (canDecodeVideo(videoTrack, container, capabilities) &&
+      !capabilities.unsupportedCodecTags.includes(videoTrack.codecTag));
+  return (
+    canPlayVideo && audioTracks.every(({ codec }) => codecs.includes(codec))
+  );
+};
+
+const planForContainer = (
+  { videoTrack, audioTracks }: MediaProbe,
+  container: OutputContainer,
+  capabilities: PlaybackCapabilities,
+): ConversionPlan => {
+  const getVideoAction = (): TrackAction => {
+    if (!videoTrack) return "discard";
+    return videoTrack.hasPresentationTimestamps &&
+      canDecodeVideo(videoTrack, container, capabilities)
+      ? "copy"
+      : "transcode";
+  };
+  const getAudioAction = (track: AudioTrackProbe): TrackAction => {
+    if (track.channelCount === 0) return "discard";
+    return capabilities.codecsByContainer[container]?.includes(track.codec)
+      ? "copy"
+      : "transcode";
+  };
+  return {
+    container,
+    videoAction: getVideoAction(),
+    audioActions: audioTracks.map(getAudioAction),
+  };
+};
+
+/** Copying the video outweighs copying all audio tracks, because video transcodes far more slowly. */
+const scoreCopiedTracks = ({
+  videoAction,
+  audioActions,
+}: ConversionPlan): number =>
+  (videoAction === "copy" ? audioActions.length + 1 : 0) +
+  audioActions.filter((action) => action === "copy").length;
+
+/** Returns the conversion that transcodes least and makes every track playable, or null when none is needed. */
+export const planConversion = (
+  probe: MediaProbe,
+  capabilities: PlaybackCapabilities,
+): ConversionPlan | null => {
+  if (canPlayDirectly(probe, capabilities)) return null;
+  const mp4Plan = planForContainer(probe, "mp4", capabilities);
+  const matroskaPlan = planForContainer(probe, "matroska", capabilities);
+  // Matroska needs the parameter sets before the first frame, which Android's encoders do not supply.
+  if (matroskaPlan.videoAction === "transcode") return mp4Plan;
+  return maxBy([mp4Plan, matroskaPlan], scoreCopiedTracks) ?? mp4Plan;
+};
+
+/** Plans a copy of a playable file whose only audio track is the one at `audioTrackIndex`. */
+export const planAudioTrackCopy = (
+  probe: MediaProbe,
+  audioTrackIndex: number,
+): ConversionPlan => ({
+  container: probe.container === "mp4" ? "mp4" : "matroska",
+  videoAction: probe.videoTrack ? "copy" : "discard",
+  audioActions: probe.audioTracks.map((_track, index) =>
+    index === audioTrackIndex ? "copy" : "discard",
+  ),
+});
+
+/** AVPlayer selects its parser by file extension. */
+export const getOutputExtension = (plan: ConversionPlan): string => {
+  if (plan.container === "matroska") return "mkv";
+  return plan.videoAction === "discard" ? "m4a" : "mp4";
+};

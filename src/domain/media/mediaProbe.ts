@@ -1,0 +1,38 @@
+import type { MediaItem } from "@/src/data/mediaItem";
+
+/** Containers that some platform plays and seeks exactly. "mp4" covers MOV and M4A; "matroska" covers WebM. */
+export type Container =
+  "mp4" | "matroska" | "ogg" | "mp3" | "flac" | "wav" | "other";
+
+/** "8-bit" and "10-bit" are 4:2:0. Hardware decoders rarely accept any other format. */
+export type PixelFormat = "8-bit" | "10-bit" | "other";
+
+export type VideoTrackProbe = {
+  /** FFmpeg's codec name, such as `h264`. */
+  codec: string;
+  /** The container's identifier for the codec, such as `hev1`. */
+  codecTag: string;
+  pixelFormat: PixelFormat;
+  width: number;
+  height: number;
+  /** False for reordered frames in AVI, which stores the decoding order only. */
+  hasPresentationTimestamps: boolean;
+};
+
+export type AudioTrackProbe = MediaItem["audioTracks"][number] & {
+  /** FFmpeg's codec name, such as `eac3`. */
+  codec: string;
+  /** 0 for a track that a broadcast recording declares but does not carry. */
+  channelCount: number;
+};
+
+export type MediaProbe = {
+  container: Container;
+  /** 0 when the source does not state it, as in a live stream. */
+  durationMs: number;
+  hasVideo: boolean;
+  hasCoverArt: boolean;
+  /** The first video track. Cover art is not a video track. */
+  videoTrack: VideoTrackProbe | null;
+  audioTracks: AudioTrackProbe[];
+};

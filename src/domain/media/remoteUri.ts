@@ -1,0 +1,1 @@
+export const isRemoteUri = (uri: string): boolean => /^https?:\/\//i.test(uri);
