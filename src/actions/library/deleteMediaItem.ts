@@ -1,0 +1,33 @@
+import { listItemFileUris } from "@/src/domain/library/itemFileUris";
+
+import type { AppContext } from "../appContext";
+import { deletePrivateFiles, releaseUnusedFiles } from "./mediaFiles";
+
+/**
+ * Deletes a library item or stream with everything derived from it. The learner's own file and
+ * saved lines stay. The transaction only removes keys, so it also succeeds on a full disk.
+ */
+export const deleteMediaItem = async (context: AppContext, mediaId: string): Promise<void> => {
+  const { database } = context;
+  const item = database.getRecord("mediaItems", mediaId);
+  if (!item) return;
+  const belongsToItem = (record: { mediaId: string }): boolean => record.mediaId === mediaId;
+
+  const clipUris = await database.runTransaction((transaction) => {
+    transaction.deleteRecord("mediaItems", mediaId);
+    transaction.deleteRecord("playerPrefs", mediaId);
+    transaction.deleteRecord("streamEntries", mediaId);
+    for (const table of ["tracks", "generationJobs"] as const) {
+      for (const { id } of database.listRecords(table).filter(belongsToItem)) {
+        transaction.deleteRecord(table, id);
+        transaction.deleteCues(id);
+      }
+    }
+    const clips = database.listRecords("clips").filter(belongsToItem);
+    for (const clip of clips) transaction.deleteRecord("clips", clip.id);
+    return clips.map((clip) => clip.fileUri);
+  });
+
+  await deletePrivateFiles(context, [...listItemFileUris(item), ...clipUris]);
+  if (item.source === "local") await releaseUnusedFiles(context, [item.uri]);
+};
