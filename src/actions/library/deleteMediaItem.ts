@@ -7,11 +7,15 @@ import { deletePrivateFiles, releaseUnusedFiles } from "./mediaFiles";
  * Deletes a library item or stream with everything derived from it. The learner's own file and
  * saved lines stay. The transaction only removes keys, so it also succeeds on a full disk.
  */
-export const deleteMediaItem = async (context: AppContext, mediaId: string): Promise<void> => {
+export const deleteMediaItem = async (
+  context: AppContext,
+  mediaId: string,
+): Promise<void> => {
   const { database } = context;
   const item = database.getRecord("mediaItems", mediaId);
   if (!item) return;
-  const belongsToItem = (record: { mediaId: string }): boolean => record.mediaId === mediaId;
+  const belongsToItem = (record: { mediaId: string }): boolean =>
+    record.mediaId === mediaId;
 
   const clipUris = await database.runTransaction((transaction) => {
     transaction.deleteRecord("mediaItems", mediaId);

@@ -3,11 +3,20 @@ import type { Database } from "@/src/storage/database";
 
 import type { AppContext } from "../appContext";
 
-const assertNameIsUnused = (database: Database, folderId: string, name: string): void => {
+const assertNameIsUnused = (
+  database: Database,
+  folderId: string,
+  name: string,
+): void => {
   const isNameUsed = database
     .listRecords("folders")
-    .some((folder) => folder.id !== folderId && folder.name.toLowerCase() === name.toLowerCase());
-  if (isNameUsed) throw new UserFacingError("You already have a folder with this name");
+    .some(
+      (folder) =>
+        folder.id !== folderId &&
+        folder.name.toLowerCase() === name.toLowerCase(),
+    );
+  if (isNameUsed)
+    throw new UserFacingError("You already have a folder with this name");
 };
 
 /** Creates a folder and moves the item `mediaId`, if given, into it. */
@@ -19,22 +28,35 @@ export const createFolder = (
   database.runTransaction((transaction) => {
     const id = services.system.createId();
     assertNameIsUnused(database, id, name);
-    transaction.putRecord("folders", id, { id, name, createdAt: new Date().toISOString() });
-    if (mediaId) transaction.updateRecord("mediaItems", mediaId, { folderId: id });
+    transaction.putRecord("folders", id, {
+      id,
+      name,
+      createdAt: new Date().toISOString(),
+    });
+    if (mediaId)
+      transaction.updateRecord("mediaItems", mediaId, { folderId: id });
   });
 
-export const renameFolder = ({ database }: AppContext, folderId: string, name: string): Promise<void> =>
+export const renameFolder = (
+  { database }: AppContext,
+  folderId: string,
+  name: string,
+): Promise<void> =>
   database.runTransaction((transaction) => {
     assertNameIsUnused(database, folderId, name);
     transaction.updateRecord("folders", folderId, { name });
   });
 
 /** The folder's items stay in the library. */
-export const deleteFolder = ({ database }: AppContext, folderId: string): Promise<void> =>
+export const deleteFolder = (
+  { database }: AppContext,
+  folderId: string,
+): Promise<void> =>
   database.runTransaction((transaction) => {
     transaction.deleteRecord("folders", folderId);
     for (const item of database.listRecords("mediaItems")) {
-      if (item.folderId === folderId) transaction.updateRecord("mediaItems", item.id, { folderId: null });
+      if (item.folderId === folderId)
+        transaction.updateRecord("mediaItems", item.id, { folderId: null });
     }
   });
 
@@ -43,4 +65,6 @@ export const moveItemToFolder = (
   mediaId: string,
   folderId: string | null,
 ): Promise<void> =>
-  database.runTransaction((transaction) => transaction.updateRecord("mediaItems", mediaId, { folderId }));
+  database.runTransaction((transaction) =>
+    transaction.updateRecord("mediaItems", mediaId, { folderId }),
+  );

@@ -7,11 +7,15 @@ import { listItemFileUris } from "@/src/domain/library/itemFileUris";
 import type { PickedFile } from "@/src/services/filePicker";
 
 import type { AppContext } from "../appContext";
-import { prepareMedia } from "../media/prepareMedia";
 import type { ImportBatch } from "./importProblem";
-import { importSubtitleFiles, insertImportedTracks, readSubtitleFiles } from "./importSubtitleFiles";
+import {
+  importSubtitleFiles,
+  insertImportedTracks,
+  readSubtitleFiles,
+} from "./importSubtitleFiles";
 import { replaceMediaFile } from "./locateMediaFile";
 import { deletePrivateFiles, persistMediaFile } from "./mediaFiles";
+import { prepareMedia } from "../media/prepareMedia";
 
 /** Commits the item and all its tracks in one transaction, or leaves nothing. */
 const createMediaItem = async (
@@ -26,7 +30,11 @@ const createMediaItem = async (
   let createdUris = [uri];
   try {
     const item: MediaItem = {
-      ...(await prepareMedia(context, { mediaId: id, sourceUri: uri }, controls)),
+      ...(await prepareMedia(
+        context,
+        { mediaId: id, sourceUri: uri },
+        controls,
+      )),
       id,
       uri,
       source: "local",
@@ -38,7 +46,12 @@ const createMediaItem = async (
       addedAt,
     };
     createdUris = listItemFileUris(item);
-    const tracks = await readSubtitleFiles(context, batch, subtitleFiles, item.durationMs);
+    const tracks = await readSubtitleFiles(
+      context,
+      batch,
+      subtitleFiles,
+      item.durationMs,
+    );
     throwIfCancelled(controls.signal);
     await context.database.runTransaction((transaction) => {
       transaction.putRecord("mediaItems", id, item);
@@ -59,13 +72,23 @@ export const importMediaFile = async (
 ): Promise<void> => {
   const existingItem = context.database
     .listRecords("mediaItems")
-    .find((item) => isEqual(item.originalFile, { name: file.name, sizeBytes: file.sizeBytes }));
-  if (!existingItem) return createMediaItem(context, batch, file, subtitleFiles);
+    .find((item) =>
+      isEqual(item.originalFile, {
+        name: file.name,
+        sizeBytes: file.sizeBytes,
+      }),
+    );
+  if (!existingItem)
+    return createMediaItem(context, batch, file, subtitleFiles);
 
   if ((await context.services.files.getFileSize(existingItem.uri)) === null) {
     await replaceMediaFile(context, existingItem, file, batch.controls);
   } else {
-    batch.onProblem({ fileName: file.name, message: `Already in your library as ${existingItem.title}`, severity: "notice" });
+    batch.onProblem({
+      fileName: file.name,
+      message: `Already in your library as ${existingItem.title}`,
+      severity: "notice",
+    });
   }
   await importSubtitleFiles(context, batch, existingItem, subtitleFiles);
 };

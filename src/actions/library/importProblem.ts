@@ -19,7 +19,10 @@ export type ImportOptions = {
 };
 
 /** The state that all files of one import share. */
-export type ImportBatch = ImportOptions & { controls: TaskControls; addedAt: string };
+export type ImportBatch = ImportOptions & {
+  controls: TaskControls;
+  addedAt: string;
+};
 
 /** Reports a failure of `operation` as a problem with `file` and returns null, so that the batch continues. */
 export const reportFileFailure = async <Result>(

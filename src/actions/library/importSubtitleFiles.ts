@@ -10,8 +10,8 @@ import type { Transaction } from "@/src/storage/transaction";
 import type { AppContext } from "../appContext";
 import { readSubtitleFile } from "../subtitles/readSubtitleFile";
 import { showToast } from "../toasts";
-import { insertTrack } from "../tracks/insertTrack";
 import { type ImportBatch, reportFileFailure } from "./importProblem";
+import { insertTrack } from "../tracks/insertTrack";
 
 /** Returns the tracks of the readable `files` and reports the others. */
 export const readSubtitleFiles = async (
@@ -22,7 +22,9 @@ export const readSubtitleFiles = async (
 ): Promise<ImportedTrack[]> => {
   const tracks: ImportedTrack[] = [];
   for (const file of files) {
-    const track = await reportFileFailure(batch, file, () => readSubtitleFile(context, file, mediaDurationMs));
+    const track = await reportFileFailure(batch, file, () =>
+      readSubtitleFile(context, file, mediaDurationMs),
+    );
     throwIfCancelled(batch.controls.signal);
     if (track) tracks.push(track);
   }
@@ -36,19 +38,30 @@ export const insertImportedTracks = (
   tracks: readonly ImportedTrack[],
 ): void => {
   for (const track of tracks) {
-    insertTrack(transaction, { slot: "firstEmpty", ...track, id: services.system.createId(), mediaId });
+    insertTrack(transaction, {
+      slot: "firstEmpty",
+      ...track,
+      id: services.system.createId(),
+      mediaId,
+    });
   }
 };
 
 const listCueFields = (cues: readonly CueContent[]): unknown[] =>
   cues.map(({ startMs, endMs, text }) => [startMs, endMs, text]);
 
-const isTrackAttached = async ({ database }: AppContext, mediaId: string, track: ImportedTrack): Promise<boolean> => {
+const isTrackAttached = async (
+  { database }: AppContext,
+  mediaId: string,
+  track: ImportedTrack,
+): Promise<boolean> => {
   for (const storedTrack of database.listRecords("tracks")) {
-    if (storedTrack.mediaId !== mediaId || storedTrack.label !== track.label) continue;
+    if (storedTrack.mediaId !== mediaId || storedTrack.label !== track.label)
+      continue;
     // A track with damaged cues is repaired by importing its file again.
     const storedCues = await database.loadCues(storedTrack.id).catch(() => []);
-    if (isEqual(listCueFields(storedCues), listCueFields(track.cues))) return true;
+    if (isEqual(listCueFields(storedCues), listCueFields(track.cues)))
+      return true;
   }
   return false;
 };
@@ -60,12 +73,23 @@ export const importSubtitleFiles = async (
   item: MediaItem,
   files: readonly PickedFile[],
 ): Promise<void> => {
-  for (const track of await readSubtitleFiles(context, batch, files, item.durationMs)) {
+  for (const track of await readSubtitleFiles(
+    context,
+    batch,
+    files,
+    item.durationMs,
+  )) {
     if (await isTrackAttached(context, item.id, track)) {
-      batch.onProblem({ fileName: track.label ?? "", message: `Already attached to ${item.title}`, severity: "notice" });
+      batch.onProblem({
+        fileName: track.label ?? "",
+        message: `Already attached to ${item.title}`,
+        severity: "notice",
+      });
       continue;
     }
-    await context.database.runTransaction((transaction) => insertImportedTracks(context, transaction, item.id, [track]));
+    await context.database.runTransaction((transaction) =>
+      insertImportedTracks(context, transaction, item.id, [track]),
+    );
     showToast(context, `Subtitles added to ${item.title}`);
   }
 };

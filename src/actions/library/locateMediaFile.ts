@@ -1,7 +1,7 @@
 import type { MediaItem } from "@/src/data/mediaItem";
+import { UserFacingError } from "@/src/domain/errors";
 import type { PickedFile } from "@/src/services/filePicker";
 
-import { UserFacingError } from "@/src/domain/errors";
 import type { AppContext } from "../appContext";
 import { runTask, type TaskControls } from "../runTask";
 import { persistMediaFile, releaseUnusedFiles } from "./mediaFiles";
@@ -22,16 +22,24 @@ export const replaceMediaFile = async (
 };
 
 /** Asks the learner for the new location of an item's file. */
-export const locateMediaFile = async (context: AppContext, mediaId: string): Promise<void> => {
+export const locateMediaFile = async (
+  context: AppContext,
+  mediaId: string,
+): Promise<void> => {
   const files = await context.services.filePicker.pickMediaFiles();
   const item = context.database.getRecord("mediaItems", mediaId);
   try {
     if (!item || files.length === 0) return;
     if (files.length > 1) throw new UserFacingError("Choose just one file");
-    await runTask(context, { key: getRestoreTaskKey(mediaId), label: `Opening ${files[0].name}` }, (controls) =>
-      replaceMediaFile(context, item, files[0], controls),
+    await runTask(
+      context,
+      { key: getRestoreTaskKey(mediaId), label: `Opening ${files[0].name}` },
+      (controls) => replaceMediaFile(context, item, files[0], controls),
     );
   } finally {
-    await releaseUnusedFiles(context, files.map((file) => file.uri));
+    await releaseUnusedFiles(
+      context,
+      files.map((file) => file.uri),
+    );
   }
 };

@@ -1,6 +1,6 @@
+import { UserFacingError } from "@/src/domain/errors";
 import { createAppUri, isAppUri } from "@/src/domain/files/appUri";
 import { getFileExtension } from "@/src/domain/library/fileName";
-import { UserFacingError } from "@/src/domain/errors";
 import type { PickedFile } from "@/src/services/filePicker";
 
 import type { AppContext } from "../appContext";
@@ -15,7 +15,10 @@ export const persistMediaFile = async (
   if (file.sizeBytes === 0) throw new UserFacingError("This file is empty");
   if (file.isPersistent) return file.uri;
   // The extension is kept because AVPlayer detects the container from it.
-  const copyUri = createAppUri("media", services.system.createId() + getFileExtension(file.name));
+  const copyUri = createAppUri(
+    "media",
+    services.system.createId() + getFileExtension(file.name),
+  );
   await services.files.importFile(file.uri, copyUri, controls);
   return copyUri;
 };
@@ -35,8 +38,11 @@ export const releaseUnusedFiles = async (
   { services, database }: AppContext,
   uris: readonly string[],
 ): Promise<void> => {
-  const usedUris = new Set(database.listRecords("mediaItems").map((item) => item.uri));
+  const usedUris = new Set(
+    database.listRecords("mediaItems").map((item) => item.uri),
+  );
   for (const uri of uris) {
-    if (!isAppUri(uri) && !usedUris.has(uri)) await services.filePicker.releaseFile(uri).catch(console.warn);
+    if (!isAppUri(uri) && !usedUris.has(uri))
+      await services.filePicker.releaseFile(uri).catch(console.warn);
   }
 };

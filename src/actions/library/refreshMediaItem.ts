@@ -18,7 +18,11 @@ export const refreshMediaItem = async (
   const { database } = context;
   const candidateUris = [source.uri, ...listItemFileUris(item)];
   try {
-    const prepared = await prepareMedia(context, { mediaId: item.id, sourceUri: source.uri }, controls);
+    const prepared = await prepareMedia(
+      context,
+      { mediaId: item.id, sourceUri: source.uri },
+      controls,
+    );
     const changes = {
       ...source,
       ...prepared,
@@ -26,9 +30,14 @@ export const refreshMediaItem = async (
       lastPositionMs: Math.min(item.lastPositionMs, prepared.durationMs),
     };
     candidateUris.push(...listItemFileUris(changes));
-    await database.runTransaction((transaction) => transaction.updateRecord("mediaItems", item.id, changes));
+    await database.runTransaction((transaction) =>
+      transaction.updateRecord("mediaItems", item.id, changes),
+    );
   } finally {
     const storedItem = database.getRecord("mediaItems", item.id);
-    await deletePrivateFiles(context, difference(candidateUris, storedItem ? listItemFileUris(storedItem) : []));
+    await deletePrivateFiles(
+      context,
+      difference(candidateUris, storedItem ? listItemFileUris(storedItem) : []),
+    );
   }
 };

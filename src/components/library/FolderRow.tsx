@@ -17,7 +17,9 @@ type Props = { folder: Folder };
 const FolderRow = ({ folder }: Props): ReactNode => {
   const context = useAppContext();
   const runDeleteFolder = useAction(deleteFolder);
-  const itemCount = useRecords("mediaItems").filter((item) => item.folderId === folder.id).length;
+  const itemCount = useRecords("mediaItems").filter(
+    (item) => item.folderId === folder.id,
+  ).length;
   const [openSheet, setOpenSheet] = useState<"rename" | "delete" | null>(null);
 
   return (
@@ -28,8 +30,17 @@ const FolderRow = ({ folder }: Props): ReactNode => {
           {itemCount === 1 ? "1 item" : `${itemCount} items`}
         </AppText>
       </View>
-      <IconButton icon="edit" label={`Rename ${folder.name}`} onPress={() => setOpenSheet("rename")} />
-      <IconButton icon="delete-outline" label={`Delete ${folder.name}`} color="danger" onPress={() => setOpenSheet("delete")} />
+      <IconButton
+        icon="edit"
+        label={`Rename ${folder.name}`}
+        onPress={() => setOpenSheet("rename")}
+      />
+      <IconButton
+        icon="delete-outline"
+        label={`Delete ${folder.name}`}
+        color="danger"
+        onPress={() => setOpenSheet("delete")}
+      />
       {openSheet === "rename" && (
         <TextPromptSheet
           title="Rename folder"

@@ -10,9 +10,13 @@ import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 
 const getHeading = (problems: ImportProblem[]): string => {
-  const failureCount = problems.filter((problem) => problem.severity === "error").length;
+  const failureCount = problems.filter(
+    (problem) => problem.severity === "error",
+  ).length;
   if (failureCount === 0) return "About this import";
-  return failureCount === 1 ? "1 file wasn't imported" : `${failureCount} files weren't imported`;
+  return failureCount === 1
+    ? "1 file wasn't imported"
+    : `${failureCount} files weren't imported`;
 };
 
 type Props = { problems: ImportProblem[]; onDismiss: () => void };
@@ -20,10 +24,20 @@ type Props = { problems: ImportProblem[]; onDismiss: () => void };
 const ImportProblemList = ({ problems, onDismiss }: Props): ReactNode => (
   <Card testID="import-problems" style={styles.card}>
     <View style={styles.header}>
-      <AppText role="alert" aria-live="polite" variant="title" style={styles.fill}>
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="title"
+        style={styles.fill}
+      >
         {getHeading(problems)}
       </AppText>
-      <IconButton icon="close" label="Dismiss" color="textSecondary" onPress={onDismiss} />
+      <IconButton
+        icon="close"
+        label="Dismiss"
+        color="textSecondary"
+        onPress={onDismiss}
+      />
     </View>
     {problems.map(({ fileName, message, severity }, index) => (
       <View key={index} style={styles.problem}>
@@ -33,8 +47,12 @@ const ImportProblemList = ({ problems, onDismiss }: Props): ReactNode => (
           <AppIcon name="info-outline" size={22} color="textSecondary" />
         )}
         <View style={styles.fill}>
-          <AppText variant="label" numberOfLines={2}>{fileName}</AppText>
-          <AppText variant="secondary" color="textSecondary">{message}</AppText>
+          <AppText variant="label" numberOfLines={2}>
+            {fileName}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {message}
+          </AppText>
         </View>
       </View>
     ))}
@@ -42,7 +60,12 @@ const ImportProblemList = ({ problems, onDismiss }: Props): ReactNode => (
 );
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.lg, paddingBottom: SPACING.lg },
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
   header: { flexDirection: "row", alignItems: "center" },
   problem: { flexDirection: "row", gap: SPACING.md, paddingRight: SPACING.md },
   fill: { flex: 1 },

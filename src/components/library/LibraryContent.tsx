@@ -4,9 +4,9 @@ import type { MediaItem } from "@/src/data/mediaItem";
 import { queryLibrary } from "@/src/domain/library/queryLibrary";
 import { useSettings } from "@/src/hooks/useSettings";
 
-import StatusView from "../ui/StatusView";
 import LibraryToolbar from "./LibraryToolbar";
 import MediaList from "./MediaList";
+import StatusView from "../ui/StatusView";
 
 type Props = {
   items: MediaItem[];
@@ -15,16 +15,30 @@ type Props = {
 };
 
 /** A library that has items: the toolbar and the rows that match it. */
-const LibraryContent = ({ items, folderId, onSelectFolder }: Props): ReactNode => {
+const LibraryContent = ({
+  items,
+  folderId,
+  onSelectFolder,
+}: Props): ReactNode => {
   const { librarySort } = useSettings();
   const [searchText, setSearchText] = useState("");
   return (
     <MediaList
       items={queryLibrary(items, { searchText, folderId, sort: librarySort })}
-      header={<LibraryToolbar folderId={folderId} onSelectFolder={onSelectFolder} onSearch={setSearchText} />}
+      header={
+        <LibraryToolbar
+          folderId={folderId}
+          onSelectFolder={onSelectFolder}
+          onSearch={setSearchText}
+        />
+      }
       emptyState={
         searchText ? (
-          <StatusView icon="search-off" title="No matches" message="Check the spelling, or try fewer words." />
+          <StatusView
+            icon="search-off"
+            title="No matches"
+            message="Check the spelling, or try fewer words."
+          />
         ) : (
           <StatusView
             icon="folder-open"

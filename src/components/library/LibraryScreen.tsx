@@ -5,13 +5,15 @@ import { useMediaImport } from "@/src/hooks/library/useMediaImport";
 import { useRecord, useRecords } from "@/src/hooks/useRecords";
 import { CONTENT_COLUMN, RADII, TOAST_SHADOW } from "@/src/theme/metrics";
 
-import Button from "../ui/Button";
-import StatusView from "../ui/StatusView";
 import ImportStatus from "./ImportStatus";
 import LibraryContent from "./LibraryContent";
+import Button from "../ui/Button";
+import StatusView from "../ui/StatusView";
 
 const LibraryScreen = (): ReactNode => {
-  const localItems = useRecords("mediaItems").filter((item) => item.source === "local");
+  const localItems = useRecords("mediaItems").filter(
+    (item) => item.source === "local",
+  );
   const [selectedFolderId, setSelectedFolderId] = useState<string | null>(null);
   // Deleting the selected folder clears the filter.
   const folderId = useRecord("folders", selectedFolderId)?.id ?? null;
@@ -26,14 +28,28 @@ const LibraryScreen = (): ReactNode => {
           title="No media yet"
           message="Add films, series, podcasts or audiobooks. Pick their subtitle files too, and they are matched by name."
         >
-          <Button label="Import" icon="add" disabled={isImporting} onPress={mediaImport.startImport} />
+          <Button
+            label="Import"
+            icon="add"
+            disabled={isImporting}
+            onPress={mediaImport.startImport}
+          />
         </StatusView>
       ) : (
         <View style={styles.fill}>
-          <LibraryContent items={localItems} folderId={folderId} onSelectFolder={setSelectedFolderId} />
+          <LibraryContent
+            items={localItems}
+            folderId={folderId}
+            onSelectFolder={setSelectedFolderId}
+          />
           {!isImporting && (
             <View style={styles.floatingArea}>
-              <Button label="Import" icon="add" onPress={mediaImport.startImport} style={styles.floatingButton} />
+              <Button
+                label="Import"
+                icon="add"
+                onPress={mediaImport.startImport}
+                style={styles.floatingButton}
+              />
             </View>
           )}
         </View>
@@ -52,7 +68,11 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     pointerEvents: "box-none",
   },
-  floatingButton: { minHeight: 56, borderRadius: RADII.sheet, boxShadow: TOAST_SHADOW },
+  floatingButton: {
+    minHeight: 56,
+    borderRadius: RADII.sheet,
+    boxShadow: TOAST_SHADOW,
+  },
 });
 
 export default LibraryScreen;

@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useFolders } from "@/src/hooks/library/useFolders";
 import { SPACING } from "@/src/theme/metrics";
 
+import FoldersSheet from "./FoldersSheet";
+import SortSheet from "./SortSheet";
 import Chip from "../ui/Chip";
 import IconButton from "../ui/IconButton";
 import SearchField from "../ui/SearchField";
-import FoldersSheet from "./FoldersSheet";
-import SortSheet from "./SortSheet";
 
 type Props = {
   folderId: string | null;
@@ -16,7 +16,11 @@ type Props = {
   onSearch: (searchText: string) => void;
 };
 
-const LibraryToolbar = ({ folderId, onSelectFolder, onSearch }: Props): ReactNode => {
+const LibraryToolbar = ({
+  folderId,
+  onSelectFolder,
+  onSearch,
+}: Props): ReactNode => {
   const folders = useFolders();
   const [openSheet, setOpenSheet] = useState<"sort" | "folders" | null>(null);
   return (
@@ -25,8 +29,16 @@ const LibraryToolbar = ({ folderId, onSelectFolder, onSearch }: Props): ReactNod
         <View style={styles.searchField}>
           <SearchField label="Search library" onSearch={onSearch} />
         </View>
-        <IconButton icon="sort" label="Sort" onPress={() => setOpenSheet("sort")} />
-        <IconButton icon="folder-open" label="Folders" onPress={() => setOpenSheet("folders")} />
+        <IconButton
+          icon="sort"
+          label="Sort"
+          onPress={() => setOpenSheet("sort")}
+        />
+        <IconButton
+          icon="folder-open"
+          label="Folders"
+          onPress={() => setOpenSheet("folders")}
+        />
       </View>
       {folders.length > 0 && (
         <ScrollView
@@ -39,12 +51,19 @@ const LibraryToolbar = ({ folderId, onSelectFolder, onSearch }: Props): ReactNod
           contentContainerStyle={styles.chips}
         >
           {[{ id: null, name: "All" }, ...folders].map(({ id, name }) => (
-            <Chip key={String(id)} label={name} isSelected={id === folderId} onPress={() => onSelectFolder(id)} />
+            <Chip
+              key={String(id)}
+              label={name}
+              isSelected={id === folderId}
+              onPress={() => onSelectFolder(id)}
+            />
           ))}
         </ScrollView>
       )}
       {openSheet === "sort" && <SortSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === "folders" && <FoldersSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === "folders" && (
+        <FoldersSheet onClose={() => setOpenSheet(null)} />
+      )}
     </View>
   );
 };

@@ -14,7 +14,12 @@ const MediaBadge = ({ icon, label }: Props): ReactNode => {
   return (
     <View style={[styles.badge, { backgroundColor: palette.surfaceMuted }]}>
       <AppIcon name={icon} size={14} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -2,7 +2,11 @@ import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { locateMediaFile } from "@/src/actions/library/locateMediaFile";
-import { getMediaFileStatus, getRestoreTaskKey, restoreConvertedCopy } from "@/src/actions/library/mediaFileStatus";
+import {
+  getMediaFileStatus,
+  getRestoreTaskKey,
+  restoreConvertedCopy,
+} from "@/src/actions/library/mediaFileStatus";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { getUserMessage } from "@/src/domain/errors";
 import { useAction } from "@/src/hooks/useAction";
@@ -27,9 +31,16 @@ const MediaFileGate = ({ item, children }: Props): ReactNode => {
   const locateFile = useAction(locateMediaFile);
   const restoreCopy = useAction(restoreConvertedCopy);
   const isCheckNeeded = source === "local" && !task;
-  const { value: status, error, reloadValue } = useAsyncValue(
+  const {
+    value: status,
+    error,
+    reloadValue,
+  } = useAsyncValue(
     useCallback(
-      async () => (isCheckNeeded ? getMediaFileStatus(context, { uri, convertedUri }) : undefined),
+      async () =>
+        isCheckNeeded
+          ? getMediaFileStatus(context, { uri, convertedUri })
+          : undefined,
       [context, isCheckNeeded, uri, convertedUri],
     ),
   );
@@ -49,7 +60,11 @@ const MediaFileGate = ({ item, children }: Props): ReactNode => {
           title="Can't find this file"
           message="It was moved, renamed or deleted. Its subtitles and your position are kept."
         >
-          <Button label="Locate file" icon="folder-open" onPress={() => locateFile(item.id)} />
+          <Button
+            label="Locate file"
+            icon="folder-open"
+            onPress={() => locateFile(item.id)}
+          />
         </StatusView>
       )}
       {status === "needsConversion" && (
@@ -62,7 +77,11 @@ const MediaFileGate = ({ item, children }: Props): ReactNode => {
         </StatusView>
       )}
       {error !== undefined && (
-        <StatusView icon="error-outline" title="Can't open this file" message={getUserMessage(error)}>
+        <StatusView
+          icon="error-outline"
+          title="Can't open this file"
+          message={getUserMessage(error)}
+        >
           <Button label="Retry" onPress={reloadValue} />
         </StatusView>
       )}

@@ -7,11 +7,11 @@ import { type MediaItem, mediaTitleSchema } from "@/src/data/mediaItem";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
 
+import MoveToFolderSheet from "./MoveToFolderSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ConfirmSheet from "../ui/ConfirmSheet";
 import ListRow from "../ui/ListRow";
 import TextPromptSheet from "../ui/TextPromptSheet";
-import MoveToFolderSheet from "./MoveToFolderSheet";
 
 type Props = { item: MediaItem; onClose: () => void };
 
@@ -20,7 +20,9 @@ const MediaItemMenu = ({ item, onClose }: Props): ReactNode => {
   const context = useAppContext();
   const attachSubtitle = useAction(attachSubtitleFile);
   const deleteItem = useAction(deleteMediaItem);
-  const [step, setStep] = useState<"menu" | "rename" | "move" | "delete">("menu");
+  const [step, setStep] = useState<"menu" | "rename" | "move" | "delete">(
+    "menu",
+  );
   const isLocal = item.source === "local";
 
   const handleAttach = (): void => {
@@ -32,10 +34,29 @@ const MediaItemMenu = ({ item, onClose }: Props): ReactNode => {
     case "menu":
       return (
         <BottomSheet title={item.title} onClose={onClose}>
-          <ListRow title="Rename" icon="edit" onPress={() => setStep("rename")} />
-          {isLocal && <ListRow title="Move to folder" icon="drive-file-move-outline" onPress={() => setStep("move")} />}
-          <ListRow title="Attach subtitle" icon="subtitles" onPress={handleAttach} />
-          <ListRow title="Delete" icon="delete-outline" isDestructive onPress={() => setStep("delete")} />
+          <ListRow
+            title="Rename"
+            icon="edit"
+            onPress={() => setStep("rename")}
+          />
+          {isLocal && (
+            <ListRow
+              title="Move to folder"
+              icon="drive-file-move-outline"
+              onPress={() => setStep("move")}
+            />
+          )}
+          <ListRow
+            title="Attach subtitle"
+            icon="subtitles"
+            onPress={handleAttach}
+          />
+          <ListRow
+            title="Delete"
+            icon="delete-outline"
+            isDestructive
+            onPress={() => setStep("delete")}
+          />
         </BottomSheet>
       );
     case "rename":

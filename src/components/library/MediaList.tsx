@@ -15,12 +15,19 @@ import MediaRow from "./MediaRow";
 /** Lets the last row scroll clear of the floating Import button. */
 const IMPORT_BUTTON_INSET = 88;
 
-type Props = { items: MediaItem[]; header: ReactElement; emptyState: ReactElement };
+type Props = {
+  items: MediaItem[];
+  header: ReactElement;
+  emptyState: ReactElement;
+};
 
 const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
   const [menuMediaId, setMenuMediaId] = useState<string | null>(null);
   const menuItem = useRecord("mediaItems", menuMediaId);
-  const subtitleLabels = mapValues(groupBy(useRecords("tracks"), "mediaId"), describeTrackLanguages);
+  const subtitleLabels = mapValues(
+    groupBy(useRecords("tracks"), "mediaId"),
+    describeTrackLanguages,
+  );
 
   return (
     <>
@@ -28,7 +35,11 @@ const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <MediaRow item={item} subtitleLabel={subtitleLabels[item.id]} onOpenMenu={setMenuMediaId} />
+          <MediaRow
+            item={item}
+            subtitleLabel={subtitleLabels[item.id]}
+            onOpenMenu={setMenuMediaId}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
@@ -38,13 +49,19 @@ const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.content}
       />
-      {menuItem && <MediaItemMenu item={menuItem} onClose={() => setMenuMediaId(null)} />}
+      {menuItem && (
+        <MediaItemMenu item={menuItem} onClose={() => setMenuMediaId(null)} />
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, paddingTop: SPACING.md, paddingBottom: IMPORT_BUTTON_INSET },
+  content: {
+    ...CONTENT_COLUMN,
+    paddingTop: SPACING.md,
+    paddingBottom: IMPORT_BUTTON_INSET,
+  },
 });
 
 export default MediaList;

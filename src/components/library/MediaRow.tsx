@@ -8,12 +8,12 @@ import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 import { SPACING } from "@/src/theme/metrics";
 
+import MediaBadge from "./MediaBadge";
+import MediaThumbnail from "./MediaThumbnail";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
-import MediaBadge from "./MediaBadge";
-import MediaThumbnail from "./MediaThumbnail";
 
 type Props = {
   item: MediaItem;
@@ -44,11 +44,17 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
       >
         <MediaThumbnail item={item} />
         <View style={styles.text}>
-          <AppText variant="title" numberOfLines={2}>{item.title}</AppText>
-          <AppText variant="time" color="textSecondary">{positionLabel}</AppText>
+          <AppText variant="title" numberOfLines={2}>
+            {item.title}
+          </AppText>
+          <AppText variant="time" color="textSecondary">
+            {positionLabel}
+          </AppText>
           {(subtitleLabel || folder) && (
             <View style={styles.badges}>
-              {subtitleLabel && <MediaBadge icon="subtitles" label={subtitleLabel} />}
+              {subtitleLabel && (
+                <MediaBadge icon="subtitles" label={subtitleLabel} />
+              )}
               {folder && <MediaBadge icon="folder" label={folder.name} />}
             </View>
           )}
@@ -75,7 +81,12 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   text: { flex: 1 },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
 });
 
 export default MediaRow;

@@ -19,18 +19,33 @@ const MediaThumbnail = ({ item }: Props): ReactNode => {
   const { thumbnailUri, hasVideo, durationMs, lastPositionMs } = item;
   return (
     <View style={[styles.frame, { backgroundColor: palette.brandMuted }]}>
-      <AppIcon name={hasVideo ? "movie" : "headphones"} size={28} color="brand" />
-      {thumbnailUri && <StoredImage uri={thumbnailUri} style={StyleSheet.absoluteFill} />}
+      <AppIcon
+        name={hasVideo ? "movie" : "headphones"}
+        size={28}
+        color="brand"
+      />
+      {thumbnailUri && (
+        <StoredImage uri={thumbnailUri} style={StyleSheet.absoluteFill} />
+      )}
       {durationMs > 0 && (
         <View style={styles.durationBadge}>
-          <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.duration}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.4}
+            style={styles.duration}
+          >
             {formatDuration(durationMs)}
           </AppText>
         </View>
       )}
       {durationMs > 0 && lastPositionMs > 0 && (
         <View style={styles.track}>
-          <View style={[styles.playedTrack, { width: `${(100 * lastPositionMs) / durationMs}%` }]} />
+          <View
+            style={[
+              styles.playedTrack,
+              { width: `${(100 * lastPositionMs) / durationMs}%` },
+            ]}
+          />
         </View>
       )}
     </View>
@@ -54,8 +69,18 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor: MEDIA_COLORS.scrim,
   },
-  duration: { color: MEDIA_COLORS.foreground, fontWeight: "600", fontVariant: ["tabular-nums"] },
-  track: { position: "absolute", left: 0, right: 0, bottom: 0, backgroundColor: MEDIA_COLORS.scrim },
+  duration: {
+    color: MEDIA_COLORS.foreground,
+    fontWeight: "600",
+    fontVariant: ["tabular-nums"],
+  },
+  track: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: MEDIA_COLORS.scrim,
+  },
   playedTrack: { height: 3, backgroundColor: PALETTES.dark.brand },
 });
 

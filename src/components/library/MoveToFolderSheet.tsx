@@ -5,10 +5,10 @@ import type { MediaItem } from "@/src/data/mediaItem";
 import { useFolders } from "@/src/hooks/library/useFolders";
 import { useAction } from "@/src/hooks/useAction";
 
+import NewFolderSheet from "./NewFolderSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
 import RadioRow from "../ui/RadioRow";
-import NewFolderSheet from "./NewFolderSheet";
 
 type Props = { item: MediaItem; onClose: () => void };
 
@@ -22,13 +22,23 @@ const MoveToFolderSheet = ({ item, onClose }: Props): ReactNode => {
     onClose();
   };
 
-  if (isCreatingFolder) return <NewFolderSheet mediaId={item.id} onClose={onClose} />;
+  if (isCreatingFolder)
+    return <NewFolderSheet mediaId={item.id} onClose={onClose} />;
   return (
     <BottomSheet title="Move to folder" onClose={onClose}>
       {[{ id: null, name: "No folder" }, ...folders].map(({ id, name }) => (
-        <RadioRow key={String(id)} title={name} isSelected={id === item.folderId} onPress={() => selectFolder(id)} />
+        <RadioRow
+          key={String(id)}
+          title={name}
+          isSelected={id === item.folderId}
+          onPress={() => selectFolder(id)}
+        />
       ))}
-      <ListRow title="New folder" icon="create-new-folder" onPress={() => setIsCreatingFolder(true)} />
+      <ListRow
+        title="New folder"
+        icon="create-new-folder"
+        onPress={() => setIsCreatingFolder(true)}
+      />
     </BottomSheet>
   );
 };

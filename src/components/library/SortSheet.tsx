@@ -29,7 +29,13 @@ const SortSheet = ({ onClose }: Props): ReactNode => {
   return (
     <BottomSheet title="Sort by" onClose={onClose}>
       {SORT_OPTIONS.map(({ sort, title, detail }) => (
-        <RadioRow key={sort} title={title} detail={detail} isSelected={sort === librarySort} onPress={() => selectSort(sort)} />
+        <RadioRow
+          key={sort}
+          title={title}
+          detail={detail}
+          isSelected={sort === librarySort}
+          onPress={() => selectSort(sort)}
+        />
       ))}
     </BottomSheet>
   );

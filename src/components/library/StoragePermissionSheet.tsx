@@ -13,19 +13,29 @@ const StoragePermissionSheet = ({ onRetry, onClose }: Props): ReactNode => {
   const context = useAppContext();
   const { openSystemSettings } = context.services.filePicker;
   return (
-    <BottomSheet title="Allow access to storage" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Allow access to storage"
+      layout="form"
+      onClose={onClose}
+    >
       <AppText color="textSecondary">
-        Cuewren needs storage permission to open the video, audio and subtitle files that you choose. It reads no other files.
+        Cuewren needs storage permission to open the video, audio and subtitle
+        files that you choose. It reads no other files.
       </AppText>
       {openSystemSettings ? (
         <Button
           label="Open system settings"
           icon="open-in-new"
-          onPress={() => openSystemSettings().catch((error: unknown) => showError(context, error))}
+          onPress={() =>
+            openSystemSettings().catch((error: unknown) =>
+              showError(context, error),
+            )
+          }
         />
       ) : (
         <AppText color="textSecondary">
-          Open the site settings from the address bar and let this site save data on your device. A private window may not allow it.
+          Open the site settings from the address bar and let this site save
+          data on your device. A private window may not allow it.
         </AppText>
       )}
       <Button label="Retry" variant="secondary" onPress={onRetry} />

@@ -10,14 +10,21 @@ import { getPrimarySubtag } from "../text/languages";
 const MAX_BADGE_LANGUAGE_COUNT = 2;
 const END_TOLERANCE_MS = 500;
 
-export const describeLastPosition = ({ lastPositionMs, durationMs, lastPlayedAt }: MediaItem): string => {
+export const describeLastPosition = ({
+  lastPositionMs,
+  durationMs,
+  lastPlayedAt,
+}: MediaItem): string => {
   if (lastPositionMs === 0) return lastPlayedAt ? "Played" : "Not started";
-  if (durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS) return "Finished";
+  if (durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS)
+    return "Finished";
   return `Stopped at ${formatDuration(lastPositionMs)}`;
 };
 
 /** Returns the text of the subtitle badge, such as "ES · EN +2". `tracks` must not be empty. */
-export const describeTrackLanguages = (tracks: readonly Pick<SubtitleTrack, "language">[]): string => {
+export const describeTrackLanguages = (
+  tracks: readonly Pick<SubtitleTrack, "language">[],
+): string => {
   const languageCodes = uniq(
     tracks
       .filter((track) => track.language !== UNDETERMINED_LANGUAGE)

@@ -8,5 +8,7 @@ export const listConvertedUris = (item: ConvertedCopies): string[] =>
   compact([item.convertedUri, item.audioTrackCopy?.uri]);
 
 /** Lists the item's source and every file derived from it. */
-export const listItemFileUris = (item: ConvertedCopies & Pick<MediaItem, "uri" | "thumbnailUri">): string[] =>
+export const listItemFileUris = (
+  item: ConvertedCopies & Pick<MediaItem, "uri" | "thumbnailUri">,
+): string[] =>
   compact([item.uri, item.thumbnailUri, ...listConvertedUris(item)]);

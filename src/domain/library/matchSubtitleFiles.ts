@@ -3,9 +3,9 @@ import uniq from "lodash/uniq";
 
 import type { MediaItem } from "@/src/data/mediaItem";
 
-import { parseSubtitleFileName } from "../subtitles/subtitleFileName";
 import { createTitleFromFileName } from "./fileName";
 import { createNaturalSortKey } from "./naturalSortKey";
+import { parseSubtitleFileName } from "../subtitles/subtitleFileName";
 
 type NamedFile = { name: string };
 
@@ -18,7 +18,8 @@ export type SubtitleMatch<File> = {
 };
 
 /** Equal for names that differ only in extension, case, accents, separators and leading zeros. */
-const createNameKey = (fileName: string): string => createNaturalSortKey(createTitleFromFileName(fileName));
+const createNameKey = (fileName: string): string =>
+  createNaturalSortKey(createTitleFromFileName(fileName));
 
 const createBaseNameKey = (subtitleFile: NamedFile): string =>
   createNaturalSortKey(parseSubtitleFileName(subtitleFile.name).baseName);
@@ -28,16 +29,22 @@ const indexByName = <Target>(
   targets: readonly Target[],
   getKeys: (target: Target) => string[],
 ): ((subtitleFile: NamedFile) => Target[]) => {
-  const entries = targets.flatMap((target) => uniq(getKeys(target)).map((key) => ({ key, target })));
+  const entries = targets.flatMap((target) =>
+    uniq(getKeys(target)).map((key) => ({ key, target })),
+  );
   const entriesByKey = new Map(Object.entries(groupBy(entries, "key")));
   return (subtitleFile) => {
-    const matches = entriesByKey.get(createNameKey(subtitleFile.name)) ?? entriesByKey.get(createBaseNameKey(subtitleFile));
+    const matches =
+      entriesByKey.get(createNameKey(subtitleFile.name)) ??
+      entriesByKey.get(createBaseNameKey(subtitleFile));
     return (matches ?? []).map(({ target }) => target);
   };
 };
 
 const getItemKeys = ({ title, originalFile }: MediaItem): string[] =>
-  originalFile ? [createNaturalSortKey(title), createNameKey(originalFile.name)] : [createNaturalSortKey(title)];
+  originalFile
+    ? [createNaturalSortKey(title), createNameKey(originalFile.name)]
+    : [createNaturalSortKey(title)];
 
 /**
  * Matches each subtitle file by name to the media picked with it, or else to library items. A single
@@ -48,16 +55,21 @@ export const matchSubtitleFiles = <File extends NamedFile>(
   mediaFiles: File[],
   libraryItems: readonly MediaItem[],
 ): SubtitleMatch<File>[] => {
-  const findMediaFiles = indexByName(mediaFiles, (file) => [createNameKey(file.name)]);
+  const findMediaFiles = indexByName(mediaFiles, (file) => [
+    createNameKey(file.name),
+  ]);
   const findItems = indexByName(libraryItems, getItemKeys);
-  const isSinglePairing = mediaFiles.length === 1 && uniq(subtitleFiles.map(createBaseNameKey)).length === 1;
+  const isSinglePairing =
+    mediaFiles.length === 1 &&
+    uniq(subtitleFiles.map(createBaseNameKey)).length === 1;
 
   return subtitleFiles.map((subtitleFile) => {
     const matchingFiles = findMediaFiles(subtitleFile);
     const items = matchingFiles.length > 0 ? [] : findItems(subtitleFile);
     return {
       subtitleFile,
-      mediaFiles: isSinglePairing && items.length === 0 ? mediaFiles : matchingFiles,
+      mediaFiles:
+        isSinglePairing && items.length === 0 ? mediaFiles : matchingFiles,
       items,
     };
   });

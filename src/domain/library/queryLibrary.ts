@@ -4,8 +4,8 @@ import orderBy from "lodash/orderBy";
 import type { MediaItem } from "@/src/data/mediaItem";
 import type { LibrarySort } from "@/src/data/settings";
 
-import { normalizeSearchText } from "../text/searchText";
 import { createNaturalSortKey } from "./naturalSortKey";
+import { normalizeSearchText } from "../text/searchText";
 
 export type LibraryQuery = {
   searchText: string;
@@ -19,7 +19,10 @@ const getSortKey = memoize(createNaturalSortKey);
 const getSearchKey = memoize(normalizeSearchText);
 
 /** Items are ordered by this value descending, then by title ascending. */
-const PRIMARY_SORT_VALUES: Record<LibrarySort, (item: MediaItem) => string | number> = {
+const PRIMARY_SORT_VALUES: Record<
+  LibrarySort,
+  (item: MediaItem) => string | number
+> = {
   name: () => 0,
   dateAdded: (item) => item.addedAt,
   duration: (item) => item.durationMs,
@@ -31,7 +34,9 @@ export const queryLibrary = (
   items: readonly MediaItem[],
   { searchText, folderId, sort }: LibraryQuery,
 ): MediaItem[] => {
-  const searchWords = normalizeSearchText(searchText).split(" ").filter(Boolean);
+  const searchWords = normalizeSearchText(searchText)
+    .split(" ")
+    .filter(Boolean);
   const matchingItems = items.filter(
     (item) =>
       (folderId === null || item.folderId === folderId) &&

@@ -7,7 +7,10 @@ import { getButton, pickFiles, pressButton } from "./controls";
 export const FILM_PATH = path.join(__dirname, "../../fixtures/film.mp4");
 
 /** An in-memory file for `importFiles`. Without `content` it holds the fixture film. */
-export const buildFile = (name: string, content: string | Buffer = readFileSync(FILM_PATH)) => ({
+export const buildFile = (
+  name: string,
+  content: string | Buffer = readFileSync(FILM_PATH),
+) => ({
   name,
   mimeType: "application/octet-stream",
   buffer: Buffer.from(content),
@@ -16,7 +19,10 @@ export const buildFile = (name: string, content: string | Buffer = readFileSync(
 export const getLibraryRows = (page: Page) => page.getByTestId("library-row");
 
 /** Imports paths or `buildFile` results from the Library tab, and waits until the import has ended. */
-export const importFiles = async (page: Page, files: Parameters<typeof pickFiles>[2]) => {
+export const importFiles = async (
+  page: Page,
+  files: Parameters<typeof pickFiles>[2],
+) => {
   await expect(getButton(page, "Import")).toBeEnabled();
   // A short import can start and end between two polls, so its progress bar is observed in the page.
   const observation = await page.evaluateHandle(() => ({
