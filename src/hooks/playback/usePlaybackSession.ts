@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
-import { AppState } from "react-native";
 import { useStore } from "zustand";
 
 import {
@@ -10,6 +9,7 @@ import {
 import { getPlayableUri } from "@/src/domain/media/playableUri";
 
 import { useAppContext } from "../useAppContext";
+import { useAppHiddenListener } from "./useAppHiddenListener";
 import { usePlaybackConfig } from "./usePlaybackConfig";
 import { usePlaybackState } from "./usePlaybackState";
 
@@ -38,12 +38,7 @@ export const usePlaybackSession = (mediaId: string): PlaybackSession => {
     return session.closeMedia;
   }, [session, playableUri]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") session.handleAppHidden();
-    });
-    return () => subscription.remove();
-  }, [session]);
+  useAppHiddenListener(session.handleAppHidden);
 
   useEffect(() => {
     if (isPlaying) return display.keepScreenAwake();

@@ -1,0 +1,107 @@
+import type { MediaRange } from "@/src/domain/playback/cueRange";
+import type { SelectedTracks } from "@/src/domain/playback/loadedTrack";
+import { createPlaybackDriver, type PlaybackDriver } from "@/src/domain/playback/playbackDriver";
+import { PlaybackError } from "@/src/domain/playback/playbackError";
+import type { Player } from "@/src/services/player";
+import { createPlaybackStore, type PlaybackStore } from "@/src/storage/playbackStore";
+import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+
+import type { AppContext } from "../appContext";
+import { showError, showToast } from "../toasts";
+import { openPlayer } from "./openPlayer";
+import { SYSTEM_CLOCK } from "./systemClock";
+
+/** Plays ranges of a media item at normal speed. It saves no position. */
+export type RangePreview = {
+  /** Read it with `usePlaybackState`. It holds no cues. */
+  store: PlaybackStore;
+  playRange(range: MediaRange): void;
+  /** Pauses on the frame at `positionMs`. */
+  showFrame(positionMs: number): void;
+  pause(): void;
+  /** Frees the player. The next command loads the media again. */
+  closeMedia(): void;
+};
+
+/** Auto pause on a track with this one cue stops playback at the end of `range`. */
+const createRangeTracks = ({ startMs, endMs }: MediaRange): SelectedTracks => {
+  const id = "range";
+  const cue = { id, trackId: id, index: 0, text: id, startMs, endMs };
+  return { a: { id, language: UNDETERMINED_LANGUAGE, offsetMs: 0, cues: [cue] }, b: null };
+};
+
+/** Loads the media on the first command. Failures are shown as toasts. */
+export const createRangePreview = (context: AppContext, mediaId: string): RangePreview => {
+  const store = createPlaybackStore();
+  let playback: { player: Player; driver: PlaybackDriver } | undefined;
+  let pendingCommand: ((driver: PlaybackDriver) => void) | undefined;
+
+  const closeMedia = (): void => {
+    store.setState({ status: "loading", surface: null, isPlaying: false });
+    playback?.driver.release();
+    playback?.player.release();
+    playback = undefined;
+  };
+
+  const runPendingCommand = (): void => {
+    if (!playback || store.getState().status !== "ready") return;
+    pendingCommand?.(playback.driver);
+    pendingCommand = undefined;
+  };
+
+  const handleError = (errorKind: PlaybackError["kind"]): void => {
+    closeMedia();
+    store.setState({ status: "error", errorKind });
+    showError(context, new PlaybackError(errorKind));
+  };
+
+  const openMedia = (): void => {
+    const item = context.database.getRecord("mediaItems", mediaId);
+    if (!item) return handleError("missingFile");
+    const player = openPlayer(context, item, {
+      onLoaded(info) {
+        driver.updateOptions({ durationMs: info.durationMs, isSeekable: info.isSeekable });
+        store.setState({ ...info, status: "ready" });
+        runPendingCommand();
+      },
+      onTransportEvent: (event) => driver.handleTransportEvent(event),
+      onError: handleError,
+    });
+    const driver = createPlaybackDriver({
+      transport: player,
+      clock: SYSTEM_CLOCK,
+      onViewChange: ({ isPlaying, positionMs }) => store.setState({ isPlaying, positionMs }),
+    });
+    playback = { player, driver };
+    store.setState({ status: "loading", errorKind: null, surface: player.surface });
+  };
+
+  const runWhenReady = (command: (driver: PlaybackDriver) => void): void => {
+    pendingCommand = command;
+    if (playback) runPendingCommand();
+    else openMedia();
+  };
+
+  return {
+    store,
+    closeMedia,
+    playRange: (range) =>
+      runWhenReady((driver) => {
+        if (!store.getState().isSeekable)
+          return showToast(context, "This stream can only be played from its start");
+        driver.updateOptions({ tracks: createRangeTracks(range), autoPause: true });
+        driver.seekTo(range.startMs);
+        if (range.endMs > range.startMs) driver.play();
+        else driver.pause();
+      }),
+    showFrame: (positionMs) =>
+      runWhenReady((driver) => {
+        driver.pause();
+        driver.seekTo(positionMs);
+      }),
+    pause() {
+      pendingCommand = undefined;
+      playback?.driver.pause();
+    },
+  };
+};
