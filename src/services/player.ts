@@ -40,7 +40,8 @@ export type Player = Transport & {
   setSpeed(speed: number): void;
   /** `volume` is an amplitude factor from 0 to 2. */
   setVolume(volume: number): void;
-  selectAudioTrack(index: number): void;
+  /** Absent where the platform plays only the first audio track. */
+  selectAudioTrack?(index: number): void;
   /** Shows the media notification and keeps the audio playing while the app is hidden. */
   setBackgroundPlayback(isEnabled: boolean): void;
   /** Stops playback and events. The player must not be used afterwards. */

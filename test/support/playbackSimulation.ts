@@ -66,17 +66,25 @@ export const createPlaybackSimulation = (options, behaviorOverrides = {}) => {
     playedRanges.at(-1)[1] = media.positionMs;
     if (media.positionMs < durationMs) return;
     media.isPlaying = false;
-    queuedEvents.push({ type: "position", positionMs: durationMs }, { type: "ended" });
+    queuedEvents.push(
+      { type: "position", positionMs: durationMs },
+      { type: "ended" },
+    );
   };
 
   const advanceOneMillisecond = () => {
     nowMs++;
     if (media.isPlaying) advanceMedia();
-    while (queuedEvents.length > 0) driver.handleTransportEvent(queuedEvents.shift());
+    while (queuedEvents.length > 0)
+      driver.handleTransportEvent(queuedEvents.shift());
     if (nowMs >= nextTickMs) {
       const { tickIntervalsMs } = behavior;
-      nextTickMs = nowMs + tickIntervalsMs[++tickCount % tickIntervalsMs.length];
-      driver.handleTransportEvent({ type: "position", positionMs: media.positionMs });
+      nextTickMs =
+        nowMs + tickIntervalsMs[++tickCount % tickIntervalsMs.length];
+      driver.handleTransportEvent({
+        type: "position",
+        positionMs: media.positionMs,
+      });
     }
     if (behavior.hasTimers && timer && nowMs >= timer.dueMs) timer.callback();
   };
@@ -96,7 +104,8 @@ export const createPlaybackSimulation = (options, behaviorOverrides = {}) => {
       const deadlineMs = nowMs + 3_600_000;
       driver.play();
       while (view.isPlaying) {
-        if (nowMs > deadlineMs) throw new Error("Playback did not stop within one simulated hour");
+        if (nowMs > deadlineMs)
+          throw new Error("Playback did not stop within one simulated hour");
         advanceOneMillisecond();
       }
     },

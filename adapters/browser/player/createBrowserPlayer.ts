@@ -90,7 +90,10 @@ export const createBrowserPlayer = (): Player => {
   return {
     ...createElementTransport(element, emitEvent, signal),
     surface: element,
-    setVolume: volumeControl.setVolume,
+    setVolume: (volume) =>
+      volumeControl.setVolume(
+        reportedInfo?.canBoostVolume ? volume : Math.min(volume, 1),
+      ),
     loadSource(newSource, onEvent) {
       source = newSource;
       listener = onEvent;
@@ -98,11 +101,6 @@ export const createBrowserPlayer = (): Player => {
     },
     setSpeed(speed) {
       element.playbackRate = speed;
-    },
-    selectAudioTrack(index) {
-      throw new RangeError(
-        `Audio track index ${index} is not in MediaInfo.audioTracks`,
-      );
     },
     setBackgroundPlayback(isEnabled) {
       hideMediaSession?.();

@@ -32,7 +32,8 @@ export const createPhonePlayer = (): Player => {
     loadSource({ url, title, artworkUrl }, onEvent) {
       const unsubscribe = subscribeToVideoPlayer(videoPlayer, url, (event) => {
         // The media notification starts and stops the player directly.
-        if (event.type === "playingChanged") setPlayRequested(videoPlayer.playing);
+        if (event.type === "playingChanged")
+          setPlayRequested(videoPlayer.playing);
         onEvent(event);
       });
       const timerSubscription = backgroundTimer.addListener("timeout", () =>
@@ -47,9 +48,13 @@ export const createPhonePlayer = (): Player => {
       videoPlayer.preservesPitch = true;
       videoPlayer.timeUpdateEventInterval = POSITION_EVENT_INTERVAL_SECONDS;
       videoPlayer
-        .replaceAsync({ uri: url, metadata: { title, artwork: artworkUrl ?? undefined } })
+        .replaceAsync({
+          uri: url,
+          metadata: { title, artwork: artworkUrl ?? undefined },
+        })
         .catch(() => {
-          if (removeListeners) onEvent({ type: "failed", isDecodeError: false });
+          if (removeListeners)
+            onEvent({ type: "failed", isDecodeError: false });
         });
     },
     play() {

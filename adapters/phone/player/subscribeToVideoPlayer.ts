@@ -1,14 +1,22 @@
-import type { SourceLoadEventPayload, VideoPlayer, VideoTrack } from "expo-video";
+import type {
+  SourceLoadEventPayload,
+  VideoPlayer,
+  VideoTrack,
+} from "expo-video";
 import { Platform } from "react-native";
 
-import { languageTagSchema, UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+import {
+  languageTagSchema,
+  UNDETERMINED_LANGUAGE,
+} from "@/src/data/primitives";
 import type { MediaInfo, PlayerEvent } from "@/src/services/player";
 
 /** For HLS variants that declare no resolution. */
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 /** expo-video exposes only the message of an error. These come from Media3's extractors and decoders. */
-const DECODE_ERROR_PATTERN = /None of the available extractors|MediaCodec\w+Renderer/;
+const DECODE_ERROR_PATTERN =
+  /None of the available extractors|MediaCodec\w+Renderer/;
 
 const HLS_URL_PATTERN = /\.m3u8($|[?#])/i;
 
@@ -33,7 +41,9 @@ const readMediaInfo = (
     canBoostVolume: !(Platform.OS === "ios" && HLS_URL_PATTERN.test(url)),
     audioTracks: availableAudioTracks.map(({ language, name }) => ({
       // iOS reports locale identifiers such as `pt_BR`.
-      language: languageTagSchema.catch(UNDETERMINED_LANGUAGE).parse(language?.replaceAll("_", "-")),
+      language: languageTagSchema
+        .catch(UNDETERMINED_LANGUAGE)
+        .parse(language?.replaceAll("_", "-")),
       label: name ?? null,
     })),
   };
@@ -52,7 +62,10 @@ export const subscribeToVideoPlayer = (
   // Android emits sourceLoad before it knows the duration; iOS may emit it after readyToPlay.
   const reportMediaInfo = (): void => {
     if (loadedSource && status === "readyToPlay")
-      onEvent({ type: "loaded", info: readMediaInfo(videoPlayer, loadedSource, url) });
+      onEvent({
+        type: "loaded",
+        info: readMediaInfo(videoPlayer, loadedSource, url),
+      });
   };
 
   const subscriptions = [
@@ -63,7 +76,9 @@ export const subscribeToVideoPlayer = (
     videoPlayer.addListener("statusChange", (payload) => {
       status = payload.status;
       if (status === "error") {
-        const isDecodeError = DECODE_ERROR_PATTERN.test(payload.error?.message ?? "");
+        const isDecodeError = DECODE_ERROR_PATTERN.test(
+          payload.error?.message ?? "",
+        );
         onEvent({ type: "failed", isDecodeError });
         return;
       }
@@ -72,7 +87,8 @@ export const subscribeToVideoPlayer = (
     }),
     videoPlayer.addListener("playingChange", ({ isPlaying }) => {
       // Both platforms report buffering as "not playing", after the status has become "loading".
-      if (isPlaying || status !== "loading") onEvent({ type: "playingChanged", isPlaying });
+      if (isPlaying || status !== "loading")
+        onEvent({ type: "playingChanged", isPlaying });
     }),
     videoPlayer.addListener("timeUpdate", ({ currentTime }) =>
       onEvent({ type: "position", positionMs: currentTime * 1000 }),

@@ -124,6 +124,15 @@ export const createPlaybackSession = (
     });
   };
 
+  /** A screen on top of the Player, such as Cast, may have stored another position. */
+  const adoptStoredPosition = (): void => {
+    const positionMs = getItem()?.lastPositionMs;
+    if (positionMs === undefined || positionMs === Math.round(getPositionMs()))
+      return;
+    resumePoint = { positionMs, isPlaying: false };
+    seekTo(positionMs);
+  };
+
   return {
     store,
     play,
@@ -154,10 +163,8 @@ export const createPlaybackSession = (
     setFocused(newIsFocused) {
       if (newIsFocused === isFocused) return;
       isFocused = newIsFocused;
-      const item = getItem();
-      if (!isFocused) pause();
-      else if (item && playback?.hasForeignPosition())
-        seekTo(item.lastPositionMs);
+      if (isFocused) adoptStoredPosition();
+      else pause();
     },
     handleAppHidden() {
       if (!config?.backgroundPlayback) pause();

@@ -11,13 +11,11 @@ import { SYSTEM_CLOCK } from "./systemClock";
 /** Bounds the progress that is lost when the app is killed during playback. */
 const SAVE_INTERVAL_MS = 30_000;
 
-export type ProgressSaver = {
+type ProgressSaver = {
   saveMediaInfo(info: MediaInfo): void;
   savePosition(positionMs: number): void;
   /** Saves the position when playback starts or stops, and at a slow interval in between. */
   handleViewChange(view: PlaybackView): void;
-  /** True when another screen has stored a position since this saver last did. */
-  hasForeignPosition(): boolean;
 };
 
 export const createProgressSaver = (
@@ -67,8 +65,5 @@ export const createProgressSaver = (
       else if (!isPlaying || isSaveDue) savePosition(positionMs);
       wasPlaying = isPlaying;
     },
-    hasForeignPosition: () =>
-      database.getRecord("mediaItems", item.id)?.lastPositionMs !==
-      savedPositionMs,
   };
 };

@@ -1,10 +1,16 @@
+import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { MediaRange } from "@/src/domain/playback/cueRange";
 import type { SelectedTracks } from "@/src/domain/playback/loadedTrack";
-import { createPlaybackDriver, type PlaybackDriver } from "@/src/domain/playback/playbackDriver";
+import {
+  createPlaybackDriver,
+  type PlaybackDriver,
+} from "@/src/domain/playback/playbackDriver";
 import { PlaybackError } from "@/src/domain/playback/playbackError";
 import type { Player } from "@/src/services/player";
-import { createPlaybackStore, type PlaybackStore } from "@/src/storage/playbackStore";
-import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+import {
+  createPlaybackStore,
+  type PlaybackStore,
+} from "@/src/storage/playbackStore";
 
 import type { AppContext } from "../appContext";
 import { showError, showToast } from "../toasts";
@@ -27,11 +33,17 @@ export type RangePreview = {
 const createRangeTracks = ({ startMs, endMs }: MediaRange): SelectedTracks => {
   const id = "range";
   const cue = { id, trackId: id, index: 0, text: id, startMs, endMs };
-  return { a: { id, language: UNDETERMINED_LANGUAGE, offsetMs: 0, cues: [cue] }, b: null };
+  return {
+    a: { id, language: UNDETERMINED_LANGUAGE, offsetMs: 0, cues: [cue] },
+    b: null,
+  };
 };
 
 /** Loads the media on the first command. Failures are shown as toasts. */
-export const createRangePreview = (context: AppContext, mediaId: string): RangePreview => {
+export const createRangePreview = (
+  context: AppContext,
+  mediaId: string,
+): RangePreview => {
   const store = createPlaybackStore();
   let playback: { player: Player; driver: PlaybackDriver } | undefined;
   let pendingCommand: ((driver: PlaybackDriver) => void) | undefined;
@@ -60,7 +72,10 @@ export const createRangePreview = (context: AppContext, mediaId: string): RangeP
     if (!item) return handleError("missingFile");
     const player = openPlayer(context, item, {
       onLoaded(info) {
-        driver.updateOptions({ durationMs: info.durationMs, isSeekable: info.isSeekable });
+        driver.updateOptions({
+          durationMs: info.durationMs,
+          isSeekable: info.isSeekable,
+        });
         store.setState({ ...info, status: "ready" });
         runPendingCommand();
       },
@@ -70,10 +85,15 @@ export const createRangePreview = (context: AppContext, mediaId: string): RangeP
     const driver = createPlaybackDriver({
       transport: player,
       clock: SYSTEM_CLOCK,
-      onViewChange: ({ isPlaying, positionMs }) => store.setState({ isPlaying, positionMs }),
+      onViewChange: ({ isPlaying, positionMs }) =>
+        store.setState({ isPlaying, positionMs }),
     });
     playback = { player, driver };
-    store.setState({ status: "loading", errorKind: null, surface: player.surface });
+    store.setState({
+      status: "loading",
+      errorKind: null,
+      surface: player.surface,
+    });
   };
 
   const runWhenReady = (command: (driver: PlaybackDriver) => void): void => {
@@ -88,8 +108,14 @@ export const createRangePreview = (context: AppContext, mediaId: string): RangeP
     playRange: (range) =>
       runWhenReady((driver) => {
         if (!store.getState().isSeekable)
-          return showToast(context, "This stream can only be played from its start");
-        driver.updateOptions({ tracks: createRangeTracks(range), autoPause: true });
+          return showToast(
+            context,
+            "This stream can only be played from its start",
+          );
+        driver.updateOptions({
+          tracks: createRangeTracks(range),
+          autoPause: true,
+        });
         driver.seekTo(range.startMs);
         if (range.endMs > range.startMs) driver.play();
         else driver.pause();

@@ -9,7 +9,7 @@ import type { MediaInfo } from "@/src/services/player";
 import type { PlaybackStore } from "@/src/storage/playbackStore";
 
 import type { AppContext } from "../appContext";
-import { createProgressSaver, type ProgressSaver } from "./createProgressSaver";
+import { createProgressSaver } from "./createProgressSaver";
 import { openPlayer } from "./openPlayer";
 import { SYSTEM_CLOCK } from "./systemClock";
 
@@ -32,11 +32,11 @@ type PlaybackRequest = {
 };
 
 /** One load of an item: a player and its driver, which publish to the session's store. */
-export type Playback = Pick<ProgressSaver, "hasForeignPosition"> & {
+export type Playback = {
   driver: PlaybackDriver;
   applyConfig(config: PlaybackConfig): void;
   setVolume(volume: number): void;
-  canSwitchAudioTrack(): boolean;
+  canSelectAudioTrack: boolean;
   savePosition(): void;
   close(): void;
 };
@@ -47,12 +47,10 @@ export const openPlayback = (
 ): Playback => {
   const progressSaver = createProgressSaver(context, item);
   let isReady = false;
-  let canSwitchAudioTrack = false;
   let appliedConfig: PlaybackConfig | undefined;
 
   const handleLoaded = (info: MediaInfo): void => {
     const { durationMs, isSeekable } = info;
-    canSwitchAudioTrack = info.audioTracks.length > 1;
     progressSaver.saveMediaInfo(info);
     driver.updateOptions({ durationMs, isSeekable });
     store.setState({
@@ -103,18 +101,14 @@ export const openPlayback = (
     driver,
     savePosition,
     setVolume: player.setVolume,
-    hasForeignPosition: progressSaver.hasForeignPosition,
-    canSwitchAudioTrack: () => canSwitchAudioTrack,
+    canSelectAudioTrack: player.selectAudioTrack !== undefined,
     applyConfig(config) {
       const { audioTrackIndex, backgroundPlayback, speed } = config;
       if (speed !== appliedConfig?.speed) player.setSpeed(speed);
       if (backgroundPlayback !== appliedConfig?.backgroundPlayback)
         player.setBackgroundPlayback(backgroundPlayback);
-      if (
-        canSwitchAudioTrack &&
-        audioTrackIndex !== appliedConfig?.audioTrackIndex
-      )
-        player.selectAudioTrack(audioTrackIndex);
+      if (audioTrackIndex !== appliedConfig?.audioTrackIndex)
+        player.selectAudioTrack?.(audioTrackIndex);
       appliedConfig = config;
       driver.updateOptions(config);
     },

@@ -84,12 +84,13 @@ export const repeatLine = (
 /** Jumps to the next line if auto skip applies at the state's position. */
 export const skipGap = (
   state: MachineState,
-  { autoSkip, lines, nowMs }: MachineContext,
+  { autoSkip, lines, nowMs, speed }: MachineContext,
 ): Transition => {
   const { positionMs } = state;
   const line = findUnfinishedLine(lines, positionMs);
+  const reachedMs = positionMs + BOUNDARY_TOLERANCE_MS * speed;
   const isInSkippedGap =
-    line && positionMs >= line.skipFromMs && positionMs < line.startMs;
+    line && reachedMs >= line.skipFromMs && positionMs < line.startMs;
   return autoSkip && isInSkippedGap
     ? startSeek(state, line.startMs, nowMs)
     : { state, commands: [] };

@@ -39,11 +39,16 @@ const scenarioArbitrary = fc.record({
     hasTimers: fc.boolean(),
     hasStaleEvents: fc.boolean(),
     seekErrorMs: fc.constantFrom(0, 1),
-    tickIntervalsMs: fc.array(fc.integer({ min: 20, max: 1500 }), { minLength: 1 }),
+    tickIntervalsMs: fc.array(fc.integer({ min: 20, max: 1500 }), {
+      minLength: 1,
+    }),
   }),
   /** Each seek follows `playMs` of playback and goes to a fraction of the last cue's end. */
   seeks: fc.array(
-    fc.record({ playMs: fc.nat(4000), fraction: fc.nat(100).map((percent) => percent / 100) }),
+    fc.record({
+      playMs: fc.nat(4000),
+      fraction: fc.nat(100).map((percent) => percent / 100),
+    }),
     { maxLength: 4 },
   ),
 });
@@ -52,7 +57,12 @@ const scenarioArbitrary = fc.record({
 const runScenario = ({ track, options, behavior, seeks }, optionOverrides) => {
   const lastEndMs = track.cues.at(-1).endMs + track.offsetMs;
   const simulation = createPlaybackSimulation(
-    { ...options, ...optionOverrides, tracks: { a: track, b: null }, durationMs: lastEndMs + 6000 },
+    {
+      ...options,
+      ...optionOverrides,
+      tracks: { a: track, b: null },
+      durationMs: lastEndMs + 6000,
+    },
     behavior,
   );
   let originMs = 0;
@@ -75,7 +85,11 @@ const runScenario = ({ track, options, behavior, seeks }, optionOverrides) => {
     pausedCueIndexes,
     playedRanges: simulation.playedRanges.slice(earlierRangeCount),
     remainingCues: track.cues
-      .map(({ index, startMs, endMs }) => ({ index, startMs: startMs + track.offsetMs, endMs: endMs + track.offsetMs }))
+      .map(({ index, startMs, endMs }) => ({
+        index,
+        startMs: startMs + track.offsetMs,
+        endMs: endMs + track.offsetMs,
+      }))
       .filter((cue) => cue.startMs >= originMs),
   };
 };
@@ -87,13 +101,21 @@ const EARLY_STOP_MS = 12;
 const UNCORRECTED_OVERSHOOT_MS = 40;
 
 const findPlays = (playedRanges, cue) =>
-  playedRanges.filter(([fromMs, toMs]) => fromMs <= cue.startMs + UNCORRECTED_OVERSHOOT_MS && toMs >= cue.endMs - EARLY_STOP_MS);
+  playedRanges.filter(
+    ([fromMs, toMs]) =>
+      fromMs <= cue.startMs + UNCORRECTED_OVERSHOOT_MS &&
+      toMs >= cue.endMs - EARLY_STOP_MS,
+  );
 
 test("no line is skipped", () => {
   fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
       const { playedRanges, remainingCues } = runScenario(scenario, {});
-      expect(remainingCues.filter((cue) => findPlays(playedRanges, cue).length === 0)).toEqual([]);
+      expect(
+        remainingCues.filter(
+          (cue) => findPlays(playedRanges, cue).length === 0,
+        ),
+      ).toEqual([]);
     }),
   );
 });
@@ -101,11 +123,17 @@ test("no line is skipped", () => {
 test("auto pause stops exactly once at each line, in order", () => {
   fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
-      const { pausedCueIndexes, remainingCues } = runScenario(scenario, { autoPause: true });
+      const { pausedCueIndexes, remainingCues } = runScenario(scenario, {
+        autoPause: true,
+      });
       const expectedIndexes = remainingCues.map((cue) => cue.index);
       // The last seek may have landed inside the preceding line.
-      const precedingIndex = scenario.track.cues.length - remainingCues.length - 1;
-      expect([expectedIndexes, [precedingIndex, ...expectedIndexes]]).toContainEqual(pausedCueIndexes);
+      const precedingIndex =
+        scenario.track.cues.length - remainingCues.length - 1;
+      expect([
+        expectedIndexes,
+        [precedingIndex, ...expectedIndexes],
+      ]).toContainEqual(pausedCueIndexes);
     }),
   );
 });
@@ -115,10 +143,18 @@ test("auto repeat plays each line exactly count + 1 times", () => {
     fc.property(scenarioArbitrary, (scenario) => {
       // Without timers, an event later than a whole line lets that line be heard before the machine can act.
       const { hasTimers, tickIntervalsMs } = scenario.behavior;
-      const behavior = { ...scenario.behavior, tickIntervalsMs: hasTimers ? tickIntervalsMs : [20, 25] };
-      const { playedRanges, remainingCues } = runScenario({ ...scenario, behavior }, { autoRepeat: true });
+      const behavior = {
+        ...scenario.behavior,
+        tickIntervalsMs: hasTimers ? tickIntervalsMs : [20, 25],
+      };
+      const { playedRanges, remainingCues } = runScenario(
+        { ...scenario, behavior },
+        { autoRepeat: true },
+      );
       for (const cue of remainingCues)
-        expect(findPlays(playedRanges, cue)).toHaveLength(scenario.options.repeatCount + 1);
+        expect(findPlays(playedRanges, cue)).toHaveLength(
+          scenario.options.repeatCount + 1,
+        );
     }),
   );
 });
@@ -126,9 +162,13 @@ test("auto repeat plays each line exactly count + 1 times", () => {
 test("auto repeat drops no repeat, however late the position events are", () => {
   fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
-      const { playedRanges, remainingCues } = runScenario(scenario, { autoRepeat: true });
+      const { playedRanges, remainingCues } = runScenario(scenario, {
+        autoRepeat: true,
+      });
       for (const cue of remainingCues)
-        expect(findPlays(playedRanges, cue).length).toBeGreaterThan(scenario.options.repeatCount);
+        expect(findPlays(playedRanges, cue).length).toBeGreaterThan(
+          scenario.options.repeatCount,
+        );
     }),
   );
 });

@@ -2,15 +2,27 @@ import { createPlaybackSimulation } from "@/test/support/playbackSimulation";
 import { buildLoadedTrack } from "@/test/support/records";
 
 const TRACKS = {
-  a: buildLoadedTrack([[1000, 2000, "uno"], [2000, 3000, "dos"]]),
-  b: buildLoadedTrack([[0, 1100, "zero"], [1100, 1900, "one"], [1900, 3000, "two"]], { id: "track-2" }),
+  a: buildLoadedTrack([
+    [1000, 2000, "uno"],
+    [2000, 3000, "dos"],
+  ]),
+  b: buildLoadedTrack(
+    [
+      [0, 1100, "zero"],
+      [1100, 1900, "one"],
+      [1900, 3000, "two"],
+    ],
+    { id: "track-2" },
+  ),
 };
 
 const getDisplayedTexts = ({ getView }) =>
   [...getView().cuesA, ...getView().cuesB].map((cue) => cue.text);
 
 const getTextsAt = (rows, positionMs) => {
-  const simulation = createPlaybackSimulation({ tracks: { a: buildLoadedTrack(rows), b: null } });
+  const simulation = createPlaybackSimulation({
+    tracks: { a: buildLoadedTrack(rows), b: null },
+  });
   simulation.driver.seekTo(positionMs);
   return getDisplayedTexts(simulation);
 };
@@ -34,13 +46,20 @@ test("a held line stays displayed when cues are appended", () => {
 });
 
 test("a line stays displayed in the padding before its stop", () => {
-  const simulation = createPlaybackSimulation({ tracks: TRACKS, autoPause: true, linePaddingMs: 500 });
+  const simulation = createPlaybackSimulation({
+    tracks: TRACKS,
+    autoPause: true,
+    linePaddingMs: 500,
+  });
   simulation.driver.seekTo(3200);
   expect(getDisplayedTexts(simulation)).toEqual(["dos", "two"]);
 });
 
 test("a cue appears at its start, between position events", () => {
-  const simulation = createPlaybackSimulation({ tracks: TRACKS }, { tickIntervalsMs: [5000] });
+  const simulation = createPlaybackSimulation(
+    { tracks: TRACKS },
+    { tickIntervalsMs: [5000] },
+  );
   simulation.driver.play();
   simulation.advanceTime(1099);
   expect(getDisplayedTexts(simulation)).toEqual(["uno", "zero"]);
@@ -64,11 +83,25 @@ test("the current cue in a gap is the one heard last", () => {
 });
 
 test("simultaneous cues and signs are displayed in track order", () => {
-  const rows = [[0, 5000, "EXIT", { isSign: true }], [1000, 3000, "first"], [2000, 4000, "second"]];
+  const rows = [
+    [0, 5000, "EXIT", { isSign: true }],
+    [1000, 3000, "first"],
+    [2000, 4000, "second"],
+  ];
   expect(getTextsAt(rows, 2500)).toEqual(["EXIT", "first", "second"]);
 });
 
 test("many simultaneous signs are limited and do not displace speech", () => {
-  const signs = Array.from({ length: 200 }, () => [0, 5000, "sign", { isSign: true }]);
-  expect(getTextsAt([...signs, [1000, 3000, "speech"]], 2000)).toEqual(["sign", "sign", "sign", "speech"]);
+  const signs = Array.from({ length: 200 }, () => [
+    0,
+    5000,
+    "sign",
+    { isSign: true },
+  ]);
+  expect(getTextsAt([...signs, [1000, 3000, "speech"]], 2000)).toEqual([
+    "sign",
+    "sign",
+    "sign",
+    "speech",
+  ]);
 });

@@ -1,7 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 
-import { createRangePreview, type RangePreview } from "@/src/actions/playback/createRangePreview";
+import {
+  createRangePreview,
+  type RangePreview,
+} from "@/src/actions/playback/createRangePreview";
 
 import { useAppContext } from "../useAppContext";
 import { useAppHiddenListener } from "./useAppHiddenListener";
@@ -9,7 +12,10 @@ import { useAppHiddenListener } from "./useAppHiddenListener";
 /** Plays ranges of `mediaId` on a screen other than the Player. VideoSurface and `usePlaybackState` accept the result. */
 export const useRangePreview = (mediaId: string): RangePreview => {
   const context = useAppContext();
-  const preview = useMemo(() => createRangePreview(context, mediaId), [context, mediaId]);
+  const preview = useMemo(
+    () => createRangePreview(context, mediaId),
+    [context, mediaId],
+  );
   const isFocused = useIsFocused();
 
   useEffect(() => preview.closeMedia, [preview]);
