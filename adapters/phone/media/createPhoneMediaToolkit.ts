@@ -1,6 +1,24 @@
+import { Platform } from "react-native";
+
 import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
+import { createFfmpegMediaToolkit } from "@/adapters/common/media/createFfmpegMediaToolkit";
+import { getFfmpegRunnerModule } from "@/modules/ffmpeg-runner/ffmpegRunnerModule";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
-export const createPhoneMediaToolkit = (
-  _dependencies: AdapterDependencies,
-): MediaToolkit => ({}) as MediaToolkit;
+import { createPhoneFfmpegRunner } from "./createPhoneFfmpegRunner";
+import {
+  getAndroidCapabilities,
+  IOS_CAPABILITIES,
+} from "./playbackCapabilities";
+
+export const createPhoneMediaToolkit = ({
+  files,
+}: AdapterDependencies): MediaToolkit =>
+  createFfmpegMediaToolkit({
+    files,
+    runner: createPhoneFfmpegRunner(files.resolveUri),
+    getPlaybackCapabilities: async () =>
+      Platform.OS === "ios"
+        ? IOS_CAPABILITIES
+        : getAndroidCapabilities(await getFfmpegRunnerModule().listDecoders()),
+  });
