@@ -1,6 +1,7 @@
 import throttle from "lodash/throttle";
 
 import { getClockHighWaterMarkMs } from "@/src/domain/premium/entitlement";
+import type { StorePurchase } from "@/src/services/billing";
 import { SINGLETON_ID } from "@/src/storage/tables";
 
 import type { AppContext } from "../appContext";
@@ -25,6 +26,15 @@ const recordClockHighWaterMark = ({ database }: AppContext): Promise<void> =>
     });
   });
 
+/** StoreKit replays old unfinished transactions, so an inactive one does not settle the entitlement. */
+const handleStorePurchase = async (
+  context: AppContext,
+  purchase: StorePurchase,
+): Promise<void> => {
+  const isPremium = await verifyPurchase(context, purchase);
+  if (!isPremium) await refreshEntitlement(context);
+};
+
 /** Keeps the entitlement current for the lifetime of the app. Resolves after the first refresh. */
 export const startEntitlementSync = async (
   context: AppContext,
@@ -36,7 +46,7 @@ export const startEntitlementSync = async (
     refreshEntitlement(context).catch(logUnexpectedError);
 
   billing.addPurchaseListener((purchase) =>
-    verifyPurchase(context, purchase).catch(logUnexpectedError),
+    handleStorePurchase(context, purchase).catch(logUnexpectedError),
   );
   system.addForegroundListener(throttle(runRefresh, FOREGROUND_THROTTLE_MS));
   system.addForegroundListener(recordClock);

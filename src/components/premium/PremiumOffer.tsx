@@ -13,6 +13,7 @@ import { SPACING } from "@/src/theme/metrics";
 
 import CheckoutPanel from "./CheckoutPanel";
 import FeatureList from "./FeatureList";
+import ReverificationBanner from "./ReverificationBanner";
 import SubscriptionTerms from "./SubscriptionTerms";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -32,13 +33,7 @@ const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
       <View style={styles.features}>
         <ScrollContent>
-          {status === "unverified" && (
-            <Banner
-              severity="warning"
-              icon="cloud-off"
-              message="Your subscription needs to be confirmed again. Go online, then use Restore."
-            />
-          )}
+          {status === "unverified" && <ReverificationBanner />}
           <AppText role="heading" variant="display">
             Learn from every line
           </AppText>
