@@ -13,7 +13,16 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsForMedia: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
