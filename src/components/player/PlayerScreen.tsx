@@ -1,9 +1,46 @@
 import type { ReactNode } from "react";
 
-import ScreenLayout from "../ui/ScreenLayout";
+import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useRecord } from "@/src/hooks/useRecords";
 
-const PlayerScreen = (): ReactNode => (
-  <ScreenLayout title="Player">{null}</ScreenLayout>
-);
+import PlayerView from "./PlayerView";
+import MediaFileGate from "../library/MediaFileGate";
+import Button from "../ui/Button";
+import ScreenLayout from "../ui/ScreenLayout";
+import StatusView from "../ui/StatusView";
+
+const PlayerScreen = ({
+  route,
+  navigation,
+}: ScreenProps<"Player">): ReactNode => {
+  const item = useRecord("mediaItems", route.params.mediaId);
+
+  if (!item) {
+    return (
+      <ScreenLayout title="Player">
+        <StatusView
+          icon="search-off"
+          title="This item is no longer in your library"
+        >
+          <Button
+            label="Go to Library"
+            onPress={() => navigation.popTo("Home", { screen: "Library" })}
+          />
+        </StatusView>
+      </ScreenLayout>
+    );
+  }
+
+  // The fields are passed separately because `item` changes whenever its position is saved.
+  return (
+    <MediaFileGate key={item.id} item={item}>
+      <PlayerView
+        mediaId={item.id}
+        title={item.title}
+        isVideoExpected={item.hasVideo}
+      />
+    </MediaFileGate>
+  );
+};
 
 export default PlayerScreen;

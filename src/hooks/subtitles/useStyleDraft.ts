@@ -10,7 +10,7 @@ export type StyleChangeHandler = (
 
 type Draft = { slot: TrackSlot; changes: Partial<SubtitleStyle> };
 
-type StyleDraft = {
+export type StyleDraft = {
   displayedStyles: TrackStyles;
   previewStyle: StyleChangeHandler;
   commitStyle: StyleChangeHandler;

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/src/theme/metrics";
+
+import IconButton from "../../ui/IconButton";
+import type { PlayerPartProps } from "../playerPartProps";
+import SeekBar from "./SeekBar";
+import StudySwitches from "./StudySwitches";
+import TransportControls from "./TransportControls";
+
+type Props = PlayerPartProps & { isCompact: boolean };
+
+/** The transport controls and the study switches share a row where the width allows. */
+const ControlPanel = ({
+  session,
+  mediaId,
+  tracks,
+  view,
+  isCompact,
+}: Props): ReactNode => (
+  <View style={[styles.panel, !isCompact && styles.spacious]}>
+    <View style={styles.seekRow}>
+      <SeekBar session={session} isCompact={isCompact} />
+      <IconButton
+        icon={view.isFullScreen ? "fullscreen-exit" : "fullscreen"}
+        label={view.isFullScreen ? "Exit full screen" : "Full screen"}
+        size={28}
+        onPress={view.toggleFullScreen}
+      />
+    </View>
+    <View style={styles.groups}>
+      <View style={styles.group}>
+        <TransportControls
+          session={session}
+          mediaId={mediaId}
+          hasLines={tracks.a !== null}
+          isListOpen={view.isListOpen}
+          onToggleList={view.toggleList}
+          onLock={() => view.setIsLocked(true)}
+        />
+      </View>
+      <View style={styles.group}>
+        <StudySwitches
+          mediaId={mediaId}
+          onOpenRepeatOptions={() => view.setSheetName("repeat")}
+        />
+      </View>
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: SPACING.sm },
+  spacious: { paddingBottom: SPACING.sm },
+  seekRow: { flexDirection: "row", alignItems: "flex-start" },
+  groups: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-around",
+    columnGap: SPACING.md,
+  },
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 350, maxWidth: 440 },
+});
+
+export default ControlPanel;

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
+import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
+
+import StudySwitch from "./StudySwitch";
+import AppIcon from "../../ui/AppIcon";
+import AppText from "../../ui/AppText";
+import Touchable from "../../ui/Touchable";
+
+type Props = { mediaId: string; onOpenRepeatOptions: () => void };
+
+const StudySwitches = ({ mediaId, onOpenRepeatOptions }: Props): ReactNode => {
+  const { repeatCount } = usePlayerPrefs(mediaId);
+  const { isLocked } = usePremiumGate("autoRepeat");
+  return (
+    <View style={styles.row}>
+      <StudySwitch mediaId={mediaId} mode="autoPause" label="Auto pause" />
+      <StudySwitch mediaId={mediaId} mode="autoSkip" label="Auto skip" />
+      <StudySwitch mediaId={mediaId} mode="autoRepeat" label="Auto repeat" />
+      {!isLocked && (
+        <Touchable
+          aria-label="Repeat options"
+          onPress={onOpenRepeatOptions}
+          style={styles.repeatOptions}
+        >
+          <AppText variant="label">×{repeatCount}</AppText>
+          <AppIcon name="expand-more" size={18} />
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  repeatOptions: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
+
+export default StudySwitches;

@@ -1,0 +1,47 @@
+import compact from "lodash/compact";
+import uniq from "lodash/uniq";
+import type { ReactNode } from "react";
+
+import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
+import type { MediaItem } from "@/src/data/mediaItem";
+import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+import { describeLanguage } from "@/src/domain/text/languages";
+import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
+import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
+
+import ChipGroup from "../../ui/ChipGroup";
+import TitledGroup from "../../ui/TitledGroup";
+
+const describeAudioTrack = (
+  { language, label }: MediaItem["audioTracks"][number],
+  index: number,
+): string => {
+  const languageName =
+    language === UNDETERMINED_LANGUAGE ? null : describeLanguage(language).name;
+  return (
+    uniq(compact([languageName, label])).join(" · ") || `Audio ${index + 1}`
+  );
+};
+
+type Props = { session: PlaybackSession; mediaId: string };
+
+const AudioTrackPicker = ({ session, mediaId }: Props): ReactNode => {
+  const audioTracks = usePlaybackState(session, (state) => state.audioTracks);
+  const { audioTrackIndex } = usePlayerPrefs(mediaId);
+  if (audioTracks.length < 2) return null;
+  return (
+    <TitledGroup title="Audio track">
+      <ChipGroup
+        label="Audio track"
+        options={audioTracks.map((track, index) => ({
+          value: index,
+          label: describeAudioTrack(track, index),
+        }))}
+        value={audioTrackIndex}
+        onChange={session.selectAudioTrack}
+      />
+    </TitledGroup>
+  );
+};
+
+export default AudioTrackPicker;

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+
+import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
+import type { PlayerPartProps } from "../playerPartProps";
+import RepeatSheet from "./RepeatSheet";
+import ShortcutsSheet from "./ShortcutsSheet";
+import SoundAndPictureSheet from "./SoundAndPictureSheet";
+
+const PlayerSheets = (props: PlayerPartProps): ReactNode => {
+  const { mediaId, view } = props;
+  const closeSheet = (): void => view.setSheetName(null);
+
+  switch (view.sheetName) {
+    case "subtitles":
+      return <SubtitleMenuSheet mediaId={mediaId} onClose={closeSheet} />;
+    case "repeat":
+      return <RepeatSheet mediaId={mediaId} onClose={closeSheet} />;
+    case "options":
+      return <SoundAndPictureSheet {...props} onClose={closeSheet} />;
+    case "shortcuts":
+      return <ShortcutsSheet onClose={closeSheet} />;
+    case null:
+      return null;
+  }
+};
+
+export default PlayerSheets;
