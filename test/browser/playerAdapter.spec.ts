@@ -39,7 +39,7 @@ test("200% volume has twice the amplitude of 100%", async ({ page }) => {
   await installOutputAnalyser(page);
   const ratio = await runInPage(
     page,
-    "cors/film.mp4",
+    "cors/tone.flac",
     async ({ player, waitForEvent }) => {
       const measureAmplitude = async (volume) => {
         player.setVolume(volume);

@@ -140,7 +140,7 @@ export const getAutoModeDelayMs = (
 
   const boundaryMs =
     context.autoSkip && state.positionMs < line.skipFromMs
-      ? line.skipFromMs
+      ? Math.min(line.skipFromMs, line.stopMs)
       : line.stopMs;
   const remainingMs =
     (boundaryMs - state.positionMs) / context.speed - elapsedMs;

@@ -19,7 +19,7 @@ type CueGroup = { cues: Cue[]; startMs: number; endMs: number };
 export type Line = CueGroup & {
   /** `endMs` plus line padding: where auto pause and auto repeat stop. */
   stopMs: number;
-  /** Auto skip jumps to `startMs` from this time on. Equal to `startMs` when the gap is played. */
+  /** Auto skip jumps to `startMs` from this time on. Infinity when the gap is played. */
   skipFromMs: number;
 };
 
@@ -73,7 +73,8 @@ export const buildLines = (
       blankStartsMs,
       (startMs) => startMs < gapStartMs,
     );
-    return Math.min(blankStartsMs[index] ?? Infinity, gapEndMs);
+    const blankStartMs = blankStartsMs[index] ?? Infinity;
+    return blankStartMs < gapEndMs ? blankStartMs : Infinity;
   };
 
   return groups.map(({ cues, startMs, endMs }, index) => ({
