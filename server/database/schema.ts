@@ -1,0 +1,94 @@
+import {
+  bigint,
+  boolean,
+  customType,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+  varchar,
+} from "drizzle-orm/pg-core";
+
+import type { CueContent } from "@/src/data/cue";
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+export const lessons = pgTable("lessons", {
+  id: text().primaryKey(),
+  collection: text().notNull(),
+  manifestIndex: integer().notNull(),
+  title: text().notNull(),
+  level: text().notNull(),
+  topic: text().notNull(),
+  language: text().notNull(),
+  durationMs: integer().notNull(),
+  /** An http(s) URL or the name of a row in `lesson_files`, as is `thumbnailRef`. */
+  mediaRef: text().notNull(),
+  thumbnailRef: text(),
+  licence: text().notNull(),
+  credit: text().notNull(),
+});
+
+export const lessonTracks = pgTable(
+  "lesson_tracks",
+  {
+    lessonId: text()
+      .notNull()
+      .references(() => lessons.id, { onDelete: "cascade" }),
+    language: text().notNull(),
+    isOriginal: boolean().notNull(),
+    cues: json().$type<CueContent[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lessonId, table.language] })],
+);
+
+export const lessonFiles = pgTable("lesson_files", {
+  /** The content's SHA-256 followed by the file's extension. */
+  name: text().primaryKey(),
+  byteLength: integer().notNull(),
+});
+
+export const lessonFileChunks = pgTable(
+  "lesson_file_chunks",
+  {
+    fileName: text()
+      .notNull()
+      .references(() => lessonFiles.name, { onDelete: "cascade" }),
+    chunkIndex: integer().notNull(),
+    bytes: bytea().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.fileName, table.chunkIndex] })],
+);
+
+export const subscriptions = pgTable("subscriptions", {
+  /** A SHA-256 of the store's identifier, because Google's identifier is the receipt itself. */
+  id: text().primaryKey(),
+  /** Null when the store last reported the subscription as inactive. */
+  expiresAt: timestamp({ withTimezone: true }),
+});
+
+export const subscriptionInstalls = pgTable(
+  "subscription_installs",
+  {
+    subscriptionId: text()
+      .notNull()
+      .references(() => subscriptions.id, { onDelete: "cascade" }),
+    installId: uuid().notNull(),
+    verifiedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.subscriptionId, table.installId] }),
+    index("subscription_installs_install_id_index").on(table.installId),
+  ],
+);
+
+/** rate-limiter-flexible requires these columns in this order. */
+export const rateLimits = pgTable("rate_limits", {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: "number" }),
+});

@@ -1,0 +1,143 @@
+import countBy from "lodash/countBy";
+import times from "lodash/times";
+import { randomUUID } from "node:crypto";
+
+import { executeSql, startBackend } from "@/test/support/server/backends";
+import {
+  createPremiumInstall,
+  createReceipt,
+  FUTURE_TIMESTAMP,
+  PAST_TIMESTAMP,
+  postJson,
+  postReceipt,
+  postTranslation,
+} from "@/test/support/server/requests";
+
+const ONE_INSTALL = { settings: { INSTALLS_PER_SUBSCRIPTION: "1" } };
+const AGE_VERIFICATIONS =
+  "update subscription_installs set verified_at = verified_at - interval '169 hours'";
+
+test("grants a reinstall that presents the same receipt", async () => {
+  const backend = await startBackend();
+  await createPremiumInstall(backend);
+
+  const { body } = await postReceipt(backend, createReceipt());
+
+  expect(body).toEqual({ premium: true, expiresAt: FUTURE_TIMESTAMP });
+});
+
+test("enforces the install limit for concurrent verifications", async () => {
+  const backend = await startBackend({
+    settings: { INSTALLS_PER_SUBSCRIPTION: "3" },
+  });
+
+  const responses = await Promise.all(
+    times(12, () => postReceipt(backend, createReceipt())),
+  );
+
+  expect(countBy(responses, "status")).toEqual({ 200: 3, 403: 9 });
+});
+
+test("re-verifies a registered install at the install limit", async () => {
+  const backend = await startBackend(ONE_INSTALL);
+  const installId = await createPremiumInstall(backend);
+
+  expect(
+    (await postReceipt(backend, createReceipt(), { installId })).status,
+  ).toBe(200);
+});
+
+test("stops counting an install 7 days after its last verification", async () => {
+  const backend = await startBackend(ONE_INSTALL);
+  await createPremiumInstall(backend);
+  await executeSql(backend.databaseUrl, AGE_VERIFICATIONS);
+
+  expect((await postReceipt(backend, createReceipt())).status).toBe(200);
+});
+
+test("ends an entitlement 7 days after its last verification", async () => {
+  const backend = await startBackend();
+  const installId = await createPremiumInstall(backend);
+  await executeSql(backend.databaseUrl, AGE_VERIFICATIONS);
+
+  expect((await postTranslation(backend, installId)).status).toBe(403);
+});
+
+test("ends an entitlement when its subscription expires", async () => {
+  const backend = await startBackend();
+  const installId = await createPremiumInstall(backend);
+  await executeSql(
+    backend.databaseUrl,
+    `update subscriptions set expires_at = '${PAST_TIMESTAMP}'`,
+  );
+
+  expect((await postTranslation(backend, installId)).status).toBe(403);
+});
+
+test("ends every install's entitlement when the store reports the subscription inactive", async () => {
+  const backend = await startBackend();
+  const installId = await createPremiumInstall(backend);
+
+  await postReceipt(backend, createReceipt({ expiresAt: PAST_TIMESTAMP }));
+
+  expect((await postTranslation(backend, installId)).status).toBe(403);
+});
+
+test("keeps an entitlement when the install also sends an older, expired purchase", async () => {
+  const backend = await startBackend();
+  const installId = await createPremiumInstall(backend);
+
+  await postReceipt(
+    backend,
+    createReceipt({ purchaseId: "older", expiresAt: PAST_TIMESTAMP }),
+    { installId },
+  );
+
+  expect((await postTranslation(backend, installId)).status).toBe(200);
+});
+
+test("keeps an entitlement during a store outage", async () => {
+  const verifyReceipt = jest
+    .fn()
+    .mockResolvedValueOnce({
+      storeId: "1",
+      expiresAt: new Date(FUTURE_TIMESTAMP),
+    })
+    .mockRejectedValue(new Error("Store outage"));
+  const backend = await startBackend({
+    receiptVerifiers: { apple: { verifyReceipt }, google: null },
+  });
+  const installId = await createPremiumInstall(backend);
+
+  expect(
+    (await postReceipt(backend, createReceipt(), { installId })).status,
+  ).toBe(503);
+  expect((await postTranslation(backend, installId)).status).toBe(200);
+});
+
+test("responds 503 when the store exceeds the timeout", async () => {
+  const backend = await startBackend({
+    settings: { STORE_TIMEOUT_MS: "20" },
+    receiptVerifiers: {
+      apple: { verifyReceipt: () => new Promise(() => {}) },
+      google: null,
+    },
+  });
+
+  expect((await postReceipt(backend, createReceipt())).status).toBe(503);
+});
+
+test.each([
+  ["an unknown store", randomUUID(), { store: "dev", receipt: "receipt" }],
+  ["an empty receipt", randomUUID(), { store: "apple", receipt: "" }],
+  ["a malformed install id", "install", { store: "apple", receipt: "receipt" }],
+])("responds 400 to %s", async (_name, installId, body) => {
+  const backend = await startBackend();
+
+  expect(
+    await postJson(`${backend.url}/entitlement/verify`, installId, body),
+  ).toMatchObject({
+    status: 400,
+    body: { message: expect.any(String) },
+  });
+});
