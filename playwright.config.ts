@@ -12,6 +12,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: getChromiumLaunchOptions(),

@@ -8,6 +8,7 @@ import type { Services } from "@/src/services/services";
 import { createCueStore, type CueStore } from "./cueStore";
 import { parseEntry, readEntries, writeEntries } from "./entries";
 import {
+  createRecordKey,
   DOCUMENT_KEY_PREFIX,
   type Entries,
   parseRecordKey,
@@ -32,6 +33,8 @@ export type Database = RecordReader & {
   /** The number of records that failed their schema when the database was opened. */
   invalidRecordCount: number;
   listRecords<Table extends TableName>(table: Table): TableRecord<Table>[];
+  /** Reads a record from storage again, ahead of a pending notification from another instance. */
+  reloadRecord(table: TableName, id: string): Promise<void>;
   loadCues(ownerId: string): Promise<Cue[]>;
   /** Returns undefined when the document is missing or fails `schema`. */
   loadDocument<Value>(
@@ -112,10 +115,12 @@ export const openDatabase = async ({
       await readEntries(keyValueStore, keys.filter(parseRecordKey)),
     );
   });
+  const reloadKeys = (keys: string[]): Promise<void> =>
+    queue.add(async () => {
+      publishEntries(await readEntries(keyValueStore, keys));
+    });
   instanceCoordinator.addChangedKeysListener((keys) => {
-    queue
-      .add(async () => publishEntries(await readEntries(keyValueStore, keys)))
-      .catch(console.error);
+    reloadKeys(keys).catch(console.error);
   });
 
   return {
@@ -124,6 +129,7 @@ export const openDatabase = async ({
     invalidRecordCount: await initialLoad,
     getRecord: (table, id) => records.getState()[table].get(id),
     listRecords: (table) => [...records.getState()[table].values()],
+    reloadRecord: (table, id) => reloadKeys([createRecordKey(table, id)]),
     loadCues: (ownerId) => queue.add(() => cueStore.loadCues(ownerId)),
 
     loadDocument: (name, schema) =>
