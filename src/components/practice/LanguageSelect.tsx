@@ -52,7 +52,7 @@ const LanguageSelect = ({ label, ...sheetProps }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  button: { justifyContent: "center", paddingVertical: SPACING.xs },
+  button: { justifyContent: "center", paddingRight: SPACING.xl },
   value: { flexDirection: "row", alignItems: "center", gap: 2 },
 });
 

@@ -32,15 +32,36 @@ const LessonFilters = ({ lessons, filter, onChange }: Props): ReactNode => {
 
   return (
     <View style={styles.filters}>
-      <View role="radiogroup" aria-label="Level" style={styles.levels}>
-        {["", ...PRACTICE_LEVELS].map((level) => (
-          <LevelChip
-            key={level}
-            level={level}
-            isSelected={level === filter.level}
-            onPress={() => onChange({ ...filter, level })}
-          />
-        ))}
+      <View style={styles.wrappingRow}>
+        <View style={styles.languages}>
+          {spokenTags.length > 1 && (
+            <LanguageSelect
+              label="Spoken in"
+              tags={spokenTags}
+              firstOption={ANY_LANGUAGE}
+              selectedTag={filter.sourceLang}
+              onSelect={(sourceLang) => onChange({ ...filter, sourceLang })}
+            />
+          )}
+          {translationTags.length > 1 && (
+            <LanguageSelect
+              label="My language"
+              tags={translationTags}
+              selectedTag={targetLanguage}
+              onSelect={(tag) => saveSettings({ translationLanguage: tag })}
+            />
+          )}
+        </View>
+        <View role="radiogroup" aria-label="Level" style={styles.levels}>
+          {["", ...PRACTICE_LEVELS].map((level) => (
+            <LevelChip
+              key={level}
+              level={level}
+              isSelected={level === filter.level}
+              onPress={() => onChange({ ...filter, level })}
+            />
+          ))}
+        </View>
       </View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View role="radiogroup" aria-label="Topic" style={styles.topics}>
@@ -54,47 +75,30 @@ const LessonFilters = ({ lessons, filter, onChange }: Props): ReactNode => {
           ))}
         </View>
       </ScrollView>
-      <View style={styles.languages}>
-        {spokenTags.length > 1 && (
-          <LanguageSelect
-            label="Spoken in"
-            tags={spokenTags}
-            firstOption={ANY_LANGUAGE}
-            selectedTag={filter.sourceLang}
-            onSelect={(sourceLang) => onChange({ ...filter, sourceLang })}
-          />
-        )}
-        {translationTags.length > 1 && (
-          <LanguageSelect
-            label="My language"
-            tags={translationTags}
-            selectedTag={targetLanguage}
-            onSelect={(tag) => saveSettings({ translationLanguage: tag })}
-          />
-        )}
-      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACING.sm },
+  filters: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  wrappingRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    rowGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  languages: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap" },
   levels: {
-    maxWidth: 520,
+    width: 420,
+    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
   },
   topics: {
     flexDirection: "row",
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
-  languages: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
   },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { PracticeVideo } from "@/src/data/apiContract";
 import { describeLanguage } from "@/src/domain/text/languages";
 import { useLevelColors } from "@/src/hooks/practice/useLevelColors";
-import { RADII, SPACING } from "@/src/theme/metrics";
+import { SPACING } from "@/src/theme/metrics";
 
 import LessonDetailsSheet from "./LessonDetailsSheet";
 import LessonPicture from "./LessonPicture";
@@ -45,13 +45,14 @@ const LessonTile = ({ lesson, isOpening, onPress }: Props): ReactNode => {
         onPress={() => setIsSheetOpen(true)}
         style={styles.creditButton}
       >
-        <AppText
-          variant="caption"
-          numberOfLines={1}
-          style={[styles.credit, textStyle]}
-        >
-          {lesson.licence} · {lesson.credit}
-        </AppText>
+        <View style={styles.credit}>
+          <AppText variant="caption" numberOfLines={1} style={textStyle}>
+            {lesson.credit}
+          </AppText>
+          <AppText variant="caption" numberOfLines={1} style={textStyle}>
+            {lesson.licence}
+          </AppText>
+        </View>
         <AppIcon name="info-outline" size={16} color="textSecondary" />
       </Touchable>
       {isSheetOpen && (
@@ -65,7 +66,7 @@ const LessonTile = ({ lesson, isOpening, onPress }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, borderRadius: RADII.card, overflow: "hidden" },
+  tile: { flexGrow: 1, overflow: "hidden" },
   playButton: { flexGrow: 1 },
   text: { gap: 2, padding: SPACING.md, paddingBottom: 0 },
   title: { fontWeight: "700" },
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   credit: { flex: 1 },
 });

@@ -9,13 +9,13 @@ import {
 import type { PremiumFeature } from "@/src/domain/premium/premiumFeatures";
 import { usePremiumStatus } from "@/src/hooks/premium/usePremiumStatus";
 import { useAppContext } from "@/src/hooks/useAppContext";
-import { SPACING } from "@/src/theme/metrics";
+import { RADII, SPACING, TOAST_SHADOW } from "@/src/theme/metrics";
 
 import CheckoutPanel from "./CheckoutPanel";
 import FeatureList from "./FeatureList";
+import PaywallHeader from "./PaywallHeader";
 import ReverificationBanner from "./ReverificationBanner";
 import SubscriptionTerms from "./SubscriptionTerms";
-import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Card from "../ui/Card";
 import ScrollContent from "../ui/ScrollContent";
@@ -34,9 +34,7 @@ const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
       <View style={styles.features}>
         <ScrollContent>
           {status === "unverified" && <ReverificationBanner />}
-          <AppText role="heading" variant="display">
-            Learn from every line
-          </AppText>
+          <PaywallHeader />
           <FeatureList requestedFeature={requestedFeature} />
           {store && <SubscriptionTerms store={store} />}
         </ScrollContent>
@@ -65,7 +63,13 @@ const styles = StyleSheet.create({
   container: { flex: 1, width: "100%", maxWidth: 960, alignSelf: "center" },
   landscapeContainer: { flexDirection: "row" },
   features: { flex: 1 },
-  bottomCheckout: { maxHeight: "60%", margin: SPACING.sm, marginTop: 0 },
+  bottomCheckout: {
+    maxHeight: "60%",
+    margin: SPACING.sm,
+    marginTop: 0,
+    borderRadius: RADII.sheet,
+    boxShadow: TOAST_SHADOW,
+  },
   sideCheckout: {
     width: "38%",
     maxHeight: "88%",
