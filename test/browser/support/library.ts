@@ -47,3 +47,26 @@ export const openItem = async (page: Page, title: string) => {
   await pressButton(getLibraryRows(page), title);
   await page.waitForURL(/\/watch\//);
 };
+
+/** An SRT file with one cue that lasts for the whole fixture film. */
+export const buildSubtitleFile = (name: string, text = "line") =>
+  buildFile(name, `1\n00:00:00,000 --> 00:01:30,000\n${text}\n`);
+
+/** Presses `option` in the menu of a library item or stream. */
+export const chooseItemOption = async (page: Page, title: string, option: string) => {
+  await pressButton(page, `Options for ${title}`);
+  await pressButton(page, option);
+};
+
+export const submitName = async (page: Page, name: string) => {
+  const field = page.getByRole("textbox", { name: "Name" });
+  await field.fill(name);
+  await field.press("Enter");
+};
+
+/** Lists a directory of the origin private file system. */
+export const listStoredFiles = (page: Page, directory: string) =>
+  page.evaluate(async (name) => {
+    const root = await navigator.storage.getDirectory();
+    return Array.fromAsync((await root.getDirectoryHandle(name, { create: true })).keys());
+  }, directory);
