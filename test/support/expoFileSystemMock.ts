@@ -9,7 +9,8 @@ export const Paths = { document: "", availableDiskSpace: Infinity };
 export const FileMode = { ReadOnly: "r", Append: "wa", Truncate: "wt" };
 
 /** In this mock both `file://` and `content://` are followed by an absolute path. */
-export const getLocalPath = (uri: string) => uri.replace(/^(file|content):\/\//, "");
+export const getLocalPath = (uri: string) =>
+  uri.replace(/^(file|content):\/\//, "");
 
 class Entry {
   uri: string;
@@ -17,7 +18,9 @@ class Entry {
   localPath: string;
 
   constructor(...segments: (string | Entry)[]) {
-    this.uri = segments.map((segment) => (typeof segment === "string" ? segment : segment.uri)).join("/");
+    this.uri = segments
+      .map((segment) => (typeof segment === "string" ? segment : segment.uri))
+      .join("/");
     this.localPath = getLocalPath(this.uri);
     this.name = path.basename(this.uri);
   }
@@ -49,24 +52,40 @@ export class File extends Entry {
   }
 
   async move(destination: File, { overwrite = false } = {}) {
-    if (destination.exists && !overwrite) throw new Error("Destination already exists");
+    if (destination.exists && !overwrite)
+      throw new Error("Destination already exists");
     fs.renameSync(this.localPath, destination.localPath);
   }
 
   /** As on iOS, no mode creates a missing file. */
   open(mode: string) {
-    const descriptor = fs.openSync(this.localPath, mode === FileMode.ReadOnly ? "r" : "r+");
+    const descriptor = fs.openSync(
+      this.localPath,
+      mode === FileMode.ReadOnly ? "r" : "r+",
+    );
     if (mode === FileMode.Truncate) fs.ftruncateSync(descriptor);
     return {
       offset: mode === FileMode.Append ? fs.fstatSync(descriptor).size : 0,
       readBytes(length: number) {
         const buffer = new Uint8Array(length);
-        const byteCount = fs.readSync(descriptor, buffer, 0, length, this.offset);
+        const byteCount = fs.readSync(
+          descriptor,
+          buffer,
+          0,
+          length,
+          this.offset,
+        );
         this.offset += byteCount;
         return buffer.subarray(0, byteCount);
       },
       writeBytes(bytes: Uint8Array) {
-        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+        this.offset += fs.writeSync(
+          descriptor,
+          bytes,
+          0,
+          bytes.length,
+          this.offset,
+        );
       },
       close: () => fs.closeSync(descriptor),
     };

@@ -22,7 +22,10 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     name: "getFileSize distinguishes an empty file from a missing one",
     async run(files) {
       await files.writeFile("app://clips/a", new Uint8Array());
-      return [await files.getFileSize("app://clips/a"), await files.getFileSize("app://clips/b")];
+      return [
+        await files.getFileSize("app://clips/a"),
+        await files.getFileSize("app://clips/b"),
+      ];
     },
     expected: [0, null],
   },
@@ -31,7 +34,10 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     async run(files) {
       await files.writeFile("app://clips/a", Uint8Array.of(1, 2, 3, 4));
       const reader = await files.openReader("app://clips/a");
-      const chunks = await Promise.all([reader.readBytes(2, 2), reader.readBytes(0, 1)]);
+      const chunks = await Promise.all([
+        reader.readBytes(2, 2),
+        reader.readBytes(0, 1),
+      ]);
       reader.close();
       return chunks.map((chunk) => [...chunk]);
     },
@@ -42,7 +48,10 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     async run(files) {
       await files.writeFile("app://clips/a", Uint8Array.of(1, 2, 3));
       const reader = await files.openReader("app://clips/a");
-      const chunks = [await reader.readBytes(2, 8), await reader.readBytes(7, 8)];
+      const chunks = [
+        await reader.readBytes(2, 8),
+        await reader.readBytes(7, 8),
+      ];
       reader.close();
       return chunks.map((chunk) => [...chunk]);
     },
@@ -50,7 +59,8 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
   },
   {
     name: "openReader rejects for a missing file",
-    run: async (files) => (await Promise.allSettled([files.openReader("app://clips/a")]))[0].status,
+    run: async (files) =>
+      (await Promise.allSettled([files.openReader("app://clips/a")]))[0].status,
     expected: "rejected",
   },
   {
@@ -68,7 +78,9 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     name: "an appending writer creates the file and then extends it",
     async run(files) {
       for (const byte of [1, 2]) {
-        const writer = await files.openWriter("app://clips/a", { append: true });
+        const writer = await files.openWriter("app://clips/a", {
+          append: true,
+        });
         await writer.writeBytes(Uint8Array.of(byte));
         await writer.close();
       }
@@ -81,7 +93,10 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     async run(files) {
       await files.writeFile("app://clips/a", new Uint8Array(5_000_000));
       await files.copyFile("app://clips/a", "app://media/b");
-      return [await files.getFileSize("app://clips/a"), await files.getFileSize("app://media/b")];
+      return [
+        await files.getFileSize("app://clips/a"),
+        await files.getFileSize("app://media/b"),
+      ];
     },
     expected: [5_000_000, 5_000_000],
   },
@@ -90,7 +105,9 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     async run(files) {
       const fractions: number[] = [];
       await files.writeFile("app://clips/a", Uint8Array.of(1));
-      await files.copyFile("app://clips/a", "app://media/b", { onProgress: (fraction) => fractions.push(fraction) });
+      await files.copyFile("app://clips/a", "app://media/b", {
+        onProgress: (fraction) => fractions.push(fraction),
+      });
       return fractions.pop();
     },
     expected: 1,
@@ -102,7 +119,9 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
       controller.abort();
       await files.writeFile("app://clips/a", Uint8Array.of(1));
       const errorName = await files
-        .copyFile("app://clips/a", "app://media/b", { signal: controller.signal })
+        .copyFile("app://clips/a", "app://media/b", {
+          signal: controller.signal,
+        })
         .catch((error) => error.name);
       return [errorName, await files.listFiles("media")];
     },
@@ -114,7 +133,10 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
       await files.writeFile("app://clips/a", Uint8Array.of(1));
       await files.writeFile("app://media/b", Uint8Array.of(2, 2));
       await files.moveFile("app://clips/a", "app://media/b");
-      return [await files.getFileSize("app://clips/a"), [...(await files.readFile("app://media/b"))]];
+      return [
+        await files.getFileSize("app://clips/a"),
+        [...(await files.readFile("app://media/b"))],
+      ];
     },
     expected: [null, [1]],
   },
@@ -131,7 +153,8 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
   },
   {
     name: "deleteFile rejects a URI outside the app's storage",
-    run: (files) => files.deleteFile("content://documents/1").catch((error) => error.message),
+    run: (files) =>
+      files.deleteFile("content://documents/1").catch((error) => error.message),
     expected: 'uri must start with "app://", received "content://documents/1"',
   },
   {

@@ -10,10 +10,13 @@ import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 import { createPhoneFilePicker } from "./createPhoneFilePicker";
 
 jest.mock("expo-document-picker");
-jest.mock("expo-file-system", () => jest.requireActual("@/test/support/expoFileSystemMock"));
+jest.mock("expo-file-system", () =>
+  jest.requireActual("@/test/support/expoFileSystemMock"),
+);
 jest.mock("@/modules/document-access/documentAccess");
 
-const CONTENT_URI = "content://com.android.providers.media.documents/document/video%3A42";
+const CONTENT_URI =
+  "content://com.android.providers.media.documents/document/video%3A42";
 
 const picker = createPhoneFilePicker();
 const persistedUris = new Set<string>();
@@ -24,7 +27,12 @@ const documentAccess = {
 };
 
 const pickUri = async (uri: string) => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri, name: "Ep 2.mkv", size: 7 }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, name: "Ep 2.mkv", size: 7 }],
+    });
   return (await picker.pickMediaFiles())[0];
 };
 
@@ -34,30 +42,46 @@ beforeEach(() => {
 });
 
 test("a content URI is persistent and has its display name", async () => {
-  expect(await pickUri(CONTENT_URI)).toEqual({ uri: CONTENT_URI, name: "Ep 2.mkv", sizeBytes: 7, isPersistent: true });
+  expect(await pickUri(CONTENT_URI)).toEqual({
+    uri: CONTENT_URI,
+    name: "Ep 2.mkv",
+    sizeBytes: 7,
+    isPersistent: true,
+  });
 });
 
 test("a temporary copy is not persistent", async () => {
-  expect((await pickUri("file:///tmp/Inbox/Ep%202.mkv")).isPersistent).toBe(false);
+  expect((await pickUri("file:///tmp/Inbox/Ep%202.mkv")).isPersistent).toBe(
+    false,
+  );
 });
 
 test("a document whose provider refuses a persistent permission is not persistent", async () => {
-  documentAccess.persistPermission.mockRejectedValueOnce(new Error("No persistable permission grants found"));
+  documentAccess.persistPermission.mockRejectedValueOnce(
+    new Error("No persistable permission grants found"),
+  );
   expect((await pickUri(CONTENT_URI)).isPersistent).toBe(false);
 });
 
 test("no permission is persisted beyond Android's limit, which would revoke an older one", async () => {
-  for (let index = 0; index < 512; index++) persistedUris.add(`content://documents/${index}`);
+  for (let index = 0; index < 512; index++)
+    persistedUris.add(`content://documents/${index}`);
   expect((await pickUri(CONTENT_URI)).isPersistent).toBe(false);
 });
 
 test("cancelling returns no files", async () => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: true, assets: null });
   expect(await picker.pickMediaFiles()).toEqual([]);
 });
 
 test("a SecurityException rejects with StoragePermissionError", async () => {
-  jest.mocked(getDocumentAsync).mockRejectedValue(new Error("java.lang.SecurityException: Permission Denial"));
+  jest
+    .mocked(getDocumentAsync)
+    .mockRejectedValue(
+      new Error("java.lang.SecurityException: Permission Denial"),
+    );
   await expect(picker.pickMediaFiles()).rejects.toThrow(StoragePermissionError);
 });
 

@@ -10,7 +10,9 @@ import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 
 import { createPhoneFileStore } from "./createPhoneFileStore";
 
-jest.mock("expo-file-system", () => jest.requireActual("@/test/support/expoFileSystemMock"));
+jest.mock("expo-file-system", () =>
+  jest.requireActual("@/test/support/expoFileSystemMock"),
+);
 jest.mock("@/modules/document-access/documentAccess");
 
 const files = createPhoneFileStore();
@@ -28,7 +30,10 @@ beforeEach(() => {
     openDocument: async (uri) => fs.openSync(getLocalPath(uri), "r"),
     async readDocument(descriptor, offset, length) {
       const buffer = new Uint8Array(length);
-      return buffer.subarray(0, fs.readSync(descriptor, buffer, 0, length, offset));
+      return buffer.subarray(
+        0,
+        fs.readSync(descriptor, buffer, 0, length, offset),
+      );
     },
     closeDocument: fs.closeSync,
   });
@@ -52,12 +57,16 @@ test("importFile stores the picked file's bytes", async () => {
 test("importFile moves iOS's temporary copy and keeps Android's original", async () => {
   const pickedUri = createPickedFile();
   await files.importFile(pickedUri, "app://media/a.mp4");
-  expect(await files.getFileSize(pickedUri)).toBe(Platform.select({ ios: null, android: 3 }));
+  expect(await files.getFileSize(pickedUri)).toBe(
+    Platform.select({ ios: null, android: 3 }),
+  );
 });
 
 test("a copy that does not fit rejects with StorageFullError", async () => {
   Paths.availableDiskSpace = 2;
-  await expect(files.copyFile(createPickedFile(), "app://media/a.mp4")).rejects.toThrow(StorageFullError);
+  await expect(
+    files.copyFile(createPickedFile(), "app://media/a.mp4"),
+  ).rejects.toThrow(StorageFullError);
 });
 
 test("cancelling during a copy deletes the partial file", async () => {

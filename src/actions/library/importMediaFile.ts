@@ -15,6 +15,7 @@ import {
 } from "./importSubtitleFiles";
 import { replaceMediaFile } from "./locateMediaFile";
 import { deletePrivateFiles, persistMediaFile } from "./mediaFiles";
+import { readEmbeddedTracks } from "./readEmbeddedTracks";
 import { prepareMedia } from "../media/prepareMedia";
 
 /** Commits the item and all its tracks in one transaction, or leaves nothing. */
@@ -46,12 +47,18 @@ const createMediaItem = async (
       addedAt,
     };
     createdUris = listItemFileUris(item);
-    const tracks = await readSubtitleFiles(
-      context,
-      batch,
-      subtitleFiles,
-      item.durationMs,
-    );
+    const tracks = [
+      ...(await readSubtitleFiles(
+        context,
+        batch,
+        subtitleFiles,
+        item.durationMs,
+      )),
+      ...(await readEmbeddedTracks(context, batch, {
+        uri,
+        fileName: file.name,
+      })),
+    ];
     throwIfCancelled(controls.signal);
     await context.database.runTransaction((transaction) => {
       transaction.putRecord("mediaItems", id, item);
@@ -70,14 +77,12 @@ export const importMediaFile = async (
   file: PickedFile,
   subtitleFiles: readonly PickedFile[],
 ): Promise<void> => {
-  const existingItem = context.database
-    .listRecords("mediaItems")
-    .find((item) =>
-      isEqual(item.originalFile, {
-        name: file.name,
-        sizeBytes: file.sizeBytes,
-      }),
-    );
+  const existingItem = context.database.listRecords("mediaItems").find((item) =>
+    isEqual(item.originalFile, {
+      name: file.name,
+      sizeBytes: file.sizeBytes,
+    }),
+  );
   if (!existingItem)
     return createMediaItem(context, batch, file, subtitleFiles);
 

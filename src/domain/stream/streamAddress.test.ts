@@ -1,11 +1,18 @@
 import fc from "fast-check";
 
-import { createStreamTitle, formatStreamUrl, parseStreamAddress } from "./streamAddress";
+import {
+  createStreamTitle,
+  formatStreamUrl,
+  parseStreamAddress,
+} from "./streamAddress";
 
 test.each([
   ["  https://media.example/a.mp4\n", "https://media.example/a.mp4"],
   ["HTTP://Media.Example:80/My Film.mp4", "http://media.example/My%20Film.mp4"],
-  ["https://media.example/a.m3u8?token=A%2Fb#top", "https://media.example/a.m3u8?token=A%2Fb"],
+  [
+    "https://media.example/a.m3u8?token=A%2Fb#top",
+    "https://media.example/a.m3u8?token=A%2Fb",
+  ],
   ["http://[::1]:8000/a", "http://[::1]:8000/a"],
 ])("accepts %j", (address, expected) => {
   expect(parseStreamAddress(address)).toBe(expected);
@@ -29,7 +36,9 @@ test.each([
 });
 
 test("rejects an address over 8,192 characters", () => {
-  expect(parseStreamAddress(`https://media.example/${"a".repeat(8192)}`)).toBeNull();
+  expect(
+    parseStreamAddress(`https://media.example/${"a".repeat(8192)}`),
+  ).toBeNull();
 });
 
 test.each([
@@ -44,11 +53,17 @@ test.each([
 test("every accepted address has a title", () => {
   fc.assert(
     fc.property(fc.string(), (pathText) => {
-      expect(createStreamTitle(parseStreamAddress(`https://media.example/${pathText}`))).not.toBe("");
+      expect(
+        createStreamTitle(
+          parseStreamAddress(`https://media.example/${pathText}`),
+        ),
+      ).not.toBe("");
     }),
   );
 });
 
 test("the displayed address omits credentials and the query", () => {
-  expect(formatStreamUrl("https://user:secret@media.example/a.mp4?token=1")).toBe("media.example/a.mp4");
+  expect(
+    formatStreamUrl("https://user:secret@media.example/a.mp4?token=1"),
+  ).toBe("media.example/a.mp4");
 });

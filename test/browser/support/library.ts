@@ -53,7 +53,11 @@ export const buildSubtitleFile = (name: string, text = "line") =>
   buildFile(name, `1\n00:00:00,000 --> 00:01:30,000\n${text}\n`);
 
 /** Presses `option` in the menu of a library item or stream. */
-export const chooseItemOption = async (page: Page, title: string, option: string) => {
+export const chooseItemOption = async (
+  page: Page,
+  title: string,
+  option: string,
+) => {
   await pressButton(page, `Options for ${title}`);
   await pressButton(page, option);
 };
@@ -68,5 +72,7 @@ export const submitName = async (page: Page, name: string) => {
 export const listStoredFiles = (page: Page, directory: string) =>
   page.evaluate(async (name) => {
     const root = await navigator.storage.getDirectory();
-    return Array.fromAsync((await root.getDirectoryHandle(name, { create: true })).keys());
+    return Array.fromAsync(
+      (await root.getDirectoryHandle(name, { create: true })).keys(),
+    );
   }, directory);
