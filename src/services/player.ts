@@ -24,7 +24,7 @@ export type MediaInfo = {
 
 export type PlayerEvent =
   | TransportEvent
-  /** Emitted when the source is ready for commands, and again whenever `info` changes. */
+  /** Emitted when the source is ready for commands, and again whenever `info` may have changed. */
   | { type: "loaded"; info: MediaInfo }
   | { type: "bufferingChanged"; isBuffering: boolean }
   /** `isDecodeError` is true when the data is known to have arrived. */

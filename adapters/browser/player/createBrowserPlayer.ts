@@ -1,5 +1,3 @@
-import isEqual from "lodash/isEqual";
-
 import type {
   MediaInfo,
   Player,
@@ -56,10 +54,8 @@ export const createBrowserPlayer = (): Player => {
 
   const reportMediaInfo = (): void => {
     if (element.readyState === element.HAVE_NOTHING) return;
-    const info = readMediaInfo(element);
-    if (isEqual(info, reportedInfo)) return;
-    reportedInfo = info;
-    emitEvent({ type: "loaded", info });
+    reportedInfo = readMediaInfo(element);
+    emitEvent({ type: "loaded", info: reportedInfo });
   };
 
   const reportBuffering = (): void =>

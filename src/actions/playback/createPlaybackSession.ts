@@ -12,6 +12,7 @@ import {
 import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
+import { prepareAudioTrack } from "../media/prepareAudioTrack";
 import { showError } from "../toasts";
 import { updatePlayerPrefs } from "../updatePreferences";
 import {
@@ -124,6 +125,19 @@ export const createPlaybackSession = (
     });
   };
 
+  const openMedia = (): void => loadMedia(resumePoint?.isPlaying ?? true);
+
+  const selectAudioTrack = async (audioTrackIndex: number): Promise<void> => {
+    const item = getItem();
+    const needsCopy = item && playback?.canSelectAudioTrack === false;
+    // The current track keeps playing while the copy is made.
+    if (needsCopy) await prepareAudioTrack(context, item, audioTrackIndex);
+    await updatePlayerPrefs(context, mediaId, { audioTrackIndex });
+    if (!needsCopy || !playback) return;
+    closeMedia();
+    openMedia();
+  };
+
   /** A screen on top of the Player, such as Cast, may have stored another position. */
   const adoptStoredPosition = (): void => {
     const positionMs = getItem()?.lastPositionMs;
@@ -140,7 +154,7 @@ export const createPlaybackSession = (
     seekTo,
     getPositionMs,
     closeMedia,
-    openMedia: () => loadMedia(resumePoint?.isPlaying ?? true),
+    openMedia,
     togglePlayback: () => (store.getState().isPlaying ? pause() : play()),
     seekBy: (deltaMs) => seekTo(getPositionMs() + deltaMs),
     stepLine: (step) => getReadyPlayback()?.driver.stepLine(step),
@@ -148,10 +162,7 @@ export const createPlaybackSession = (
       applyVolume(volume);
       saveVolumeBoost();
     },
-    selectAudioTrack: (audioTrackIndex) =>
-      updatePlayerPrefs(context, mediaId, { audioTrackIndex }).catch(
-        reportError,
-      ),
+    selectAudioTrack: (index) => selectAudioTrack(index).catch(reportError),
     retryLoad() {
       closeMedia();
       loadMedia(true);

@@ -11,6 +11,7 @@ import {
   createPlaybackStore,
   type PlaybackStore,
 } from "@/src/storage/playbackStore";
+import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
 import { showError, showToast } from "../toasts";
@@ -72,6 +73,10 @@ export const createRangePreview = (
     if (!item) return handleError("missingFile");
     const player = openPlayer(context, item, {
       onLoaded(info) {
+        if (store.getState().status === "loading")
+          player.selectAudioTrack?.(
+            getPlayerPrefs(context.database, mediaId).audioTrackIndex,
+          );
         driver.updateOptions({
           durationMs: info.durationMs,
           isSeekable: info.isSeekable,

@@ -78,7 +78,7 @@ export const openPlayback = (
     transport: player,
     clock: SYSTEM_CLOCK,
     onViewChange(view) {
-      // Until then the position is 0, which must not replace the saved one.
+      // Before the initial seek the position is 0, which must not replace the saved one.
       if (!isReady) return;
       store.setState(view);
       progressSaver.handleViewChange(view);

@@ -1,16 +1,20 @@
+import isEqual from "lodash/isEqual";
+
 import type { MediaItem } from "@/src/data/mediaItem";
 import { getPlayableUri } from "@/src/domain/media/playableUri";
 import type { TransportEvent } from "@/src/domain/playback/machineState";
 import type { PlaybackErrorKind } from "@/src/domain/playback/playbackError";
-import type { FileStore } from "@/src/services/fileStore";
 import type {
   MediaInfo,
   Player,
   PlayerEvent,
   PlayerSource,
 } from "@/src/services/player";
+import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
+import { prepareAudioTrack } from "../media/prepareAudioTrack";
+import { showError } from "../toasts";
 
 /** A stream that loads or buffers for this long is reported as unreachable. */
 const STREAM_TIMEOUT_MS = 15_000;
@@ -24,11 +28,29 @@ type PlayerListeners = {
 
 const isStreamUri = (uri: string): boolean => /^https?:/i.test(uri);
 
-const resolveSource = async (
-  files: FileStore,
+/** A player that cannot switch audio tracks plays a copy that starts with the preferred one. */
+const prepareUri = async (
+  context: AppContext,
   item: MediaItem,
+  player: Player,
+): Promise<string> => {
+  if (player.selectAudioTrack) return getPlayableUri(item);
+  const { audioTrackIndex } = getPlayerPrefs(context.database, item.id);
+  try {
+    return await prepareAudioTrack(context, item, audioTrackIndex);
+  } catch (error) {
+    showError(context, error);
+    return getPlayableUri(item);
+  }
+};
+
+const resolveSource = async (
+  context: AppContext,
+  item: MediaItem,
+  player: Player,
 ): Promise<PlayerSource> => {
-  const uri = getPlayableUri(item);
+  const { files } = context.services;
+  const uri = await prepareUri(context, item, player);
   if (!isStreamUri(uri) && (await files.getFileSize(uri)) === null)
     throw new Error(`No file exists at uri "${uri}"`);
   return {
@@ -43,20 +65,20 @@ const resolveSource = async (
 
 /** Creates a player that loads `item`, and classifies its failures. No listener is called after `release`. */
 export const openPlayer = (
-  { services }: AppContext,
+  context: AppContext,
   item: MediaItem,
   listeners: PlayerListeners,
 ): Player => {
-  const player = services.createPlayer();
+  const player = context.services.createPlayer();
   const isStream = isStreamUri(getPlayableUri(item));
   let isReleased = false;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  let isLoaded = false;
+  let mediaInfo: MediaInfo | undefined;
   let isBuffering = false;
 
   const restartTimeout = (): void => {
     clearTimeout(timeoutId);
-    if (!isStream || (isLoaded && !isBuffering)) return;
+    if (!isStream || (mediaInfo && !isBuffering)) return;
     timeoutId = setTimeout(
       () => listeners.onError("unreachable"),
       STREAM_TIMEOUT_MS,
@@ -66,7 +88,8 @@ export const openPlayer = (
   const handleEvent = (event: PlayerEvent): void => {
     switch (event.type) {
       case "loaded":
-        isLoaded = true;
+        if (isEqual(event.info, mediaInfo)) return;
+        mediaInfo = event.info;
         restartTimeout();
         return listeners.onLoaded(event.info);
       case "bufferingChanged":
@@ -84,7 +107,7 @@ export const openPlayer = (
   };
 
   restartTimeout();
-  resolveSource(services.files, item).then(
+  resolveSource(context, item, player).then(
     (source) => {
       if (!isReleased) player.loadSource(source, handleEvent);
     },
