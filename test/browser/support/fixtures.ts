@@ -3,6 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import {
   startTemporaryBackend,
   type TemporaryBackend,
+  type TemporaryBackendOptions,
 } from "@/dev/server/startTemporaryBackend";
 
 const WEB_DIRECTORIES = { release: "dist/web", test: "test/app/dist" };
@@ -10,6 +11,7 @@ const WEB_DIRECTORIES = { release: "dist/web", test: "test/app/dist" };
 type TestOptions = { standIns: string[] };
 type WorkerFixtures = {
   entry: keyof typeof WEB_DIRECTORIES;
+  backendOptions: TemporaryBackendOptions;
   backend: TemporaryBackend;
 };
 
@@ -19,12 +21,14 @@ type WorkerFixtures = {
  */
 export const test = base.extend<TestOptions, WorkerFixtures>({
   entry: ["test", { option: true, scope: "worker" }],
+  backendOptions: [{}, { option: true, scope: "worker" }],
   standIns: [[], { option: true }],
 
   backend: [
-    async ({ entry }, provideFixture) => {
+    async ({ entry, backendOptions }, provideFixture) => {
       const backend = await startTemporaryBackend({
         webDirectory: WEB_DIRECTORIES[entry],
+        ...backendOptions,
       });
       await provideFixture(backend);
       await backend.stop();
