@@ -82,16 +82,19 @@ const AccessibleSlider = ({
       onKeyDown={handleKeyDown}
     >
       <View aria-hidden>
+        {/* The range is shifted to start at 0 because Slider treats a value of 0 as unset. */}
         <Slider
-          value={value}
-          minimumValue={range.minimum}
-          maximumValue={range.maximum}
+          value={value - range.minimum}
+          minimumValue={0}
+          maximumValue={range.maximum - range.minimum}
           step={range.step}
           disabled={disabled}
           tapToSeek
-          onValueChange={(newValue) => onDrag?.(snapToRange(newValue, range))}
-          onSlidingComplete={(newValue) =>
-            onChange(snapToRange(newValue, range))
+          onValueChange={(distance) =>
+            onDrag?.(snapToRange(range.minimum + distance, range))
+          }
+          onSlidingComplete={(distance) =>
+            onChange(snapToRange(range.minimum + distance, range))
           }
           minimumTrackTintColor={palette.brand}
           maximumTrackTintColor={palette.outline}
