@@ -22,6 +22,8 @@ export const createTabCoordinator = (): InstanceCoordinator => {
     },
     runWithWriteLock: (operation) =>
       navigator.locks.request(WRITE_LOCK, operation),
+    runWithLock: (name, operation) =>
+      navigator.locks.request(`cuewren/${name}`, operation),
     broadcastChangedKeys: (keys) => channel.postMessage(keys),
     addChangedKeysListener: (listener) =>
       channel.addEventListener("message", (event: MessageEvent<string[]>) =>

@@ -15,8 +15,10 @@ import { useRecord } from "./useRecords";
 /** `ownerId` is the id of a track, or of a generation job, which has no track record yet. */
 const useLoadedTrack = (ownerId: string | null): LoadedTrack | null => {
   const track = useRecord("tracks", ownerId);
+  const job = useRecord("generationJobs", ownerId);
   const cues = useCues(ownerId);
-  const language = track?.language ?? UNDETERMINED_LANGUAGE;
+  const language =
+    track?.language ?? job?.recognizedLanguage ?? UNDETERMINED_LANGUAGE;
   const offsetMs = track?.offsetMs ?? 0;
   return useMemo(
     () => (ownerId && cues ? { id: ownerId, language, offsetMs, cues } : null),

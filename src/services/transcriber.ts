@@ -1,16 +1,9 @@
 import type { CueContent } from "@/src/data/cue";
 import type { SpeechModel } from "@/src/data/speechModel";
+import type { TranscribedWindow } from "@/src/domain/speech/transcribeAudio";
 
-export type TranscriptionCheckpoint = {
-  /** The cues recognised since the previous checkpoint. */
-  cues: CueContent[];
-  /** A run with this `startMs` continues with the next cue. */
-  positionMs: number;
-  /** The chosen or detected BCP 47 tag; "auto" until speech has been recognised. */
-  language: string;
-  /** From 0 to 1. */
-  progress: number;
-};
+/** `cues` are those recognised since the previous checkpoint. `progress` is from 0 to 1. */
+export type TranscriptionCheckpoint = TranscribedWindow & { progress: number };
 
 export type TranscriptionOptions = {
   audioTrackIndex?: number;

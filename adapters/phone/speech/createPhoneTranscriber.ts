@@ -1,7 +1,11 @@
-import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
-import type { Services } from "@/src/services/services";
+import {
+  createTranscriber,
+  type TranscriberDependencies,
+} from "@/adapters/common/speech/createTranscriber";
 import type { Transcriber } from "@/src/services/transcriber";
 
+import { openPhoneEngine } from "./openPhoneEngine";
+
 export const createPhoneTranscriber = (
-  _dependencies: AdapterDependencies & Pick<Services, "media" | "speechModels">,
-): Transcriber => ({}) as Transcriber;
+  dependencies: TranscriberDependencies,
+): Transcriber => createTranscriber(dependencies, openPhoneEngine);

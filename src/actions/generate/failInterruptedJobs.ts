@@ -1,14 +1,40 @@
-import type { AppContext } from "../appContext";
+import { isJobActive } from "@/src/domain/speech/jobState";
 
-/** Marks the generation jobs that were active when the app was killed as failed. */
-export const failInterruptedJobs = ({ database }: AppContext): Promise<void> =>
-  database.runTransaction((transaction) => {
-    for (const job of database.listRecords("generationJobs")) {
-      if (["queued", "downloadingModel", "running"].includes(job.state)) {
-        transaction.updateRecord("generationJobs", job.id, {
-          state: "failed",
-          error: "Cuewren was closed before it finished",
-        });
-      }
-    }
+import type { AppContext } from "../appContext";
+import { showError } from "../toasts";
+import { failJob, getJobKey } from "./jobRecords";
+
+/**
+ * Marks jobs as failed when their app instance was killed, at start-up and from then on. An instance
+ * holds a job's lock while the job is active, so a job that is still active when its lock becomes
+ * free has lost its instance. Resolves when the jobs that are active now have ended.
+ */
+export const failInterruptedJobs = (context: AppContext): Promise<void> => {
+  const { database, services } = context;
+  const watchedJobIds = new Set<string>();
+
+  const watchJob = (jobId: string): Promise<void> => {
+    watchedJobIds.add(jobId);
+    return services.instanceCoordinator.runWithLock(
+      getJobKey(jobId),
+      async () => {
+        // The lock can arrive before the other instance's notification of its last write.
+        await database.reloadRecord("generationJobs", jobId);
+        await failJob(context, jobId, "Cuewren was closed before it finished.");
+        watchedJobIds.delete(jobId);
+      },
+    );
+  };
+
+  const watchActiveJobs = async (): Promise<void> => {
+    const unwatchedJobs = database
+      .listRecords("generationJobs")
+      .filter((job) => isJobActive(job) && !watchedJobIds.has(job.id));
+    await Promise.all(unwatchedJobs.map((job) => watchJob(job.id)));
+  };
+
+  database.records.subscribe(() => {
+    watchActiveJobs().catch((error: unknown) => showError(context, error));
   });
+  return watchActiveJobs();
+};

@@ -1,9 +1,58 @@
 import type { ReactNode } from "react";
 
-import ScreenLayout from "../ui/ScreenLayout";
+import { isJobActive } from "@/src/domain/speech/jobState";
+import { useGenerationJob } from "@/src/hooks/generate/useGenerationJob";
+import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useRecord } from "@/src/hooks/useRecords";
 
-const GenerateScreen = (): ReactNode => (
-  <ScreenLayout title="Generate">{null}</ScreenLayout>
-);
+import GenerateForm from "./GenerateForm";
+import JobOutcome from "./JobOutcome";
+import JobProgress from "./JobProgress";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import ScreenLayout from "../ui/ScreenLayout";
+import ScrollContent from "../ui/ScrollContent";
+import StatusView from "../ui/StatusView";
+
+const GenerateScreen = ({
+  navigation,
+  route,
+}: ScreenProps<"Generate">): ReactNode => {
+  const { mediaId } = route.params;
+  const item = useRecord("mediaItems", mediaId);
+  const job = useGenerationJob(mediaId);
+  const isActive = isJobActive(job);
+  const openPlayer = (): void => navigation.popTo("Player", { mediaId });
+
+  if (!item) {
+    return (
+      <ScreenLayout title="Generate subtitles">
+        <StatusView
+          icon="search-off"
+          title="This item is no longer in your library"
+        >
+          <Button
+            label="Go to Library"
+            onPress={() => navigation.popTo("Home")}
+          />
+        </StatusView>
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout title="Generate subtitles">
+      {/* The key resets the scroll position when the form and the progress replace each other. */}
+      <ScrollContent key={isActive ? "progress" : "form"}>
+        <AppText variant="heading" numberOfLines={2}>
+          {item.title}
+        </AppText>
+        {job && isActive && <JobProgress job={job} onWatch={openPlayer} />}
+        {job && !isActive && <JobOutcome job={job} onWatch={openPlayer} />}
+        {!isActive && <GenerateForm item={item} previousJob={job} />}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
 
 export default GenerateScreen;
