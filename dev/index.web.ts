@@ -1,4 +1,5 @@
 import { createBrowserServices } from "@/adapters/browser/createBrowserServices";
+import { registerServiceWorker } from "@/adapters/browser/registerServiceWorker";
 import { registerApp } from "@/app/registerApp";
 
 import { BACKEND_PORT } from "./ports";
@@ -9,3 +10,4 @@ const services = createBrowserServices(
 );
 
 registerApp({ ...services, billing: createFakeBilling(services) });
+registerServiceWorker();
