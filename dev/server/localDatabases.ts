@@ -6,14 +6,16 @@ import { DatabaseError } from "pg";
 
 export type TemporaryDatabase = { url: string; drop(): Promise<void> };
 
+const DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/cuewren_dev";
 const MAINTENANCE_DATABASE = "postgres";
 const MISSING_DATABASE_CODE = "3D000";
 
 /** Returns `DATABASE_URL`, or the dev database on the local PostgreSQL server. */
 export const getDevDatabaseUrl = (): string => {
-  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
-  const user = process.env.PGUSER ?? os.userInfo().username;
-  return `postgresql://${encodeURIComponent(user)}@127.0.0.1:5432/cuewren_dev`;
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  // pg falls back to the USER variable, which containers often lack.
+  url.username ||= process.env.PGUSER ?? os.userInfo().username;
+  return url.href;
 };
 
 const replaceDatabaseName = (databaseUrl: string, name: string): string => {
