@@ -80,9 +80,16 @@ describe("saving", () => {
     const { context, getItem } = await openSession();
     const listener = jest.fn();
     context.database.records.subscribe(listener);
-    await advanceTime(45_000);
+    await advanceTime(25_000);
     expect(listener).toHaveBeenCalledTimes(1);
-    expect(getItem().lastPositionMs).toBe(30_000);
+    expect(getItem().lastPositionMs).toBe(15_000);
+  });
+
+  test("a long seek during playback is saved", async () => {
+    const { session, getItem } = await openSession();
+    session.seekTo(40_000);
+    await flushPromises();
+    expect(getItem().lastPositionMs).toBe(40_000);
   });
 
   test.each(["pause", "closeMedia", "handleAppHidden"])(

@@ -6,10 +6,9 @@ import type { MediaInfo } from "@/src/services/player";
 
 import type { AppContext } from "../appContext";
 import { showError } from "../toasts";
-import { SYSTEM_CLOCK } from "./systemClock";
 
-/** Bounds the progress that is lost when the app is killed during playback. */
-const SAVE_INTERVAL_MS = 30_000;
+/** The media time that is lost at most when the app is killed or its page reloads during playback. */
+const SAVE_INTERVAL_MS = 15_000;
 
 type ProgressSaver = {
   saveMediaInfo(info: MediaInfo): void;
@@ -24,7 +23,6 @@ export const createProgressSaver = (
 ): ProgressSaver => {
   const { database } = context;
   let savedPositionMs = item.lastPositionMs;
-  let savedAtMs = SYSTEM_CLOCK.getTimeMs();
   let wasPlaying = false;
 
   const updateItem = (changes: Partial<MediaItem>): void => {
@@ -39,7 +37,6 @@ export const createProgressSaver = (
 
   const writePosition = (positionMs: number): void => {
     savedPositionMs = Math.round(positionMs);
-    savedAtMs = SYSTEM_CLOCK.getTimeMs();
     updateItem({
       lastPositionMs: savedPositionMs,
       lastPlayedAt: new Date().toISOString(),
@@ -60,7 +57,7 @@ export const createProgressSaver = (
     },
     handleViewChange({ isPlaying, positionMs }) {
       const isSaveDue =
-        SYSTEM_CLOCK.getTimeMs() - savedAtMs >= SAVE_INTERVAL_MS;
+        Math.abs(positionMs - savedPositionMs) >= SAVE_INTERVAL_MS;
       if (isPlaying && !wasPlaying) writePosition(positionMs);
       else if (!isPlaying || isSaveDue) savePosition(positionMs);
       wasPlaying = isPlaying;
