@@ -12,7 +12,7 @@ const { result } = concurrently(
     { name: "backend", command: "tsx dev/server/index.ts" },
     {
       name: "app",
-      command: `tsx scripts/buildAssets.ts dev && expo start dev --port ${EXPO_PORT}`,
+      command: `tsx scripts/buildAssets.ts dev && tsx scripts/buildServiceWorker.ts dev/public && expo start dev --port ${EXPO_PORT}`,
       env: {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
