@@ -1,26 +1,22 @@
 import type { CueContent } from "@/src/data/cue";
 
-import { assertWithinLimit, MAX_CUE_COUNT, MAX_CUE_LENGTH } from "./limits";
+import { MAX_CUE_COUNT, MAX_CUE_LENGTH, SubtitleLimitError } from "./limits";
 import type { StyledText } from "./styledText";
 
 /** The duration of a last cue whose end the file does not state. */
 export const DEFAULT_CUE_DURATION_MS = 5000;
 
-export const createCue = (
-  startMs: number,
-  endMs: number,
-  { text, italics, rubies }: StyledText,
-): CueContent => {
-  const cue: CueContent = { startMs, endMs, text };
-  if (italics) cue.italics = italics;
-  if (rubies) cue.rubies = rubies;
+export const createCue = (startMs: number, endMs: number, styledText: StyledText): CueContent => {
+  const cue: CueContent = { startMs, endMs, text: styledText.text };
+  if (styledText.italics) cue.italics = styledText.italics;
+  if (styledText.rubies) cue.rubies = styledText.rubies;
   return cue;
 };
 
 /** Enforces the limits during parsing, so an oversized file is refused before its end is reached. */
 export const appendCue = (cues: CueContent[], cue: CueContent): void => {
-  assertWithinLimit(cue.text.length, MAX_CUE_LENGTH);
-  assertWithinLimit(cues.push(cue), MAX_CUE_COUNT);
+  if (cues.length >= MAX_CUE_COUNT || cue.text.length > MAX_CUE_LENGTH) throw new SubtitleLimitError();
+  cues.push(cue);
 };
 
 /** A stable in-place sort. Hermes has no fast path for sorted input, which is the usual case. */

@@ -31,14 +31,14 @@ type FormatParser = {
 };
 
 const FORMAT_PARSERS: FormatParser[] = [
-  { format: "vtt", signature: /^\s*WEBVTT/, parseLines: parseVtt },
+  { format: "vtt", signature: /^WEBVTT/, parseLines: parseVtt },
   { format: "srt", signature: ARROW_TIMING_LINE, parseLines: parseSrt },
   {
     format: "ass",
-    signature: /^\s*(?:\[(?:script info|events)\]\s*$|dialogue:[^,]*,\s*\d+:)/i,
-    parseLines: (lines) => parseAss(lines),
+    signature: /^(?:\[(?:script info|events)\]$|dialogue:[^,]*,\s*\d+:)/i,
+    parseLines: parseAss,
   },
-  { format: "lrc", signature: /^\s*\[\d+:\d[\d:.,]*\]/, parseLines: parseLrc },
+  { format: "lrc", signature: /^\[\d+:\d[\d:.,]*\]/, parseLines: parseLrc },
   {
     format: "internal",
     signature: /<(?:\w+:)?tt(?:[\s>]|$)/,

@@ -24,7 +24,7 @@ const isTransition = (previous: CueContent, cue: CueContent): boolean =>
 
 /** Returns the length of the leading lines that repeat `previous`. The last line is always new. */
 const getCarriedLength = (previous: CueContent, cue: CueContent): number => {
-  if (!isContiguous(previous, cue)) return 0;
+  if (!isContiguous(previous, cue) || !cue.text.includes("\n")) return 0;
   const lines = cue.text.split("\n", MAX_CARRIED_LINE_COUNT + 1);
   for (let lineCount = lines.length - 1; lineCount > 0; lineCount--) {
     const carriedLines = lines.slice(0, lineCount).join("\n");

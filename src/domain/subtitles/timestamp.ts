@@ -22,7 +22,8 @@ export const parseTimestamp = (
   // 10 to the power of the current field's digit count.
   let fieldScale = 1;
 
-  for (let index = startIndex; index < text.length; index++) {
+  const { length } = text;
+  for (let index = startIndex; index < length; index++) {
     const code = text.charCodeAt(index);
     if (code >= DIGIT_ZERO && code <= DIGIT_NINE) {
       fieldValue = fieldValue * 10 + (code - DIGIT_ZERO);
@@ -51,3 +52,18 @@ export const parseTimestamp = (
   const totalMs = seconds * 1000 + Math.round(fieldMs);
   return totalMs <= Number.MAX_SAFE_INTEGER ? totalMs : null;
 };
+
+/** Returns NaN unless the two characters at `index` are digits. */
+export const parseTwoDigits = (text: string, index: number): number => {
+  const tens = text.charCodeAt(index) - DIGIT_ZERO;
+  const ones = text.charCodeAt(index + 1) - DIGIT_ZERO;
+  return tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9 ? tens * 10 + ones : NaN;
+};
+
+/** A faster `parseTimestamp` for the layout `00:00:00,000`. Returns NaN when a digit is missing. */
+export const parseFixedWidthTimestamp = (text: string, index: number): number =>
+  parseTwoDigits(text, index) * 3_600_000 +
+  parseTwoDigits(text, index + 3) * 60_000 +
+  parseTwoDigits(text, index + 6) * 1000 +
+  parseTwoDigits(text, index + 9) * 10 +
+  (parseTwoDigits(text, index + 10) % 10);

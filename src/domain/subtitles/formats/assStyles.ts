@@ -1,4 +1,4 @@
-import memoize from "lodash/memoize";
+
 import words from "lodash/words";
 
 /** Words that typesetters put in the style or actor name of on-screen text. */
@@ -19,11 +19,24 @@ export const splitDefinition = (line: string): string[] =>
     .split(",", MAX_FIELD_COUNT)
     .map((value) => value.trim().toLowerCase());
 
+/** Runs three times for each event, where lodash's memoize takes a measurable share of the parse. */
+const memoizeByName = (predicate: (name: string) => boolean): ((name: string) => boolean) => {
+  const results = new Map<string, boolean>();
+  return (name) => {
+    let result = results.get(name);
+    if (result === undefined) {
+      result = predicate(name);
+      results.set(name, result);
+    }
+    return result;
+  };
+};
+
 export const readAssStyles = (lines: readonly string[]): AssStyles => {
   const italicStyleNames = new Set<string>();
   let fieldNames: string[] = [];
   for (const line of lines) {
-    const keyword = /^\s*(format|style):/i.exec(line)?.[1];
+    const keyword = /^(format|style):/i.exec(line)?.[1];
     if (!keyword) continue;
     const values = splitDefinition(line);
     if (keyword.toLowerCase() === "format") fieldNames = values;
@@ -31,11 +44,7 @@ export const readAssStyles = (lines: readonly string[]): AssStyles => {
       italicStyleNames.add(values[fieldNames.indexOf("name")]);
   }
   return {
-    isItalicStyle: (styleName) => italicStyleNames.has(styleName.toLowerCase()),
-    isSignName: memoize((name: string) =>
-      words(name.slice(0, MAX_NAME_LENGTH)).some((word) =>
-        SIGN_WORD.test(word),
-      ),
-    ),
+    isItalicStyle: memoizeByName((name) => italicStyleNames.has(name.trim().toLowerCase())),
+    isSignName: memoizeByName((name) => words(name.slice(0, MAX_NAME_LENGTH)).some((word) => SIGN_WORD.test(word))),
   };
 };

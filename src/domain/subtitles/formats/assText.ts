@@ -1,25 +1,23 @@
+import { joinLines } from "../lines";
 import { type StyledText, StyledTextBuilder } from "../styledText";
 
-const SPECIAL_CHARACTER = /[{\\]/;
 /** `\i1` sets italics, `\p1` starts a drawing, and `\r` resets the style. */
 const STATE_TAG = /\\(?:([ip])(\d*)(?![a-z])|r)/g;
 const POSITION_TAG = /\\(?:pos|move)\s*\(/;
-const ESCAPE_SEQUENCE = /\\([Nnh{}])/g;
-const ESCAPED_CHARACTERS: Record<string, string> = {
-  N: "\n",
-  n: " ",
-  h: "\u00a0",
-  "{": "{",
-  "}": "}",
-};
+const ESCAPED_CHARACTERS: Partial<Record<string, string>> = { n: " ", h: "\u00a0", "{": "{", "}": "}" };
 
-const decodeEscapes = (text: string): string =>
-  text.includes("\\")
-    ? text.replace(
-        ESCAPE_SEQUENCE,
-        (_sequence, character: string) => ESCAPED_CHARACTERS[character],
-      )
-    : text;
+const appendEscapedText = (builder: StyledTextBuilder, text: string, isItalic: boolean): void => {
+  let textStart = 0;
+  for (let index = text.indexOf("\\"); index !== -1; index = text.indexOf("\\", index + 1)) {
+    const isLineBreak = text[index + 1] === "N";
+    const replacement = isLineBreak ? "" : ESCAPED_CHARACTERS[text[index + 1]];
+    if (replacement === undefined) continue;
+    builder.appendText(text.slice(textStart, index) + replacement, isItalic);
+    if (isLineBreak) builder.appendLineBreak();
+    textStart = index + 2;
+  }
+  builder.appendText(text.slice(textStart), isItalic);
+};
 
 const findBlockStart = (markup: string, startIndex: number): number => {
   let index = markup.indexOf("{", startIndex);
@@ -29,15 +27,24 @@ const findBlockStart = (markup: string, startIndex: number): number => {
 };
 
 export const hasPositionTag = (markup: string): boolean =>
-  POSITION_TAG.test(markup);
+  markup.includes("(") && POSITION_TAG.test(markup);
+
+/** The fast path for text whose only markup is line breaks. Returns null for any other text. */
+const parsePlainText = (markup: string): string | null => {
+  if (markup.includes("{")) return null;
+  if (!markup.includes("\\")) return markup.trim();
+  const lines = markup.split("\\N").map((line) => line.trim());
+  const text = joinLines(lines, 0, lines.length);
+  return text.includes("\\") ? null : text;
+};
 
 /** Removes override blocks, inline comments and drawings from the Text field of an event. */
 export const parseAssText = (
   markup: string,
   isStyleItalic: boolean,
 ): StyledText => {
-  if (!isStyleItalic && !SPECIAL_CHARACTER.test(markup))
-    return { text: markup.trim() };
+  const plainText = isStyleItalic ? null : parsePlainText(markup);
+  if (plainText !== null) return { text: plainText };
 
   const builder = new StyledTextBuilder();
   let isItalic = isStyleItalic;
@@ -51,12 +58,12 @@ export const parseAssText = (
       blockEnd === -1 ? markup.length : blockStart,
     );
     if (text !== "" && !isDrawing)
-      builder.appendText(decodeEscapes(text), isItalic);
+      appendEscapedText(builder, text, isItalic);
     if (blockEnd === -1) break;
 
-    for (const [, tag, value] of markup
-      .slice(blockStart, blockEnd)
-      .matchAll(STATE_TAG)) {
+    const block = markup.slice(blockStart, blockEnd);
+    for (let match = STATE_TAG.exec(block); match; match = STATE_TAG.exec(block)) {
+      const [, tag, value] = match;
       if (tag === "p") isDrawing = Number(value) > 0;
       else isItalic = value ? value !== "0" : isStyleItalic;
     }

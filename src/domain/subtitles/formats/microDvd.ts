@@ -9,7 +9,7 @@ import {
 import { parseSrtMarkup } from "../markup";
 import type { StyledText } from "../styledText";
 
-export const MICRODVD_LINE = /^\s*\{(\d{1,9})\}\{(\d{0,9})\}/;
+export const MICRODVD_LINE = /^\{(\d{1,9})\}\{(\d{0,9})\}/;
 
 const DEFAULT_FRAME_RATE = 24_000 / 1001;
 const FRAME_RATE = /^[1-9]\d{1,2}(?:[.,]\d+)?$/;

@@ -2,9 +2,9 @@ import type { CueContent } from "@/src/data/cue";
 
 import { isBlank, joinLines } from "../lines";
 import { parseSrtMarkup } from "../markup";
-import { ARROW_TIMING_LINE, parseTimedBlocks } from "./timedBlocks";
+import { ARROW_TIMING_LINE, parseArrowTimingLine, parseTimedBlocks } from "./timedBlocks";
 
-const INTEGER_LINE = /^\s*\d+\s*$/;
+const isInteger = (line: string): boolean => !isBlank(line) && Number.isInteger(Number(line));
 
 const hasSequenceNumbers = (lines: readonly string[]): boolean => {
   const firstTimingIndex = lines.findIndex((line) =>
@@ -12,7 +12,7 @@ const hasSequenceNumbers = (lines: readonly string[]): boolean => {
   );
   return lines
     .slice(0, firstTimingIndex)
-    .some((line) => INTEGER_LINE.test(line));
+    .some(isInteger);
 };
 
 /** Excludes the next cue's sequence number from a body, but not a line of text such as "1989". */
@@ -24,7 +24,7 @@ const findTextEnd = (
 ): number => {
   let lastIndex = endIndex - 1;
   while (lastIndex >= startIndex && isBlank(lines[lastIndex])) lastIndex--;
-  if (!INTEGER_LINE.test(lines[lastIndex])) return endIndex;
+  if (!isInteger(lines[lastIndex])) return endIndex;
 
   const followsBlankLine = isBlank(lines[lastIndex - 1]);
   if (endIndex === lines.length) {
@@ -44,8 +44,7 @@ const findTextEnd = (
 export const parseSrt = (lines: readonly string[]): CueContent[] => {
   const isNumbered = hasSequenceNumbers(lines);
   return parseTimedBlocks(lines, {
-    timingLine: ARROW_TIMING_LINE,
-    endTimeDelimiter: ">",
+    parseTimingLine: parseArrowTimingLine,
     parseBody: (startIndex, endIndex) =>
       parseSrtMarkup(
         joinLines(

@@ -2,7 +2,7 @@ import type { CueContent } from "@/src/data/cue";
 
 import { isBlank, joinLines } from "../lines";
 import { parseVttMarkup } from "../markup";
-import { ARROW_TIMING_LINE, parseTimedBlocks } from "./timedBlocks";
+import { parseArrowTimingLine, parseTimedBlocks } from "./timedBlocks";
 
 const NON_CUE_BLOCK = /^(?:NOTE|STYLE|REGION)(?:\s|$)/;
 
@@ -29,8 +29,7 @@ const readPayload = (
 
 export const parseVtt = (lines: readonly string[]): CueContent[] =>
   parseTimedBlocks(lines, {
-    timingLine: ARROW_TIMING_LINE,
-    endTimeDelimiter: ">",
+    parseTimingLine: parseArrowTimingLine,
     parseBody: (startIndex, endIndex) =>
       parseVttMarkup(readPayload(lines, startIndex, endIndex)),
   });
