@@ -6,7 +6,11 @@ import type { StyledText } from "./styledText";
 /** The duration of a last cue whose end the file does not state. */
 export const DEFAULT_CUE_DURATION_MS = 5000;
 
-export const createCue = (startMs: number, endMs: number, styledText: StyledText): CueContent => {
+export const createCue = (
+  startMs: number,
+  endMs: number,
+  styledText: StyledText,
+): CueContent => {
   const cue: CueContent = { startMs, endMs, text: styledText.text };
   if (styledText.italics) cue.italics = styledText.italics;
   if (styledText.rubies) cue.rubies = styledText.rubies;
@@ -15,7 +19,8 @@ export const createCue = (startMs: number, endMs: number, styledText: StyledText
 
 /** Enforces the limits during parsing, so an oversized file is refused before its end is reached. */
 export const appendCue = (cues: CueContent[], cue: CueContent): void => {
-  if (cues.length >= MAX_CUE_COUNT || cue.text.length > MAX_CUE_LENGTH) throw new SubtitleLimitError();
+  if (cues.length >= MAX_CUE_COUNT || cue.text.length > MAX_CUE_LENGTH)
+    throw new SubtitleLimitError();
   cues.push(cue);
 };
 

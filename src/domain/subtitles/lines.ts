@@ -15,7 +15,8 @@ export const splitLines = (text: string): string[] => {
     // Trimming removes the CR of CRLF, so only a lone CR requires the slower replacement.
     const trimmedLine = line.trim();
     if (trimmedLine === "") lines[index] = line[0] === " " ? " " : "";
-    else if (hasCarriageReturn && trimmedLine.includes("\r")) return splitLines(text.replace(CARRIAGE_RETURN_BREAK, "\n"));
+    else if (hasCarriageReturn && trimmedLine.includes("\r"))
+      return splitLines(text.replace(CARRIAGE_RETURN_BREAK, "\n"));
     else lines[index] = trimmedLine;
   }
   return lines;
@@ -25,7 +26,11 @@ export const splitLines = (text: string): string[] => {
 export const isBlank = (line: string): boolean => line === "" || line === " ";
 
 /** Joins the non-blank lines from `startIndex` up to but excluding `endIndex`. */
-export const joinLines = (lines: readonly string[], startIndex: number, endIndex: number): string => {
+export const joinLines = (
+  lines: readonly string[],
+  startIndex: number,
+  endIndex: number,
+): string => {
   let text = "";
   for (let index = startIndex; index < endIndex; index++) {
     const line = lines[index];

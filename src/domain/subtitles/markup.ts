@@ -50,7 +50,9 @@ const parseMarkup = (
     const match = tagPattern.exec(markup);
     const encodedText = markup.slice(textStart, match?.index);
     if (encodedText !== "" && !isRubyFallback) {
-      const text = encodedText.includes("&") ? decodeEntities(encodedText) : encodedText;
+      const text = encodedText.includes("&")
+        ? decodeEntities(encodedText)
+        : encodedText;
       if (reading === null) builder.appendText(text, isItalic);
       else reading += text;
     }
@@ -96,17 +98,22 @@ const parseMarkup = (
 /** The fast path for text without markup or entirely in italics. Returns null for any other text. */
 const parseUniformText = (trimmedLines: string): StyledText | null => {
   if (!MARKUP_CHARACTER.test(trimmedLines)) return { text: trimmedLines };
-  if (!trimmedLines.startsWith("<i>") || !trimmedLines.endsWith("</i>")) return null;
+  if (!trimmedLines.startsWith("<i>") || !trimmedLines.endsWith("</i>"))
+    return null;
   const text = trimmedLines.slice("<i>".length, -"</i>".length).trim();
-  return text === "" || MARKUP_CHARACTER.test(text) ? null : { text, italics: [{ start: 0, end: text.length }] };
+  return text === "" || MARKUP_CHARACTER.test(text)
+    ? null
+    : { text, italics: [{ start: 0, end: text.length }] };
 };
 
 /** Removes known tags only: SRT has no escaping rule, so other angle brackets are text. */
 export const parseSrtMarkup = (trimmedLines: string): StyledText =>
-  parseUniformText(trimmedLines) ?? parseMarkup(trimmedLines, SRT_TAGS, decodeHTMLStrict);
+  parseUniformText(trimmedLines) ??
+  parseMarkup(trimmedLines, SRT_TAGS, decodeHTMLStrict);
 
 export const parseVttMarkup = (trimmedLines: string): StyledText =>
-  parseUniformText(trimmedLines) ?? parseMarkup(trimmedLines, HTML_TAGS, decodeHTMLStrict);
+  parseUniformText(trimmedLines) ??
+  parseMarkup(trimmedLines, HTML_TAGS, decodeHTMLStrict);
 
 /** As in HTML, whitespace collapses and an entity may lack its semicolon. */
 export const parseHtmlMarkup = (markup: string): StyledText =>

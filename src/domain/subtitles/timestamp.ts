@@ -57,7 +57,9 @@ export const parseTimestamp = (
 export const parseTwoDigits = (text: string, index: number): number => {
   const tens = text.charCodeAt(index) - DIGIT_ZERO;
   const ones = text.charCodeAt(index + 1) - DIGIT_ZERO;
-  return tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9 ? tens * 10 + ones : NaN;
+  return tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9
+    ? tens * 10 + ones
+    : NaN;
 };
 
 /** A faster `parseTimestamp` for the layout `00:00:00,000`. Returns NaN when a digit is missing. */

@@ -7,10 +7,21 @@ import { readAssStyles, splitDefinition } from "./assStyles";
 const DEFAULT_FORMAT =
   "Format: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text";
 const EVENT_FORMAT_LINE = /^format:.*\bstart\b/i;
-const USED_FIELDS = ["start", "end", "style", "name", "actor", "effect", "text"];
+const USED_FIELDS = [
+  "start",
+  "end",
+  "style",
+  "name",
+  "actor",
+  "effect",
+  "text",
+];
 
 /** `pattern` matches an event line. Each number is the index of that field's capture group. */
-type EventFormat = { pattern: RegExp } & Record<"start" | "end" | "style" | "actor" | "effect" | "text", number>;
+type EventFormat = { pattern: RegExp } & Record<
+  "start" | "end" | "style" | "actor" | "effect" | "text",
+  number
+>;
 
 const compileEventFormat = (formatLine: string): EventFormat => {
   const fieldNames = splitDefinition(formatLine);
@@ -19,9 +30,15 @@ const compileEventFormat = (formatLine: string): EventFormat => {
     const valuePattern = index === fieldNames.length - 1 ? "[^]*" : "[^,]*";
     return USED_FIELDS.includes(name) ? `(${valuePattern})` : valuePattern;
   });
-  const groupNames = ["line", "comment", ...fieldNames.filter((name) => USED_FIELDS.includes(name))];
+  const groupNames = [
+    "line",
+    "comment",
+    ...fieldNames.filter((name) => USED_FIELDS.includes(name)),
+  ];
   return {
-    pattern: new RegExp(`^(?:[Dd]ialogue|([Cc]omment)):${fieldPatterns.join(",")}`),
+    pattern: new RegExp(
+      `^(?:[Dd]ialogue|([Cc]omment)):${fieldPatterns.join(",")}`,
+    ),
     start: groupNames.indexOf("start"),
     end: groupNames.indexOf("end"),
     style: groupNames.indexOf("style"),
@@ -31,7 +48,10 @@ const compileEventFormat = (formatLine: string): EventFormat => {
   };
 };
 
-const parseEvent = (groups: Partial<string[]>, format: EventFormat): AssEvent | null => {
+const parseEvent = (
+  groups: Partial<string[]>,
+  format: EventFormat,
+): AssEvent | null => {
   const startMs = parseTimestamp(groups[format.start] ?? "", 0);
   const endMs = parseTimestamp(groups[format.end] ?? "", 0);
   if (startMs === null || endMs === null) return null;
@@ -49,13 +69,15 @@ const parseEvent = (groups: Partial<string[]>, format: EventFormat): AssEvent | 
 export const parseAss = (lines: readonly string[]): CueContent[] => {
   const events: AssEvent[] = [];
   const headerLines: string[] = [];
-  const format = compileEventFormat(lines.find((line) => EVENT_FORMAT_LINE.test(line)) ?? DEFAULT_FORMAT);
+  const format = compileEventFormat(
+    lines.find((line) => EVENT_FORMAT_LINE.test(line)) ?? DEFAULT_FORMAT,
+  );
   for (const line of lines) {
     const match = format.pattern.exec(line);
     if (match) {
       const event = parseEvent(match, format);
       if (event) events.push(event);
-    }  else {
+    } else {
       headerLines.push(line);
     }
   }

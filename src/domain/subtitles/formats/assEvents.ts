@@ -76,7 +76,8 @@ const createMergedCues = (
       style,
       markup,
       isPositioned: isGeneratedEffect(event) || hasPositionTag(markup),
-      hasSignName: styles.isSignName(style) || (actor !== "" && styles.isSignName(actor)),
+      hasSignName:
+        styles.isSignName(style) || (actor !== "" && styles.isSignName(actor)),
     };
     const earlier = latestByText.get(styledText.text);
     if (earlier && isSameAppearance(earlier, assCue)) {

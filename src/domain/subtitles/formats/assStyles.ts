@@ -1,4 +1,3 @@
-
 import words from "lodash/words";
 
 /** Words that typesetters put in the style or actor name of on-screen text. */
@@ -20,7 +19,9 @@ export const splitDefinition = (line: string): string[] =>
     .map((value) => value.trim().toLowerCase());
 
 /** Runs three times for each event, where lodash's memoize takes a measurable share of the parse. */
-const memoizeByName = (predicate: (name: string) => boolean): ((name: string) => boolean) => {
+const memoizeByName = (
+  predicate: (name: string) => boolean,
+): ((name: string) => boolean) => {
   const results = new Map<string, boolean>();
   return (name) => {
     let result = results.get(name);
@@ -44,7 +45,13 @@ export const readAssStyles = (lines: readonly string[]): AssStyles => {
       italicStyleNames.add(values[fieldNames.indexOf("name")]);
   }
   return {
-    isItalicStyle: memoizeByName((name) => italicStyleNames.has(name.trim().toLowerCase())),
-    isSignName: memoizeByName((name) => words(name.slice(0, MAX_NAME_LENGTH)).some((word) => SIGN_WORD.test(word))),
+    isItalicStyle: memoizeByName((name) =>
+      italicStyleNames.has(name.trim().toLowerCase()),
+    ),
+    isSignName: memoizeByName((name) =>
+      words(name.slice(0, MAX_NAME_LENGTH)).some((word) =>
+        SIGN_WORD.test(word),
+      ),
+    ),
   };
 };

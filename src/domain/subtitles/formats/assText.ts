@@ -4,11 +4,24 @@ import { type StyledText, StyledTextBuilder } from "../styledText";
 /** `\i1` sets italics, `\p1` starts a drawing, and `\r` resets the style. */
 const STATE_TAG = /\\(?:([ip])(\d*)(?![a-z])|r)/g;
 const POSITION_TAG = /\\(?:pos|move)\s*\(/;
-const ESCAPED_CHARACTERS: Partial<Record<string, string>> = { n: " ", h: "\u00a0", "{": "{", "}": "}" };
+const ESCAPED_CHARACTERS: Partial<Record<string, string>> = {
+  n: " ",
+  h: "\u00a0",
+  "{": "{",
+  "}": "}",
+};
 
-const appendEscapedText = (builder: StyledTextBuilder, text: string, isItalic: boolean): void => {
+const appendEscapedText = (
+  builder: StyledTextBuilder,
+  text: string,
+  isItalic: boolean,
+): void => {
   let textStart = 0;
-  for (let index = text.indexOf("\\"); index !== -1; index = text.indexOf("\\", index + 1)) {
+  for (
+    let index = text.indexOf("\\");
+    index !== -1;
+    index = text.indexOf("\\", index + 1)
+  ) {
     const isLineBreak = text[index + 1] === "N";
     const replacement = isLineBreak ? "" : ESCAPED_CHARACTERS[text[index + 1]];
     if (replacement === undefined) continue;
@@ -57,12 +70,15 @@ export const parseAssText = (
       textStart,
       blockEnd === -1 ? markup.length : blockStart,
     );
-    if (text !== "" && !isDrawing)
-      appendEscapedText(builder, text, isItalic);
+    if (text !== "" && !isDrawing) appendEscapedText(builder, text, isItalic);
     if (blockEnd === -1) break;
 
     const block = markup.slice(blockStart, blockEnd);
-    for (let match = STATE_TAG.exec(block); match; match = STATE_TAG.exec(block)) {
+    for (
+      let match = STATE_TAG.exec(block);
+      match;
+      match = STATE_TAG.exec(block)
+    ) {
       const [, tag, value] = match;
       if (tag === "p") isDrawing = Number(value) > 0;
       else isItalic = value ? value !== "0" : isStyleItalic;

@@ -24,9 +24,14 @@ const TAG_CHARACTER = /[[<&{]/;
 /** The fast path for `[00:00.00]` followed by text without tags. Returns null for any other line. */
 const parseStandardLine = (line: string): CueContent | null => {
   if (line[0] !== "[" || line[9] !== "]") return null;
-  const startMs = parseTwoDigits(line, 1) * 60_000 + parseTwoDigits(line, 4) * 1000 + parseTwoDigits(line, 7) * 10;
+  const startMs =
+    parseTwoDigits(line, 1) * 60_000 +
+    parseTwoDigits(line, 4) * 1000 +
+    parseTwoDigits(line, 7) * 10;
   const text = line.slice(10).trimStart();
-  return startMs >= 0 && !TAG_CHARACTER.test(text) ? { startMs, endMs: startMs, text } : null;
+  return startMs >= 0 && !TAG_CHARACTER.test(text)
+    ? { startMs, endMs: startMs, text }
+    : null;
 };
 
 /** Appends one cue for each leading time tag of `line`. */
@@ -36,12 +41,19 @@ const appendTaggedLine = (cues: CueContent[], line: string): void => {
   TIME_TAG.lastIndex = 0;
   for (let match = TIME_TAG.exec(line); match; match = TIME_TAG.exec(line)) {
     lyricsIndex = TIME_TAG.lastIndex;
-    const startMs = parseTimestamp(match[1].replace(COLON_FRACTION_TIME, "$1.$2"), 0);
-    if (startMs !== null) assertWithinLimit(startTimesMs.push(startMs), MAX_TIME_TAGS_PER_LINE);
+    const startMs = parseTimestamp(
+      match[1].replace(COLON_FRACTION_TIME, "$1.$2"),
+      0,
+    );
+    if (startMs !== null)
+      assertWithinLimit(startTimesMs.push(startMs), MAX_TIME_TAGS_PER_LINE);
   }
   if (startTimesMs.length === 0) return;
-  const lyrics = parseSrtMarkup(line.slice(lyricsIndex).replace(WORD_TIME_TAG, "").trim());
-  for (const startMs of startTimesMs) appendCue(cues, createCue(startMs, startMs, lyrics));
+  const lyrics = parseSrtMarkup(
+    line.slice(lyricsIndex).replace(WORD_TIME_TAG, "").trim(),
+  );
+  for (const startMs of startTimesMs)
+    appendCue(cues, createCue(startMs, startMs, lyrics));
 };
 
 /** A positive offset moves the lyrics earlier. */
@@ -52,12 +64,16 @@ const applyOffset = (cues: CueContent[], offsetMs: number): void => {
   }
 };
 
-export const parseLrc = (lines: readonly string[], mediaDurationMs: number): CueContent[] => {
+export const parseLrc = (
+  lines: readonly string[],
+  mediaDurationMs: number,
+): CueContent[] => {
   const cues: CueContent[] = [];
   let offsetMs = 0;
   for (const line of lines) {
     const cue = parseStandardLine(line);
- if (cue) { appendCue(cues, cue);
+    if (cue) {
+      appendCue(cues, cue);
       continue;
     }
     const offsetTag = OFFSET_TAG.exec(line);
@@ -70,7 +86,10 @@ export const parseLrc = (lines: readonly string[], mediaDurationMs: number): Cue
   const lastStartMs = cues[cues.length - 1].startMs;
   const mediaEndMs = mediaDurationMs + offsetMs;
   const endsWithMedia = mediaDurationMs > 0 && mediaEndMs > lastStartMs;
-  endCuesAtNextStart(cues, endsWithMedia ? mediaEndMs : lastStartMs + DEFAULT_CUE_DURATION_MS);
+  endCuesAtNextStart(
+    cues,
+    endsWithMedia ? mediaEndMs : lastStartMs + DEFAULT_CUE_DURATION_MS,
+  );
   if (offsetMs !== 0) applyOffset(cues, offsetMs);
   // A time tag without text only ends the previous line.
   return cues.filter(hasText);

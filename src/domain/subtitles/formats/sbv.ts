@@ -12,7 +12,13 @@ const SUBVIEWER_LINE_BREAK = /\[br\]/gi;
 
 export const parseSbv = (lines: readonly string[]): CueContent[] =>
   parseTimedBlocks(lines, {
-    parseTimingLine: (line) => SBV_TIMING_LINE.test(line) ? { startMs: parseTimestamp(line, 0) ?? NaN, endMs: parseTimestamp(line, line.indexOf(",") + 1) ?? NaN } : null,
+    parseTimingLine: (line) =>
+      SBV_TIMING_LINE.test(line)
+        ? {
+            startMs: parseTimestamp(line, 0) ?? NaN,
+            endMs: parseTimestamp(line, line.indexOf(",") + 1) ?? NaN,
+          }
+        : null,
     parseBody: (startIndex, endIndex) =>
       parseSrtMarkup(
         joinLines(lines, startIndex, endIndex).replace(

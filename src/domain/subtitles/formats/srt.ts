@@ -2,17 +2,20 @@ import type { CueContent } from "@/src/data/cue";
 
 import { isBlank, joinLines } from "../lines";
 import { parseSrtMarkup } from "../markup";
-import { ARROW_TIMING_LINE, parseArrowTimingLine, parseTimedBlocks } from "./timedBlocks";
+import {
+  ARROW_TIMING_LINE,
+  parseArrowTimingLine,
+  parseTimedBlocks,
+} from "./timedBlocks";
 
-const isInteger = (line: string): boolean => !isBlank(line) && Number.isInteger(Number(line));
+const isInteger = (line: string): boolean =>
+  !isBlank(line) && Number.isInteger(Number(line));
 
 const hasSequenceNumbers = (lines: readonly string[]): boolean => {
   const firstTimingIndex = lines.findIndex((line) =>
     ARROW_TIMING_LINE.test(line),
   );
-  return lines
-    .slice(0, firstTimingIndex)
-    .some(isInteger);
+  return lines.slice(0, firstTimingIndex).some(isInteger);
 };
 
 /** Excludes the next cue's sequence number from a body, but not a line of text such as "1989". */

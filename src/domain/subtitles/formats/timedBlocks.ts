@@ -25,7 +25,8 @@ type BlockSyntax = {
 };
 
 export const parseArrowTimingLine = (line: string): Timing | null => {
-  if (line.length < MIN_TIMING_LINE_LENGTH || line.charCodeAt(0) > DIGIT_NINE) return null;
+  if (line.length < MIN_TIMING_LINE_LENGTH || line.charCodeAt(0) > DIGIT_NINE)
+    return null;
 
   // Nearly every timing line has the standard layout, which needs no pattern matching.
   if (line[STANDARD_ARROW_INDEX] === ">") {
@@ -34,7 +35,8 @@ export const parseArrowTimingLine = (line: string): Timing | null => {
     if (endMs > startMs) return { startMs, endMs };
   }
 
-  if (!ARROW_TIMING_LINE.test(line)) return DAMAGED_TIMING_LINE.test(line) ? { startMs: NaN, endMs: NaN } : null;
+  if (!ARROW_TIMING_LINE.test(line))
+    return DAMAGED_TIMING_LINE.test(line) ? { startMs: NaN, endMs: NaN } : null;
   return {
     // A track that was shifted earlier can start at a negative time.
     startMs: line[0] === "-" ? 0 : (parseTimestamp(line, 0) ?? NaN),
@@ -43,7 +45,10 @@ export const parseArrowTimingLine = (line: string): Timing | null => {
 };
 
 /** Timing lines delimit the cues, so missing or additional blank lines have no effect. */
-export const parseTimedBlocks = (lines: readonly string[], { parseTimingLine, parseBody }: BlockSyntax): CueContent[] => {
+export const parseTimedBlocks = (
+  lines: readonly string[],
+  { parseTimingLine, parseBody }: BlockSyntax,
+): CueContent[] => {
   const cues: CueContent[] = [];
   const lineCount = lines.length;
   let timing: Timing | null = null;
@@ -51,10 +56,18 @@ export const parseTimedBlocks = (lines: readonly string[], { parseTimingLine, pa
   for (let index = 0; index < lineCount; index++) {
     const nextTiming = parseTimingLine(lines[index]);
     if (!nextTiming) continue;
-    if (timing) appendCue(cues, createCue(timing.startMs, timing.endMs, parseBody(bodyStart, index)));
+    if (timing)
+      appendCue(
+        cues,
+        createCue(timing.startMs, timing.endMs, parseBody(bodyStart, index)),
+      );
     timing = nextTiming;
     bodyStart = index + 1;
   }
-  if (timing) appendCue(cues, createCue(timing.startMs, timing.endMs, parseBody(bodyStart, lineCount)));
+  if (timing)
+    appendCue(
+      cues,
+      createCue(timing.startMs, timing.endMs, parseBody(bodyStart, lineCount)),
+    );
   return cues;
 };
