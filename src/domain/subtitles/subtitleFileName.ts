@@ -11,7 +11,7 @@ const ANY_EXTENSION = /\.[a-z0-9]{1,6}$/i;
 
 /** Matches `.es`, `.pt-BR`, `_es`, ` - Spanish`, ` [es]` and ` (Spanish)` at the end of a name. */
 const NAME_SUFFIX =
-  /(?:[._]|\.? ?[[(]| - )(\p{L}+(?:[-_](?:[a-z]{2}|\d{3}|han[st]|latn|cyrl)){0,2})[\])]?$/iu;
+  /(?:[._-]|\.? ?[[(]| - )(\p{L}+(?:[-_](?:[a-z]{2}|\d{3}|han[st]|latn|cyrl)){0,2})[\])]?$/iu;
 const TRACK_FLAG = /^(forced|foreign|default|full|sdh|cc|hi|signs|auto)$/i;
 
 /** In `Dr.No` and `The.Cat`, the capitalised word is part of the title and not a language code. */

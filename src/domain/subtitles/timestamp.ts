@@ -5,6 +5,7 @@ const PERIOD = 0x2e;
 const DIGIT_ZERO = 0x30;
 const DIGIT_NINE = 0x39;
 const COLON = 0x3a;
+const NO_BREAK_SPACE = 0xa0;
 
 /**
  * Parses the `[hours:]minutes:seconds[.fraction]` at `startIndex` into milliseconds and, like
@@ -31,7 +32,11 @@ export const parseTimestamp = (
       continue;
     }
     const isFieldEmpty = fieldScale === 1;
-    if (isFieldEmpty && (code === SPACE || code === TAB)) continue;
+    if (
+      isFieldEmpty &&
+      (code === SPACE || code === TAB || code === NO_BREAK_SPACE)
+    )
+      continue;
     if (isFieldEmpty || isFraction) break;
 
     if (code === COLON && colonCount < 2) {

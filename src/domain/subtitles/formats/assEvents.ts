@@ -71,11 +71,13 @@ const createMergedCues = (
     if (styledText.text === "" || endMs <= startMs) continue;
     assertWithinLimit(styledText.text.length, MAX_CUE_LENGTH);
 
+    const isGenerated = isGeneratedEffect(event);
     const assCue: AssCue = {
       cue: createCue(startMs, endMs, styledText),
       style,
       markup,
-      isPositioned: isGeneratedEffect(event) || hasPositionTag(markup),
+      isGenerated,
+      isPositioned: isGenerated || hasPositionTag(markup),
       hasSignName:
         styles.isSignName(style) || (actor !== "" && styles.isSignName(actor)),
     };

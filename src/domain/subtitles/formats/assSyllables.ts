@@ -7,11 +7,15 @@ export type AssCue = {
   style: string;
   markup: string;
   isPositioned: boolean;
+  /** Written by a karaoke templater. */
+  isGenerated: boolean;
   hasSignName: boolean;
 };
 
-/** A short word in an alphabet, or up to three CJK characters. */
-const SYLLABLE = /^(?:[^\s\u2e80-\uffff]{1,8}|\S{1,3})$/;
+const SHORT_WORD = /^\S{1,8}$/;
+const MAX_SYLLABLE_DURATION_MS = 700;
+/** The length up to which text in an alphabet is a syllable at any duration; it is 1 for CJK. */
+const MAX_SYLLABLE_LENGTH = 3;
 const UNSPACED_SCRIPT = /[\u3040-\u30ff\u3400-\u9fff]/;
 const MIN_RUN_LENGTH = 5;
 const MAX_SYLLABLE_GAP_MS = 200;
@@ -19,13 +23,23 @@ const SYLLABLES_PER_LINE = 12;
 
 type SyllableRun = { syllables: AssCue[]; endMs: number; hasOverlap: boolean };
 
+const isSyllable = ({ cue, isPositioned, isGenerated }: AssCue): boolean => {
+  if (!isPositioned || !SHORT_WORD.test(cue.text)) return false;
+  if (isGenerated || cue.endMs - cue.startMs <= MAX_SYLLABLE_DURATION_MS)
+    return true;
+  return (
+    cue.text.length <=
+    (UNSPACED_SCRIPT.test(cue.text) ? 1 : MAX_SYLLABLE_LENGTH)
+  );
+};
+
 /** Groups the separately positioned syllables of each style that follow one another without a pause. */
 const findSyllableRuns = (sortedCues: readonly AssCue[]): SyllableRun[] => {
   const runs: SyllableRun[] = [];
   const latestRunByStyle = new Map<string, SyllableRun>();
   for (const assCue of sortedCues) {
-    const { cue, style, isPositioned } = assCue;
-    if (!isPositioned || !SYLLABLE.test(cue.text)) continue;
+    if (!isSyllable(assCue)) continue;
+    const { cue, style } = assCue;
     const run = latestRunByStyle.get(style);
     if (run && cue.startMs <= run.endMs + MAX_SYLLABLE_GAP_MS) {
       run.syllables.push(assCue);

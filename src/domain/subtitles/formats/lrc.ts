@@ -8,12 +8,14 @@ import {
   hasText,
   sortByStart,
 } from "../cueList";
-import { assertWithinLimit } from "../limits";
+import {
+  assertWithinLimit,
+  MAX_CUE_COUNT,
+  MAX_SUBTITLE_BYTES,
+} from "../limits";
 import { parseSrtMarkup } from "../markup";
-import type { StyledText } from "../styledText";
 import { parseTimestamp, parseTwoDigits } from "../timestamp";
 
-const MAX_TIME_TAGS_PER_LINE = 1000;
 const OFFSET_TAG = /^\[offset:\s*([+-]?\d{1,9})\s*\]/i;
 const TIME_TAG = / *\[(\d+:[\d:., ]+)\]/y;
 const WORD_TIME_TAG = /\[\d+:\d+[.:]\d+\]/g;
@@ -34,8 +36,8 @@ const parseStandardLine = (line: string): CueContent | null => {
     : null;
 };
 
-/** Appends one cue for each leading time tag of `line`. */
-const appendTaggedLine = (cues: CueContent[], line: string): void => {
+/** Returns one cue for each leading time tag of `line`. */
+const parseTaggedLine = (line: string): CueContent[] => {
   const startTimesMs: number[] = [];
   let lyricsIndex = 0;
   TIME_TAG.lastIndex = 0;
@@ -46,14 +48,13 @@ const appendTaggedLine = (cues: CueContent[], line: string): void => {
       0,
     );
     if (startMs !== null)
-      assertWithinLimit(startTimesMs.push(startMs), MAX_TIME_TAGS_PER_LINE);
+      assertWithinLimit(startTimesMs.push(startMs), MAX_CUE_COUNT);
   }
-  if (startTimesMs.length === 0) return;
+  if (startTimesMs.length === 0) return [];
   const lyrics = parseSrtMarkup(
     line.slice(lyricsIndex).replace(WORD_TIME_TAG, "").trim(),
   );
-  for (const startMs of startTimesMs)
-    appendCue(cues, createCue(startMs, startMs, lyrics));
+  return startTimesMs.map((startMs) => createCue(startMs, startMs, lyrics));
 };
 
 /** A positive offset moves the lyrics earlier. */
@@ -70,6 +71,7 @@ export const parseLrc = (
 ): CueContent[] => {
   const cues: CueContent[] = [];
   let offsetMs = 0;
+  let expandedLength = 0;
   for (const line of lines) {
     const cue = parseStandardLine(line);
     if (cue) {
@@ -78,7 +80,12 @@ export const parseLrc = (
     }
     const offsetTag = OFFSET_TAG.exec(line);
     if (offsetTag) offsetMs = Number(offsetTag[1]);
-    else appendTaggedLine(cues, line);
+    for (const taggedCue of parseTaggedLine(line)) {
+      // Repeated time tags can expand a small file into far more text than it holds.
+      expandedLength += taggedCue.text.length;
+      assertWithinLimit(expandedLength, MAX_SUBTITLE_BYTES);
+      appendCue(cues, taggedCue);
+    }
   }
   if (cues.length === 0) return [];
 

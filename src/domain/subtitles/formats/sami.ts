@@ -10,7 +10,12 @@ const START_ATTRIBUTE = /\bstart\s*=\s*["']?(\d{1,12})/i;
 const END_ATTRIBUTE = /\bend\s*=\s*["']?(\d{1,12})/i;
 const CLASS_ATTRIBUTE = /\bclass\s*=\s*["']?([\w-]+)/i;
 
-type Section = { tagName: string; attributes: string; markup: string };
+type Section = {
+  tagName: string;
+  attributes: string;
+  markup: string;
+  isFollowedByParagraph: boolean;
+};
 
 /** Yields each SYNC and P tag with the markup between it and the next one. */
 function* readSections(document: string): Generator<Section> {
@@ -25,6 +30,7 @@ function* readSections(document: string): Generator<Section> {
         tagName: tagName.toLowerCase(),
         attributes,
         markup: document.slice(markupStart, match?.index),
+        isFollowedByParagraph: match?.[1]?.toLowerCase() === "p",
       };
   }
 }
@@ -44,13 +50,16 @@ export const parseSami = (lines: readonly string[]): CueContent[] => {
   };
 
   let className = "";
-  for (const { tagName, attributes, markup } of readSections(
-    lines.join("\n").replace(COMMENT, ""),
-  )) {
+  for (const {
+    tagName,
+    attributes,
+    markup,
+    isFollowedByParagraph,
+  } of readSections(lines.join("\n").replace(COMMENT, ""))) {
     if (tagName === "sync") {
       startMs = Number(START_ATTRIBUTE.exec(attributes)?.[1]);
       endMs = Number(END_ATTRIBUTE.exec(attributes)?.[1]);
-      if (markup.trim() === "") continue;
+      if (isFollowedByParagraph && markup.trim() === "") continue;
     }
     if (Number.isNaN(startMs)) continue;
     className =

@@ -8,6 +8,8 @@ import {
   parseTimedBlocks,
 } from "./timedBlocks";
 
+const PARTIAL_TIMING_LINE = /^0[\d:., -]*$/;
+
 const isInteger = (line: string): boolean =>
   !isBlank(line) && Number.isInteger(Number(line));
 
@@ -18,6 +20,26 @@ const hasSequenceNumbers = (lines: readonly string[]): boolean => {
   return lines.slice(0, firstTimingIndex).some(isInteger);
 };
 
+/** Excludes the sequence number and partial timing line at which a truncated file ends. */
+const findLastCueEnd = (
+  lines: readonly string[],
+  startIndex: number,
+): number => {
+  let index = lines.length - 1;
+  while (index >= startIndex && isBlank(lines[index])) index--;
+  if (
+    index > startIndex &&
+    PARTIAL_TIMING_LINE.test(lines[index]) &&
+    isInteger(lines[index - 1])
+  )
+    index--;
+  const isTruncated =
+    isInteger(lines[index]) &&
+    isBlank(lines[index - 1]) &&
+    joinLines(lines, startIndex, index) !== "";
+  return isTruncated ? index : lines.length;
+};
+
 /** Excludes the next cue's sequence number from a body, but not a line of text such as "1989". */
 const findTextEnd = (
   lines: readonly string[],
@@ -25,18 +47,14 @@ const findTextEnd = (
   endIndex: number,
   isNumbered: boolean,
 ): number => {
+  if (endIndex === lines.length)
+    return isNumbered ? findLastCueEnd(lines, startIndex) : endIndex;
+
   let lastIndex = endIndex - 1;
   while (lastIndex >= startIndex && isBlank(lines[lastIndex])) lastIndex--;
   if (!isInteger(lines[lastIndex])) return endIndex;
 
   const followsBlankLine = isBlank(lines[lastIndex - 1]);
-  if (endIndex === lines.length) {
-    const isTruncatedCue =
-      isNumbered &&
-      followsBlankLine &&
-      joinLines(lines, startIndex, lastIndex) !== "";
-    return isTruncatedCue ? lastIndex : endIndex;
-  }
   const precedesTimingLine = lastIndex === endIndex - 1;
   const isSequenceNumber = isNumbered
     ? followsBlankLine || precedesTimingLine
