@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { throwIfCancelled } from "@/src/domain/cancellation";
-import { convertContainerLanguage } from "@/src/domain/media/containerLanguage";
+import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 import {
   UnreadableMediaError,
   UnreadableStreamError,
@@ -75,7 +75,7 @@ const describeVideoStream = (
 const describeAudioStream = (stream: Stream): AudioTrackProbe => ({
   codec: getCodec(stream),
   channelCount: stream.channels,
-  language: convertContainerLanguage(stream.tags.language),
+  language: normalizeLanguageTag(stream.tags.language),
   label: stream.tags.title ?? null,
 });
 

@@ -40,7 +40,8 @@ const canPlayDirectly = (
   { container, videoTrack, audioTracks }: MediaProbe,
   capabilities: PlaybackCapabilities,
 ): boolean => {
-  const codecs = capabilities.codecsByContainer[container] ?? [];
+  const codecs = capabilities.codecsByContainer[container];
+  if (!codecs) return false;
   const canPlayVideo =
     !videoTrack ||
     (canDecodeVideo(videoTrack, container, capabilities) &&

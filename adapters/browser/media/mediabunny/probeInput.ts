@@ -15,7 +15,7 @@ import {
   WEBM,
 } from "mediabunny";
 
-import { convertContainerLanguage } from "@/src/domain/media/containerLanguage";
+import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 import type {
   AudioTrackProbe,
   Container,
@@ -69,7 +69,7 @@ const describeAudioTrack = async (
 ): Promise<AudioTrackProbe> => ({
   codec: await getCodec(track),
   channelCount: await track.getNumberOfChannels(),
-  language: convertContainerLanguage(await track.getLanguageCode()),
+  language: normalizeLanguageTag(await track.getLanguageCode()),
   label: await track.getName(),
 });
 
