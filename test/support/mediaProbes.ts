@@ -4,6 +4,7 @@ export const buildProbe = (container, video, audioCodecs, overrides = {}) => ({
   durationMs: 60_000,
   hasVideo: video !== null,
   hasCoverArt: false,
+  isVariableBitrateMp3: false,
   videoTrack: video && {
     codec: "h264",
     codecTag: "",
@@ -16,6 +17,7 @@ export const buildProbe = (container, video, audioCodecs, overrides = {}) => ({
   audioTracks: audioCodecs.map((codec) => ({
     codec,
     channelCount: 2,
+    isDefault: true,
     language: "und",
     label: null,
   })),

@@ -13,25 +13,31 @@ import {
   formatSeconds,
 } from "./ffmpegArguments";
 import type { FfmpegArgument, FfmpegRunner } from "./ffmpegRunner";
+import { getSeekPositionMs } from "./getSeekPositionMs";
 import { runFfmpeg, streamFfmpegOutput } from "./runFfmpeg";
 
 /** Lossy decoders need preceding packets before their output is valid. */
 const PRE_ROLL_MS = 500;
 
 /** Selects the audio track so that output sample 0 is at `startMs` and gaps become silence. */
-const buildAudioSourceArguments = (
+const buildAudioSourceArguments = async (
+  runner: FfmpegRunner,
   { sourceUri, audioTrackIndex, startMs }: AudioSource,
   sampleRate: number,
-): FfmpegArgument[] => {
-  const preRollMs = Math.min(startMs, PRE_ROLL_MS);
+): Promise<FfmpegArgument[]> => {
+  const seekMs = await getSeekPositionMs(
+    runner,
+    sourceUri,
+    Math.max(0, startMs - PRE_ROLL_MS),
+  );
   const filters = [
     // rematrix_maxval keeps a downmix of float samples within full scale.
     `aresample=${sampleRate}:async=1:first_pts=0:rematrix_maxval=1`,
-    `atrim=start_sample=${Math.round((preRollMs * sampleRate) / 1000)}`,
+    `atrim=start_sample=${Math.round(((startMs - seekMs) * sampleRate) / 1000)}`,
     "asetpts=PTS-STARTPTS",
   ];
   return [
-    ...buildInputArguments(sourceUri, startMs - preRollMs),
+    ...buildInputArguments(sourceUri, seekMs),
     ...formatOptions({ map: `0:a:${audioTrackIndex}`, af: filters.join(",") }),
   ];
 };
@@ -42,7 +48,7 @@ export async function* decodeAudioWithFfmpeg(
   signal?: AbortSignal,
 ): AsyncGenerator<Float32Array> {
   const args = [
-    ...buildAudioSourceArguments(source, DECODED_SAMPLE_RATE),
+    ...(await buildAudioSourceArguments(runner, source, DECODED_SAMPLE_RATE)),
     ...formatOptions({ ac: 1, f: "f32le", flush_packets: 0 }),
     "pipe:1",
   ];
@@ -62,7 +68,7 @@ export async function* decodeAudioWithFfmpeg(
   }
 }
 
-export const extractAudioWithFfmpeg = (
+export const extractAudioWithFfmpeg = async (
   runner: FfmpegRunner,
   request: AudioExtractRequest,
   options?: TaskOptions,
@@ -71,7 +77,7 @@ export const extractAudioWithFfmpeg = (
   return runFfmpeg(
     runner,
     [
-      ...buildAudioSourceArguments(request, AAC_SAMPLE_RATE),
+      ...(await buildAudioSourceArguments(runner, request, AAC_SAMPLE_RATE)),
       ...buildAacOptions(0, 2),
       ...formatOptions({
         t: formatSeconds(durationMs),

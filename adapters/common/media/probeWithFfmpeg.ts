@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { throwIfCancelled } from "@/src/domain/cancellation";
-import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 import {
   UnreadableMediaError,
   UnreadableStreamError,
@@ -14,8 +13,13 @@ import type {
   VideoTrackProbe,
 } from "@/src/domain/media/mediaProbe";
 import { isRemoteUri } from "@/src/domain/media/remoteUri";
+import {
+  BITRATE_SAMPLE_PACKET_COUNT,
+  hasVariableBitrate,
+} from "@/src/domain/media/variableBitrate";
+import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 
-import { buildInputArguments } from "./ffmpegArguments";
+import { buildInputArguments, formatOptions } from "./ffmpegArguments";
 import type { FfmpegRunner } from "./ffmpegRunner";
 
 const streamSchema = z.object({
@@ -27,7 +31,7 @@ const streamSchema = z.object({
   height: z.number().default(0),
   has_b_frames: z.number().default(0),
   channels: z.number().default(0),
-  disposition: z.object({ attached_pic: z.number() }),
+  disposition: z.object({ attached_pic: z.number(), default: z.number() }),
   tags: z.record(z.string(), z.string()).default({}),
 });
 
@@ -37,6 +41,10 @@ const reportSchema = z.object({
     format_name: z.string(),
     duration: z.coerce.number().nonnegative().catch(0),
   }),
+});
+
+const packetsSchema = z.object({
+  packets: z.array(z.object({ size: z.coerce.number() })),
 });
 
 type Stream = z.infer<typeof streamSchema>;
@@ -75,11 +83,14 @@ const describeVideoStream = (
 const describeAudioStream = (stream: Stream): AudioTrackProbe => ({
   codec: getCodec(stream),
   channelCount: stream.channels,
+  isDefault: stream.disposition.default === 1,
   language: normalizeLanguageTag(stream.tags.language),
   label: stream.tags.title ?? null,
 });
 
-const parseReport = (json: string): MediaProbe => {
+const parseReport = (
+  json: string,
+): Omit<MediaProbe, "isVariableBitrateMp3"> => {
   const { streams, format } = reportSchema.parse(JSON.parse(json));
   const [demuxer] = format.format_name.split(",");
   const videoStream = streams.find(
@@ -98,24 +109,52 @@ const parseReport = (json: string): MediaProbe => {
   };
 };
 
+const parsePacketSizes = (json: string): number[] =>
+  packetsSchema.parse(JSON.parse(json)).packets.map(({ size }) => size);
+
 export const probeWithFfmpeg = async (
   runner: FfmpegRunner,
   sourceUri: string,
   signal?: AbortSignal,
 ): Promise<MediaProbe> => {
-  const json = await runner.runFfprobe(
-    [
-      ...["-v", "error", "-of", "json", "-show_format", "-show_streams"],
-      ...buildInputArguments(sourceUri),
-    ],
-    signal,
+  const readReport = async <Report>(
+    options: string[],
+    parseJson: (json: string) => Report,
+  ): Promise<Report> => {
+    const json = await runner.runFfprobe(
+      [
+        "-v",
+        "error",
+        "-of",
+        "json",
+        ...options,
+        ...buildInputArguments(sourceUri),
+      ],
+      signal,
+    );
+    throwIfCancelled(signal);
+    try {
+      return parseJson(json);
+    } catch (cause) {
+      throw isRemoteUri(sourceUri)
+        ? new UnreadableStreamError({ cause })
+        : new UnreadableMediaError({ cause });
+    }
+  };
+
+  const probe = await readReport(
+    ["-show_format", "-show_streams"],
+    parseReport,
   );
-  throwIfCancelled(signal);
-  try {
-    return parseReport(json);
-  } catch (cause) {
-    throw isRemoteUri(sourceUri)
-      ? new UnreadableStreamError({ cause })
-      : new UnreadableMediaError({ cause });
-  }
+  if (probe.container !== "mp3")
+    return { ...probe, isVariableBitrateMp3: false };
+  const packetSizes = await readReport(
+    formatOptions({
+      select_streams: "a",
+      show_entries: "packet=size",
+      read_intervals: `%+#${BITRATE_SAMPLE_PACKET_COUNT}`,
+    }),
+    parsePacketSizes,
+  );
+  return { ...probe, isVariableBitrateMp3: hasVariableBitrate(packetSizes) };
 };

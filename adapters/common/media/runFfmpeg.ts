@@ -10,8 +10,6 @@ import type {
 } from "./ffmpegRunner";
 
 const GLOBAL_OPTIONS = ["-nostdin", "-nostats", "-v", "error", "-y"];
-const NETWORK_ERROR_PATTERN =
-  /Input\/output error|I\/O error|timed out|Connection re(set|fused)/;
 
 /** FFmpeg can exit with 0 after a failed read or trailer write, so the log is checked too. */
 const assertSucceeded = (
@@ -24,11 +22,9 @@ const assertSucceeded = (
   const hasRemoteInput = args.some(
     (argument) => typeof argument === "string" && isRemoteUri(argument),
   );
-  // Reconnection attempts log errors too, but are followed by no error about the input itself.
-  const hasNetworkError = log
-    .split("\n")
-    .some((line) => isRemoteUri(line) && NETWORK_ERROR_PATTERN.test(line));
-  if (hasRemoteInput && (exitCode !== 0 || hasNetworkError))
+  // A read that fails despite reconnecting is logged as "URL: reason".
+  const hasReadError = log.split("\n").some(isRemoteUri);
+  if (hasRemoteInput && (exitCode !== 0 || hasReadError))
     throw new UnreadableStreamError({ cause });
   if (exitCode !== 0) throw cause;
 };

@@ -10,7 +10,11 @@ import { createPhoneMediaToolkit } from "./createPhoneMediaToolkit";
 jest.mock("@/modules/ffmpeg-runner/ffmpegRunnerModule");
 
 const SESSION_ID = 7;
-const AUDIO_SOURCE = { sourceUri: "content://documents/1", audioTrackIndex: 0, startMs: 0 };
+const AUDIO_SOURCE = {
+  sourceUri: "content://documents/1",
+  audioTrackIndex: 0,
+  startMs: 0,
+};
 const CONVERSION_REQUEST = {
   sourceUri: "content://documents/1",
   outputUri: "app://converted/film.mp4",
@@ -20,7 +24,10 @@ const CONVERSION_REQUEST = {
 
 const setUpToolkit = (outputChunks = []) => {
   const nativeModule = {
-    resolveLocation: async (uri) => (uri.startsWith("content:") ? "saf:1.avi" : uri.replace("file://", "file:")),
+    resolveLocation: async (uri) =>
+      uri.startsWith("content:")
+        ? "saf:1.avi"
+        : uri.replace("file://", "file:"),
     startSession: jest.fn(async () => SESSION_ID),
     readOutput: async () => outputChunks.shift() ?? null,
     cancelSession: jest.fn(),
@@ -38,45 +45,69 @@ const setUpToolkit = (outputChunks = []) => {
   return { nativeModule, toolkit: createPhoneMediaToolkit({ files }) };
 };
 
-const getCommandLine = (nativeModule) => nativeModule.startSession.mock.lastCall[0].join(" ");
+const getCommandLine = (nativeModule) =>
+  nativeModule.startSession.mock.lastCall[0].join(" ");
 
 test("content and app URIs reach FFmpeg as native locations", async () => {
   const { nativeModule, toolkit } = setUpToolkit();
   await toolkit.convertMedia(CONVERSION_REQUEST);
-  expect(getCommandLine(nativeModule)).toMatch(/-i saf:1\.avi .* file:\/documents\/converted\/film\.mp4$/);
+  expect(getCommandLine(nativeModule)).toMatch(
+    /-i saf:1\.avi .* file:\/documents\/converted\/film\.mp4$/,
+  );
 });
 
 test("video is encoded by the platform's hardware encoder", async () => {
   const { nativeModule, toolkit } = setUpToolkit();
   await toolkit.convertMedia(CONVERSION_REQUEST);
-  expect(getCommandLine(nativeModule)).toContain(Platform.select({ ios: "h264_videotoolbox", android: "h264_mediacodec" }));
+  expect(getCommandLine(nativeModule)).toContain(
+    Platform.select({ ios: "h264_videotoolbox", android: "h264_mediacodec" }),
+  );
 });
 
 test("every encoder is tried before a conversion fails", async () => {
   const { nativeModule, toolkit } = setUpToolkit();
-  nativeModule.closeSession.mockResolvedValue({ exitCode: 1, log: "configure failed" });
-  await expect(toolkit.convertMedia(CONVERSION_REQUEST)).rejects.toThrow("configure failed");
-  expect(nativeModule.startSession).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 3 }));
+  nativeModule.closeSession.mockResolvedValue({
+    exitCode: 1,
+    log: "configure failed",
+  });
+  await expect(toolkit.convertMedia(CONVERSION_REQUEST)).rejects.toThrow(
+    "configure failed",
+  );
+  expect(nativeModule.startSession).toHaveBeenCalledTimes(
+    Platform.select({ ios: 1, android: 3 }),
+  );
 });
 
 test("a full disk is reported although FFmpeg exits with 0", async () => {
   const { nativeModule, toolkit } = setUpToolkit();
-  nativeModule.closeSession.mockResolvedValue({ exitCode: 0, log: "Error writing trailer: No space left on device" });
-  await expect(toolkit.convertMedia(CONVERSION_REQUEST)).rejects.toThrow(StorageFullError);
+  nativeModule.closeSession.mockResolvedValue({
+    exitCode: 0,
+    log: "Error writing trailer: No space left on device",
+  });
+  await expect(toolkit.convertMedia(CONVERSION_REQUEST)).rejects.toThrow(
+    StorageFullError,
+  );
 });
 
 test("progress is the output time divided by the duration", async () => {
-  const { toolkit } = setUpToolkit([new TextEncoder().encode("out_time_us=15000000\n")]);
+  const { toolkit } = setUpToolkit([
+    new TextEncoder().encode("out_time_us=15000000\n"),
+  ]);
   const onProgress = jest.fn();
   await toolkit.convertMedia(CONVERSION_REQUEST, { onProgress });
   expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
 });
 
 test("an abort cancels the session", async () => {
-  const { nativeModule, toolkit } = setUpToolkit([new TextEncoder().encode("out_time_us=1\n")]);
+  const { nativeModule, toolkit } = setUpToolkit([
+    new TextEncoder().encode("out_time_us=1\n"),
+  ]);
   const controller = new AbortController();
   await expect(
-    toolkit.convertMedia(CONVERSION_REQUEST, { signal: controller.signal, onProgress: () => controller.abort() }),
+    toolkit.convertMedia(CONVERSION_REQUEST, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    }),
   ).rejects.toThrow(CancellationError);
   expect(nativeModule.cancelSession).toHaveBeenCalledWith(SESSION_ID);
 });
@@ -85,7 +116,8 @@ test("a sample that is split between two reads is reassembled", async () => {
   const bytes = new Uint8Array(Float32Array.of(0.25, -0.5).buffer);
   const { toolkit } = setUpToolkit([bytes.slice(0, 5), bytes.slice(5)]);
   const samples = [];
-  for await (const chunk of toolkit.decodeAudio(AUDIO_SOURCE)) samples.push(...chunk);
+  for await (const chunk of toolkit.decodeAudio(AUDIO_SOURCE))
+    samples.push(...chunk);
   expect(samples).toEqual([0.25, -0.5]);
 });
 
@@ -103,7 +135,10 @@ test("Android's capabilities follow the device's decoders, and iOS has fixed one
   expect(await setUpToolkit().toolkit.getPlaybackCapabilities()).toMatchObject(
     Platform.select({
       ios: { tenBitCodecs: ["hevc"] },
-      android: { tenBitCodecs: [], codecsByContainer: { mp4: ["h264", "hevc"] } },
+      android: {
+        tenBitCodecs: [],
+        codecsByContainer: { mp4: ["h264", "hevc"] },
+      },
     }),
   );
 });

@@ -1,4 +1,7 @@
-import { createTestContext, seedMediaItem } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+} from "@/test/support/createTestContext";
 import { buildProbe } from "@/test/support/mediaProbes";
 
 import { prepareAudioTrack } from "./prepareAudioTrack";
@@ -9,7 +12,8 @@ const setUpItem = async () => {
     display: { keepScreenAwake: () => jest.fn() },
     media: {
       probeMedia: async () => probe,
-      convertMedia: ({ outputUri }) => context.services.files.writeFile(outputUri, Uint8Array.of(1)),
+      convertMedia: ({ outputUri }) =>
+        context.services.files.writeFile(outputUri, Uint8Array.of(1)),
     },
   });
   const item = await seedMediaItem(context, { audioTracks: probe.audioTracks });
@@ -38,5 +42,7 @@ test("another track's copy replaces the previous copy", async () => {
 test("a missing copy is made again", async () => {
   const { context, item, files } = await setUpItem();
   await files.deleteFile(await prepareAudioTrack(context, item, 1));
-  expect(await files.getFileSize(await prepareAudioTrack(context, item, 1))).toBe(1);
+  expect(
+    await files.getFileSize(await prepareAudioTrack(context, item, 1)),
+  ).toBe(1);
 });

@@ -15,10 +15,17 @@ const rejectCall = async () => {
   throw new Error("Simulated decoder failure");
 };
 
-const setUpPreparation = async ({ bytes = FILM_BYTES, probe = buildProbe("matroska", "h264", ["aac"]), ...mediaOverrides } = {}) => {
-  const context = await createTestContext({ display: { keepScreenAwake: () => jest.fn() } });
+const setUpPreparation = async ({
+  bytes = FILM_BYTES,
+  probe = buildProbe("matroska", "h264", ["aac"]),
+  ...mediaOverrides
+} = {}) => {
+  const context = await createTestContext({
+    display: { keepScreenAwake: () => jest.fn() },
+  });
   const { files } = context.services;
-  const writeOutput = ({ outputUri }) => files.writeFile(outputUri, Uint8Array.of(1));
+  const writeOutput = ({ outputUri }) =>
+    files.writeFile(outputUri, Uint8Array.of(1));
   const media = {
     getPlaybackCapabilities: async () => IOS_CAPABILITIES,
     probeMedia: async () => probe,
@@ -31,12 +38,18 @@ const setUpPreparation = async ({ bytes = FILM_BYTES, probe = buildProbe("matros
   await files.writeFile(SOURCE_URI, bytes);
   const controller = new AbortController();
   const runPreparation = () =>
-    prepareMedia(context, { mediaId: "media-1", sourceUri: SOURCE_URI }, { signal: controller.signal, onProgress: jest.fn(), setLabel: jest.fn() });
+    prepareMedia(
+      context,
+      { mediaId: "media-1", sourceUri: SOURCE_URI },
+      { signal: controller.signal, onProgress: jest.fn(), setLabel: jest.fn() },
+    );
   return { files, media, controller, runPreparation };
 };
 
 test("a playable file is not copied", async () => {
-  const { runPreparation } = await setUpPreparation({ probe: buildProbe("mp4", "h264", ["aac"]) });
+  const { runPreparation } = await setUpPreparation({
+    probe: buildProbe("mp4", "h264", ["aac"]),
+  });
   expect((await runPreparation()).convertedUri).toBeNull();
 });
 
@@ -48,18 +61,26 @@ test("the result refers to the files that were created", async () => {
 });
 
 test("an empty file is refused", async () => {
-  const { runPreparation } = await setUpPreparation({ bytes: new Uint8Array(0) });
+  const { runPreparation } = await setUpPreparation({
+    bytes: new Uint8Array(0),
+  });
   await expect(runPreparation()).rejects.toThrow("This file is empty.");
 });
 
 test("a truncated file is refused with the share that is present", async () => {
-  const { runPreparation } = await setUpPreparation({ bytes: FILM_BYTES.subarray(0, FILM_BYTES.length * 0.4) });
+  const { runPreparation } = await setUpPreparation({
+    bytes: FILM_BYTES.subarray(0, FILM_BYTES.length * 0.4),
+  });
   await expect(runPreparation()).rejects.toThrow("only 40% of it is there");
 });
 
 test("a file without video or audio is refused", async () => {
-  const { runPreparation } = await setUpPreparation({ probe: buildProbe("matroska", null, []) });
-  await expect(runPreparation()).rejects.toThrow("This isn't a video or audio file");
+  const { runPreparation } = await setUpPreparation({
+    probe: buildProbe("matroska", null, []),
+  });
+  await expect(runPreparation()).rejects.toThrow(
+    "This isn't a video or audio file",
+  );
 });
 
 test("a conversion does not start without enough free space", async () => {
@@ -70,12 +91,19 @@ test("a conversion does not start without enough free space", async () => {
 });
 
 test("a failed conversion names the codecs that it had to decode", async () => {
-  const { runPreparation } = await setUpPreparation({ probe: buildProbe("matroska", "av1", ["aac", "truehd"]), convertMedia: rejectCall });
-  await expect(runPreparation()).rejects.toThrow("This file's AV1 video and TrueHD sound can't be played");
+  const { runPreparation } = await setUpPreparation({
+    probe: buildProbe("matroska", "av1", ["aac", "truehd"]),
+    convertMedia: rejectCall,
+  });
+  await expect(runPreparation()).rejects.toThrow(
+    "This file's AV1 video and TrueHD sound can't be played",
+  );
 });
 
 test("undecodable video is refused", async () => {
-  const { runPreparation } = await setUpPreparation({ captureFrame: rejectCall });
+  const { runPreparation } = await setUpPreparation({
+    captureFrame: rejectCall,
+  });
   await expect(runPreparation()).rejects.toThrow("H.264 video can't be played");
 });
 
@@ -85,7 +113,10 @@ test("audio that yields no samples is refused", async () => {
 });
 
 test("corrupt cover art does not prevent the import", async () => {
-  const { runPreparation } = await setUpPreparation({ probe: buildProbe("mp3", null, ["mp3"], { hasCoverArt: true }), captureFrame: rejectCall });
+  const { runPreparation } = await setUpPreparation({
+    probe: buildProbe("mp3", null, ["mp3"], { hasCoverArt: true }),
+    captureFrame: rejectCall,
+  });
   expect((await runPreparation()).thumbnailUri).toBeNull();
 });
 

@@ -9,13 +9,16 @@ const BROWSER_CAPABILITIES = {
   codecsByContainer: {
     mp4: ["h264", "vp9", "aac", "mp3"],
     matroska: ["h264", "vp8", "vp9", "aac", "mp3", "vorbis"],
+    mp3: ["mp3"],
   },
   tenBitCodecs: ["vp9"],
   unsupportedCodecTags: [],
 };
 
-const planForBrowser = (...args) => planConversion(buildProbe(...args), BROWSER_CAPABILITIES);
-const planForIos = (...args) => planConversion(buildProbe(...args), IOS_CAPABILITIES);
+const planForBrowser = (...args) =>
+  planConversion(buildProbe(...args), BROWSER_CAPABILITIES);
+const planForIos = (...args) =>
+  planConversion(buildProbe(...args), IOS_CAPABILITIES);
 
 test("a playable file needs no conversion", () => {
   expect(planForBrowser("matroska", "h264", ["aac"])).toBeNull();
@@ -30,40 +33,79 @@ test("only the unplayable audio tracks are transcoded", () => {
 });
 
 test("unplayable video is transcoded without its playable audio", () => {
-  expect(planForBrowser("mp4", "hevc", ["aac"])).toMatchObject({ videoAction: "transcode", audioActions: ["copy"] });
+  expect(planForBrowser("mp4", "hevc", ["aac"])).toMatchObject({
+    videoAction: "transcode",
+    audioActions: ["copy"],
+  });
 });
 
-test.each(["10-bit", "other"])("H.264 with the pixel format %s is transcoded", (pixelFormat) => {
-  expect(planForBrowser("mp4", { pixelFormat }, []).videoAction).toBe("transcode");
-});
+test.each(["10-bit", "other"])(
+  "H.264 with the pixel format %s is transcoded",
+  (pixelFormat) => {
+    expect(planForBrowser("mp4", { pixelFormat }, []).videoAction).toBe(
+      "transcode",
+    );
+  },
+);
 
 test("10-bit video is kept where the platform decodes it", () => {
-  expect(planForIos("mp4", { codec: "hevc", pixelFormat: "10-bit" }, [])).toBeNull();
+  expect(
+    planForIos("mp4", { codec: "hevc", pixelFormat: "10-bit" }, []),
+  ).toBeNull();
 });
 
 test("an unsupported container is only remuxed", () => {
-  expect(planForIos("matroska", "h264", ["ac3"])).toEqual({ container: "mp4", videoAction: "copy", audioActions: ["copy"] });
+  expect(planForIos("matroska", "h264", ["ac3"])).toEqual({
+    container: "mp4",
+    videoAction: "copy",
+    audioActions: ["copy"],
+  });
 });
 
 test("an unsupported codec tag is only remuxed", () => {
-  expect(planForIos("mp4", { codec: "hevc", codecTag: "hev1" }, []).videoAction).toBe("copy");
+  expect(
+    planForIos("mp4", { codec: "hevc", codecTag: "hev1" }, []).videoAction,
+  ).toBe("copy");
 });
 
 test("MP3 audio in a film is transcoded for iOS, which plays it in MP3 files only", () => {
-  expect(planForIos("mp4", "h264", ["mp3"]).audioActions).toEqual(["transcode"]);
+  expect(planForIos("mp4", "h264", ["mp3"]).audioActions).toEqual([
+    "transcode",
+  ]);
 });
 
 test("Matroska is chosen when it avoids transcoding the video", () => {
-  expect(planForBrowser("matroska", "vp8", ["ac3"])).toMatchObject({ container: "matroska", videoAction: "copy" });
+  expect(planForBrowser("matroska", "vp8", ["ac3"])).toMatchObject({
+    container: "matroska",
+    videoAction: "copy",
+  });
 });
 
 test("video without presentation timestamps is transcoded", () => {
-  expect(planForBrowser("other", { hasPresentationTimestamps: false }, []).videoAction).toBe("transcode");
+  expect(
+    planForBrowser("other", { hasPresentationTimestamps: false }, [])
+      .videoAction,
+  ).toBe("transcode");
 });
 
 test("a declared audio track without channels is discarded", () => {
   const audioTracks = [{ codec: "mp3", channelCount: 0 }];
-  expect(planForBrowser("other", "h264", [], { audioTracks }).audioActions).toEqual(["discard"]);
+  expect(
+    planForBrowser("other", "h264", [], { audioTracks }).audioActions,
+  ).toEqual(["discard"]);
+});
+
+test("a variable-bitrate MP3 is remuxed, which gives it an exact index", () => {
+  expect(
+    planForBrowser("mp3", null, ["mp3"], { isVariableBitrateMp3: true }),
+  ).toMatchObject({ container: "mp4", audioActions: ["copy"] });
+});
+
+test("an MP4 whose first audio track is disabled is remuxed", () => {
+  const audioTracks = [{ codec: "aac", channelCount: 2, isDefault: false }];
+  expect(
+    planForBrowser("mp4", "h264", [], { audioTracks }).audioActions,
+  ).toEqual(["copy"]);
 });
 
 test("the result of any plan needs no further conversion", () => {
@@ -77,7 +119,9 @@ test("the result of any plan needs no further conversion", () => {
         const secondPlan = planForPlatform(
           plan.container,
           plan.videoAction === "transcode" ? "h264" : videoCodec,
-          audioCodecs.map((codec, index) => (plan.audioActions[index] === "transcode" ? "aac" : codec)),
+          audioCodecs.map((codec, index) =>
+            plan.audioActions[index] === "transcode" ? "aac" : codec,
+          ),
         );
         expect(secondPlan).toBeNull();
       },
@@ -86,7 +130,9 @@ test("the result of any plan needs no further conversion", () => {
 });
 
 test("an audio track copy keeps the video and one audio track", () => {
-  expect(planAudioTrackCopy(buildProbe("mp4", "h264", ["aac", "aac"]), 1)).toEqual({
+  expect(
+    planAudioTrackCopy(buildProbe("mp4", "h264", ["aac", "aac"]), 1),
+  ).toEqual({
     container: "mp4",
     videoAction: "copy",
     audioActions: ["discard", "copy"],

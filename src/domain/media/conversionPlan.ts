@@ -37,11 +37,15 @@ const canDecodeVideo = (
     (pixelFormat === "10-bit" && tenBitCodecs.includes(codec)));
 
 const canPlayDirectly = (
-  { container, videoTrack, audioTracks }: MediaProbe,
+  { container, videoTrack, audioTracks, isVariableBitrateMp3 }: MediaProbe,
   capabilities: PlaybackCapabilities,
 ): boolean => {
   const codecs = capabilities.codecsByContainer[container];
   if (!codecs) return false;
+  // Players estimate seek targets in such a file, so a repeated line would start seconds off.
+  if (isVariableBitrateMp3) return false;
+  // Chromium skips a disabled track, so another language or silence would play as track 0.
+  if (container === "mp4" && audioTracks[0]?.isDefault === false) return false;
   const canPlayVideo =
     !videoTrack ||
     (canDecodeVideo(videoTrack, container, capabilities) &&

@@ -24,6 +24,8 @@ export type AudioTrackProbe = MediaItem["audioTracks"][number] & {
   codec: string;
   /** 0 for a track that a broadcast recording declares but does not carry. */
   channelCount: number;
+  /** In MP4 this is the track's "enabled" flag. */
+  isDefault: boolean;
 };
 
 export type MediaProbe = {
@@ -32,6 +34,7 @@ export type MediaProbe = {
   durationMs: number;
   hasVideo: boolean;
   hasCoverArt: boolean;
+  isVariableBitrateMp3: boolean;
   /** The first video track. Cover art is not a video track. */
   videoTrack: VideoTrackProbe | null;
   audioTracks: AudioTrackProbe[];

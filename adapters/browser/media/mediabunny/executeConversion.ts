@@ -19,6 +19,14 @@ type FileConversionOptions = Omit<ConversionOptions, "output"> & {
   onProgress(fraction: number): void;
 };
 
+/** A conversion copies each track's disposition, and an MP4 track that is not the default is disabled. */
+const setFirstAudioTrackAsDefault = (output: Output): void => {
+  const audioTracks = output.tracks.filter(({ type }) => type === "audio");
+  audioTracks.forEach(({ metadata }, index) => {
+    metadata.disposition = { ...metadata.disposition, default: index === 0 };
+  });
+};
+
 /** Streams a conversion to `outputUri`. */
 export const executeConversion = async ({
   format,
@@ -48,6 +56,8 @@ export const executeConversion = async ({
       throw new Error(
         `${lostTrack.track.type} track ${lostTrack.track.number} was discarded: ${lostTrack.reason}`,
       );
+
+    setFirstAudioTrackAsDefault(conversion.output);
 
     let reportedFraction = 0;
     conversion.onProgress = (fraction) => {

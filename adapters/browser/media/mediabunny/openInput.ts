@@ -20,6 +20,8 @@ export const openInput = (source: MediaSource): Input =>
         source: new UrlSource(source, {
           getRetryDelay: (attemptCount) =>
             RETRY_DELAYS_SECONDS[attemptCount - 1] ?? null,
+          // A failed prefetch fails again, and is reported, when its bytes are read.
+          handleUnhandledError: () => undefined,
         }),
       })
     : new Input({

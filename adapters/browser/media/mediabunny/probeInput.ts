@@ -1,4 +1,5 @@
 import {
+  EncodedPacketSink,
   FLAC,
   type Input,
   type InputAudioTrack,
@@ -15,13 +16,17 @@ import {
   WEBM,
 } from "mediabunny";
 
-import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 import type {
   AudioTrackProbe,
   Container,
   MediaProbe,
   VideoTrackProbe,
 } from "@/src/domain/media/mediaProbe";
+import {
+  BITRATE_SAMPLE_PACKET_COUNT,
+  hasVariableBitrate,
+} from "@/src/domain/media/variableBitrate";
+import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 
 import { type MediaSource, openInput } from "./openInput";
 import { parsePixelFormat } from "./parsePixelFormat";
@@ -69,6 +74,7 @@ const describeAudioTrack = async (
 ): Promise<AudioTrackProbe> => ({
   codec: await getCodec(track),
   channelCount: await track.getNumberOfChannels(),
+  isDefault: (await track.getDisposition()).default,
   language: normalizeLanguageTag(await track.getLanguageCode()),
   label: await track.getName(),
 });
@@ -109,6 +115,15 @@ const getDurationMs = async (input: Input): Promise<number> => {
   return Math.round(Math.max(0, endSeconds - startSeconds) * 1000);
 };
 
+const readPacketSizes = async (track: InputTrack): Promise<number[]> => {
+  const sizes: number[] = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    sizes.push(packet.byteLength);
+    if (sizes.length === BITRATE_SAMPLE_PACKET_COUNT) break;
+  }
+  return sizes;
+};
+
 /** Returns null for a local file that needs FFmpeg. */
 export const probeInput = async (
   source: MediaSource,
@@ -119,11 +134,15 @@ export const probeInput = async (
   const [videoTrack] = await input.getVideoTracks();
   const audioTracks = await input.getAudioTracks();
   const { images = [] } = await input.getMetadataTags();
+  const container = CONTAINERS.get(await input.getFormat()) ?? "other";
   return {
-    container: CONTAINERS.get(await input.getFormat()) ?? "other",
+    container,
     durationMs: await getDurationMs(input),
     hasVideo: videoTrack !== undefined,
     hasCoverArt: images.length > 0,
+    isVariableBitrateMp3:
+      container === "mp3" &&
+      hasVariableBitrate(await readPacketSizes(audioTracks[0])),
     videoTrack: videoTrack ? await describeVideoTrack(videoTrack) : null,
     audioTracks: await Promise.all(audioTracks.map(describeAudioTrack)),
   };
