@@ -59,12 +59,10 @@ test.describe("importing", () => {
       expect(describeHandling((await plans.jsonValue())[0])).toBe(
         expectedHandling.browser,
       );
-      await expect
-        .poll(await observePlayback(page))
-        .toEqual({
-          frequency: expect.closeTo(TONE_FREQUENCY, -1),
-          hasPicture: hasVideo,
-        });
+      await expect.poll(await observePlayback(page)).toEqual({
+        frequency: expect.closeTo(TONE_FREQUENCY, -1),
+        hasPicture: hasVideo,
+      });
     });
   }
 
@@ -81,12 +79,10 @@ test.describe("importing", () => {
         generateMedia(options, testInfo.outputPath(fileName)),
       );
       const measureOutput = await observePlayback(page);
-      await expect
-        .poll(measureOutput)
-        .toEqual({
-          frequency: expect.closeTo(TONE_FREQUENCY, -1),
-          hasPicture: true,
-        });
+      await expect.poll(measureOutput).toEqual({
+        frequency: expect.closeTo(TONE_FREQUENCY, -1),
+        hasPicture: true,
+      });
 
       // The controls stay visible only while playback is paused.
       await page
