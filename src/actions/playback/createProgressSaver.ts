@@ -13,7 +13,7 @@ const SAVE_INTERVAL_MS = 15_000;
 type ProgressSaver = {
   saveMediaInfo(info: MediaInfo): void;
   savePosition(positionMs: number): void;
-  /** Saves the position when playback starts or stops, and at a slow interval in between. */
+  /** Saves the position when playback first starts, while it is paused, and at a slow interval. */
   handleViewChange(view: PlaybackView): void;
 };
 
@@ -23,7 +23,7 @@ export const createProgressSaver = (
 ): ProgressSaver => {
   const { database } = context;
   let savedPositionMs = item.lastPositionMs;
-  let wasPlaying = false;
+  let hasPlayed = false;
 
   const updateItem = (changes: Partial<MediaItem>): void => {
     database
@@ -58,9 +58,9 @@ export const createProgressSaver = (
     handleViewChange({ isPlaying, positionMs }) {
       const isSaveDue =
         Math.abs(positionMs - savedPositionMs) >= SAVE_INTERVAL_MS;
-      if (isPlaying && !wasPlaying) writePosition(positionMs);
+      if (isPlaying && !hasPlayed) writePosition(positionMs);
       else if (!isPlaying || isSaveDue) savePosition(positionMs);
-      wasPlaying = isPlaying;
+      hasPlayed ||= isPlaying;
     },
   };
 };

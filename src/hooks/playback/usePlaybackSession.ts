@@ -6,17 +6,16 @@ import {
   createPlaybackSession,
   type PlaybackSession,
 } from "@/src/actions/playback/createPlaybackSession";
+import { keepAwakeWhilePlaying } from "@/src/actions/playback/keepAwakeWhilePlaying";
 import { getPlayableUri } from "@/src/domain/media/playableUri";
 
 import { useAppContext } from "../useAppContext";
 import { useAppHiddenListener } from "./useAppHiddenListener";
 import { usePlaybackConfig } from "./usePlaybackConfig";
-import { usePlaybackState } from "./usePlaybackState";
 
 /** Plays `mediaId` for as long as the calling screen is mounted. Read its state with `usePlaybackState`. */
 export const usePlaybackSession = (mediaId: string): PlaybackSession => {
   const context = useAppContext();
-  const { display } = context.services;
   const session = useMemo(
     () => createPlaybackSession(context, mediaId),
     [context, mediaId],
@@ -27,7 +26,6 @@ export const usePlaybackSession = (mediaId: string): PlaybackSession => {
     const item = mediaItems.get(mediaId);
     return item && getPlayableUri(item);
   });
-  const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
 
   useEffect(() => session.setConfig(config), [session, config]);
   useEffect(() => session.setFocused(isFocused), [session, isFocused]);
@@ -40,9 +38,10 @@ export const usePlaybackSession = (mediaId: string): PlaybackSession => {
 
   useAppHiddenListener(session.handleAppHidden);
 
-  useEffect(() => {
-    if (isPlaying) return display.keepScreenAwake();
-  }, [display, isPlaying]);
+  useEffect(
+    () => keepAwakeWhilePlaying(context, session.store),
+    [context, session],
+  );
 
   return session;
 };
