@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   "entities",
   "expo",
   "htmlparser2",
+  "iso-639-2",
   "p-",
   "pretty-bytes",
   "quick-lru",
