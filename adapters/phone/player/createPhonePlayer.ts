@@ -8,10 +8,11 @@ import { subscribeToVideoPlayer } from "./subscribeToVideoPlayer";
 const POSITION_EVENT_INTERVAL_SECONDS = 0.2;
 
 export const createPhonePlayer = (): Player => {
-  const { BackgroundTimer, VolumeBooster } = getPlaybackSupport();
+  const support = getPlaybackSupport();
   const videoPlayer = createVideoPlayer(null);
-  const volumeBooster = new VolumeBooster(videoPlayer);
-  const backgroundTimer = new BackgroundTimer();
+  support.enablePauseOnDisconnect?.(videoPlayer);
+  const volumeBooster = new support.VolumeBooster(videoPlayer);
+  const backgroundTimer = new support.BackgroundTimer();
   let removeListeners: (() => void) | undefined;
   let isPlayRequested = false;
   let speed = 1;

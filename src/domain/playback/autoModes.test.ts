@@ -174,6 +174,16 @@ describe("auto repeat", () => {
     expect(playToEnd(simulation)).toBe("0-3 1-3 1-10");
   });
 
+  test("requests a native position event for the end of the delay", () => {
+    const simulation = simulateTrack(ONE_CUE, AUTO_REPEAT, {
+      hasTimers: false,
+    });
+    simulation.transport.requestPositionEvent = jest.fn();
+    playFor(simulation, 3000);
+    const [delayMs] = simulation.transport.requestPositionEvent.mock.lastCall;
+    expect(delayMs).toBeCloseTo(1000, -2);
+  });
+
   test("is cancelled by a pause during the delay", () => {
     const simulation = playFor(simulateTrack(ONE_CUE, AUTO_REPEAT), 3500);
     simulation.driver.pause();

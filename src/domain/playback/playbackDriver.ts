@@ -25,6 +25,9 @@ const REARM_LEAD_MS = 30;
 /** The retry interval while a boundary is due but the transport has not reached it. */
 const OVERDUE_RETRY_MS = 20;
 
+/** During playback, a regular position event arrives before any boundary that is further away. */
+const POSITION_REQUEST_LEAD_MS = 1000;
+
 export type PlaybackOptions = AutoModes &
   TimelineOptions & {
     /** The transport's current speed. The driver does not set it. */
@@ -103,7 +106,10 @@ export const createPlaybackDriver = ({
   const armTimer = (): void => {
     cancelTimer?.();
     const autoModeDelayMs = getAutoModeDelayMs(state, getContext());
-    if (Number.isFinite(autoModeDelayMs))
+    if (
+      state.phase === "repeatDelay" ||
+      autoModeDelayMs < POSITION_REQUEST_LEAD_MS
+    )
       transport.requestPositionEvent?.(getTimerDelayMs(autoModeDelayMs));
     const delayMs = Math.min(autoModeDelayMs, getCueChangeDelayMs());
     if (Number.isFinite(delayMs))

@@ -105,3 +105,16 @@ test("many simultaneous signs are limited and do not displace speech", () => {
     "speech",
   ]);
 });
+
+test("a sign stays displayed beside a held line", () => {
+  const a = buildLoadedTrack([
+    [0, 5000, "EXIT", { isSign: true }],
+    [1000, 3000, "speech"],
+  ]);
+  const simulation = createPlaybackSimulation({
+    tracks: { a, b: null },
+    autoPause: true,
+  });
+  simulation.playUntilStopped();
+  expect(getDisplayedTexts(simulation)).toEqual(["EXIT", "speech"]);
+});

@@ -112,7 +112,10 @@ export const getPlaybackView = (
   const { phase, positionMs } = state;
   const { lines, indexA, indexB } = timeline;
   const retainedLine = findRetainedLine(lines, state, autoModes);
-  const cuesA = retainedLine?.cues ?? indexA.findCues(positionMs, positionMs);
+  const activeCuesA = indexA.findCues(positionMs, positionMs);
+  const cuesA = retainedLine
+    ? [...retainedLine.cues, ...activeCuesA.filter((cue) => cue.isSign)]
+    : activeCuesA;
   const cuesB = retainedLine
     ? findTranslation(timeline, retainedLine)
     : indexB.findCues(positionMs, positionMs);
