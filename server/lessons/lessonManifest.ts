@@ -50,7 +50,7 @@ const manifestSchema = z.strictObject({
 });
 
 export type ManifestLesson = z.infer<typeof manifestLessonSchema>;
-export type LessonManifest = z.infer<typeof manifestSchema>;
+type LessonManifest = z.infer<typeof manifestSchema>;
 
 export const readManifest = async (
   manifestPath: string,
