@@ -72,6 +72,7 @@ test.each([
   ["srt", "mkv", "-c copy -live 1"],
   ["ass", "mkv", "-c copy -reserve_index_space 50000"],
   ["ass", "mkv", "-c copy -cluster_size_limit 1"],
+["ass", "mkv", "-c copy -cluster_size_limit 1000000 -write_crc32 0"],
   ["srt", "mp4", "-c:v copy -c:s mov_text"],
   ["srt", "mp4", "-c:v copy -c:s mov_text -movflags faststart"],
   ["srt", "mov", "-c:v mpeg4 -s 16x16 -c:s mov_text"],
@@ -86,19 +87,15 @@ test.each([
 );
 
 test.each(["frag_keyframe+empty_moov", "frag_keyframe+default_base_moof"])(
-  "start times in an MP4 fragmented with %s equal ffmpeg's",
+  "reads the start times and text of an MP4 fragmented with %s",
   async (flags) => {
     const filePath = muxWithFfmpeg(
       "srt",
       `-c:v copy -c:s mov_text -movflags ${flags}`,
       "mp4",
     );
-    const expectedCues = parseSubtitles(
-      readFileSync(
-        generateMedia(`-i ${filePath}`, getPath("peer.srt")),
-        "utf8",
-      ),
-    ).cues;
+    // FFmpeg does not preserve the duration of the last sample in a fragment.
+const expectedCues = getExpectedTrack("srt").cues;
     expect((await extractSubtitles(filePath)).tracks[0].cues).toMatchObject(
       expectedCues.map(({ startMs, text }) => ({ startMs, text })),
     );

@@ -115,10 +115,9 @@ export const buildMatroska = ({
   );
   const cuePoints = [];
   let clusterPosition = buildMetadata(0).length;
-  const addCuePoint = (trackNumber, offset) =>
+  const addCuePoint = (timestamp, trackNumber, offset) =>
     cuePoints.push(
-      buildElement(
-        "bb",
+      buildElement("bb", buildElement("b3", timestamp),
         buildElement(
           "b7",
           buildElement("f7", trackNumber),
@@ -131,14 +130,14 @@ export const buildMatroska = ({
     );
   const clusterElements = clusters.map((blocks, clusterIndex) => {
     const children = [buildElement("e7", clusterIndex * 1000), videoBlock];
-    addCuePoint(1, children[0].length);
+    addCuePoint(clusterIndex * 1000, 1, children[0].length);
     for (const {
       data,
       trackNumber = 2,
       duration = 500,
       isIndexed = true,
     } of blocks) {
-      if (isIndexed) addCuePoint(trackNumber, concatParts(children).length);
+      if (isIndexed) addCuePoint(clusterIndex * 1000, trackNumber, concatParts(children).length);
       const blockData = buildBlockData(trackNumber, data);
       children.push(
         duration === null

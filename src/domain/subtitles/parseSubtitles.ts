@@ -67,9 +67,8 @@ const detectFormat = (lines: readonly string[]): FormatParser | null => {
   return null;
 };
 
-/** An interrupted download leaves the rest of a preallocated file filled with zeros. */
-const removeNullPadding = (text: string): string =>
-  text.endsWith("\0") ? text.slice(0, text.indexOf("\0")) : text;
+/** An interrupted download or a fixed-width export leaves NUL padding in a file. */
+const removeNullPadding = (text: string): string => (text.includes("\0") ? text.replace(/\0+/g, " ") : text);
 
 /**
  * Parses any supported format, detected from the content. Unrecognised text has no cues; the only

@@ -39,6 +39,8 @@ export type ScanRange = {
   cluster?: ClusterContext;
   /** After this position, the first block of another track ends the scan. */
   lastIndexedPosition?: number;
+  /** The absolute timestamp of the block at `start`, from which that of its cluster is derived. */
+  firstBlockTimestamp?: number;
 };
 
 export type BlockScanner = (range: ScanRange) => Promise<Block[]>;
@@ -60,11 +62,11 @@ const peekTrackNumber = (
   return NaN;
 };
 
+/** The timestamp of the result is relative to its cluster. */
 const parseBlock = (
   id: number,
   elementData: Uint8Array,
   position: number,
-  clusterTimestamp: number,
 ): Block => {
   const isGroup = id === ELEMENT_ID.blockGroup;
   const block = isGroup ? getChild(elementData, ELEMENT_ID.block) : elementData;
@@ -75,7 +77,7 @@ const parseBlock = (
   return {
     trackNumber: readVint(block, 0),
     position,
-    timestamp: clusterTimestamp + relativeTimestamp,
+    timestamp: relativeTimestamp,
     duration: isGroup
       ? getUnsignedChild(elementData, ELEMENT_ID.blockDuration)
       : null,
@@ -128,11 +130,11 @@ export const createBlockScanner = (
     end,
     readSizeBytes,
     cluster: initialCluster,
-    lastIndexedPosition = Infinity,
+    lastIndexedPosition = Infinity, firstBlockTimestamp,
   }) => {
     const blocks: Block[] = [];
     let window: Window = { start, bytes: new Uint8Array(0) };
-    let cluster = initialCluster ?? null;
+    let cluster = initialCluster ? { ...initialCluster } : null;
     let position = start;
 
     while (position < Math.min(end, reader.sizeBytes)) {
@@ -167,14 +169,7 @@ export const createBlockScanner = (
 
       const dataLength = header.dataEnd - header.dataStart;
       if (header.id === ELEMENT_ID.timestamp && dataLength <= 8) {
-        cluster = {
-          dataEnd: cluster.dataEnd,
-          timestamp: readUnsigned(
-            window.bytes,
-            header.dataStart - window.start,
-            dataLength,
-          ),
-        };
+        cluster.timestamp = readUnsigned(window.bytes, header.dataStart - window.start, dataLength);
       } else if (
         header.id === ELEMENT_ID.simpleBlock ||
         header.id === ELEMENT_ID.blockGroup
@@ -182,14 +177,10 @@ export const createBlockScanner = (
         const isSubtitle = trackNumbers.has(peekTrackNumber(window, header));
         if (!isSubtitle && position >= lastIndexedPosition) break;
         if (isSubtitle && dataLength <= MAX_PACKET_BYTES) {
-          blocks.push(
-            parseBlock(
-              header.id,
-              await readElementData(window, header),
-              position,
-              cluster.timestamp,
-            ),
-          );
+          const block = parseBlock(header.id, await readElementData(window, header), position);
+          if (position === start && firstBlockTimestamp !== undefined) cluster.timestamp = firstBlockTimestamp - block.timestamp;
+          block.timestamp += cluster.timestamp;
+          blocks.push(block);
         }
       }
       position = header.dataEnd;

@@ -40,6 +40,7 @@ export const ELEMENT_ID = {
 
   cues: 0x1c53bb6b,
   cuePoint: 0xbb,
+  cueTime: 0xb3,
   cueTrackPositions: 0xb7,
   cueTrack: 0xf7,
   cueClusterPosition: 0xf1,

@@ -6,9 +6,8 @@ import { mapConcurrently } from "../mapConcurrently";
 import { type Block, createBlockScanner } from "./blockScanner";
 import {
   type IndexedCluster,
-  readCueIndex,
-  readIndexedBlocks,
-} from "./cueIndex";
+  readCueIndex } from "./cueIndex";
+import { readIndexedBlocks } from "./readIndexedBlocks";
 import { getChild, getStringChild, getUidChild, listChildren } from "./ebml";
 import { ELEMENT_ID } from "./elementIds";
 import { createScanRange, scanAllClusters } from "./scanClusters";

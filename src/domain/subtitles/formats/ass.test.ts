@@ -151,3 +151,7 @@ describe("karaoke", () => {
     ).toEqual([{ startMs: 1000, endMs: 3000, text: "la vie" }]);
   });
 });
+
+test("the last field is the text even when Format misnames it", () => {
+  expect(parseTexts("Format: Start, End, Texto", "Dialogue: 0:00:01.00,0:00:02.00,a")).toEqual(["a"]);
+});

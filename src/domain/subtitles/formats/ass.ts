@@ -25,6 +25,7 @@ type EventFormat = { pattern: RegExp } & Record<
 
 const compileEventFormat = (formatLine: string): EventFormat => {
   const fieldNames = splitDefinition(formatLine);
+  if (!fieldNames.includes("text")) fieldNames[fieldNames.length - 1] = "text";
   const fieldPatterns = fieldNames.map((name, index) => {
     // The last field takes the rest of the line, including its commas.
     const valuePattern = index === fieldNames.length - 1 ? "[^]*" : "[^,]*";

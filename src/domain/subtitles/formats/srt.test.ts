@@ -72,3 +72,7 @@ test("reads concatenated files", () => {
     parseTexts(`1\n${FIRST_TIMING}\na\n\ufeff1\n${SECOND_TIMING}\nb`),
   ).toEqual(["a", "b"]);
 });
+
+test("NUL padding after a line is not text", () => {
+  expect(parseTexts(`${FIRST_TIMING}\na\0\n\n${SECOND_TIMING}\nb\0`)).toEqual(["a", "b"]);
+});
