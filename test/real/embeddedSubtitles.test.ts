@@ -72,7 +72,7 @@ test.each([
   ["srt", "mkv", "-c copy -live 1"],
   ["ass", "mkv", "-c copy -reserve_index_space 50000"],
   ["ass", "mkv", "-c copy -cluster_size_limit 1"],
-["ass", "mkv", "-c copy -cluster_size_limit 1000000 -write_crc32 0"],
+  ["ass", "mkv", "-c copy -cluster_size_limit 1000000 -write_crc32 0"],
   ["srt", "mp4", "-c:v copy -c:s mov_text"],
   ["srt", "mp4", "-c:v copy -c:s mov_text -movflags faststart"],
   ["srt", "mov", "-c:v mpeg4 -s 16x16 -c:s mov_text"],
@@ -95,7 +95,7 @@ test.each(["frag_keyframe+empty_moov", "frag_keyframe+default_base_moof"])(
       "mp4",
     );
     // FFmpeg does not preserve the duration of the last sample in a fragment.
-const expectedCues = getExpectedTrack("srt").cues;
+    const expectedCues = getExpectedTrack("srt").cues;
     expect((await extractSubtitles(filePath)).tracks[0].cues).toMatchObject(
       expectedCues.map(({ startMs, text }) => ({ startMs, text })),
     );

@@ -117,7 +117,9 @@ export const buildMatroska = ({
   let clusterPosition = buildMetadata(0).length;
   const addCuePoint = (timestamp, trackNumber, offset) =>
     cuePoints.push(
-      buildElement("bb", buildElement("b3", timestamp),
+      buildElement(
+        "bb",
+        buildElement("b3", timestamp),
         buildElement(
           "b7",
           buildElement("f7", trackNumber),
@@ -137,7 +139,12 @@ export const buildMatroska = ({
       duration = 500,
       isIndexed = true,
     } of blocks) {
-      if (isIndexed) addCuePoint(clusterIndex * 1000, trackNumber, concatParts(children).length);
+      if (isIndexed)
+        addCuePoint(
+          clusterIndex * 1000,
+          trackNumber,
+          concatParts(children).length,
+        );
       const blockData = buildBlockData(trackNumber, data);
       children.push(
         duration === null

@@ -68,7 +68,8 @@ const detectFormat = (lines: readonly string[]): FormatParser | null => {
 };
 
 /** An interrupted download or a fixed-width export leaves NUL padding in a file. */
-const removeNullPadding = (text: string): string => (text.includes("\0") ? text.replace(/\0+/g, " ") : text);
+const removeNullPadding = (text: string): string =>
+  text.includes("\0") ? text.replace(/\0+/g, " ") : text;
 
 /**
  * Parses any supported format, detected from the content. Unrecognised text has no cues; the only

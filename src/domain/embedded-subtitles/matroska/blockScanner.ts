@@ -130,7 +130,8 @@ export const createBlockScanner = (
     end,
     readSizeBytes,
     cluster: initialCluster,
-    lastIndexedPosition = Infinity, firstBlockTimestamp,
+    lastIndexedPosition = Infinity,
+    firstBlockTimestamp,
   }) => {
     const blocks: Block[] = [];
     let window: Window = { start, bytes: new Uint8Array(0) };
@@ -169,7 +170,11 @@ export const createBlockScanner = (
 
       const dataLength = header.dataEnd - header.dataStart;
       if (header.id === ELEMENT_ID.timestamp && dataLength <= 8) {
-        cluster.timestamp = readUnsigned(window.bytes, header.dataStart - window.start, dataLength);
+        cluster.timestamp = readUnsigned(
+          window.bytes,
+          header.dataStart - window.start,
+          dataLength,
+        );
       } else if (
         header.id === ELEMENT_ID.simpleBlock ||
         header.id === ELEMENT_ID.blockGroup
@@ -177,8 +182,13 @@ export const createBlockScanner = (
         const isSubtitle = trackNumbers.has(peekTrackNumber(window, header));
         if (!isSubtitle && position >= lastIndexedPosition) break;
         if (isSubtitle && dataLength <= MAX_PACKET_BYTES) {
-          const block = parseBlock(header.id, await readElementData(window, header), position);
-          if (position === start && firstBlockTimestamp !== undefined) cluster.timestamp = firstBlockTimestamp - block.timestamp;
+          const block = parseBlock(
+            header.id,
+            await readElementData(window, header),
+            position,
+          );
+          if (position === start && firstBlockTimestamp !== undefined)
+            cluster.timestamp = firstBlockTimestamp - block.timestamp;
           block.timestamp += cluster.timestamp;
           blocks.push(block);
         }

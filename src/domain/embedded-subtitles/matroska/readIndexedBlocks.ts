@@ -1,7 +1,13 @@
 import type { ByteReader } from "../../files/byteReader";
 import type { ProgressListener } from "../embeddedTrack";
 import { mapConcurrently } from "../mapConcurrently";
-import { type Block, type BlockScanner, type ClusterContext, createBlockScanner, type ScanRange } from "./blockScanner";
+import {
+  type Block,
+  type BlockScanner,
+  type ClusterContext,
+  createBlockScanner,
+  type ScanRange,
+} from "./blockScanner";
 import type { IndexedCluster } from "./cueIndex";
 import { getUnsignedChild, parseElementHeader } from "./ebml";
 import { ELEMENT_ID } from "./elementIds";
@@ -17,7 +23,11 @@ const MAX_MERGED_SPAN_BYTES = 32 * 1024;
  * Each range continues through the subtitle blocks that directly follow an indexed one, because
  * FFmpeg indexes only the first of a track's blocks that share a timestamp.
  */
-const planBlockRanges = ({ end, subtitleBlocks }: IndexedCluster, dataStart: number, cluster: ClusterContext | null): ScanRange[] => {
+const planBlockRanges = (
+  { end, subtitleBlocks }: IndexedCluster,
+  dataStart: number,
+  cluster: ClusterContext | null,
+): ScanRange[] => {
   const ranges: ScanRange[] = [];
   for (const { offset, timestamp } of subtitleBlocks) {
     const position = dataStart + offset;
@@ -41,10 +51,24 @@ const planBlockRanges = ({ end, subtitleBlocks }: IndexedCluster, dataStart: num
 };
 
 /** `cluster` is null when its header was not read. Returns null unless every indexed block is found. */
-const scanIndexedPositions = async (scanRange: BlockScanner, indexedCluster: IndexedCluster, dataStart: number, cluster: ClusterContext | null): Promise<Block[] | null> => {
-  const blocks = (await mapConcurrently(planBlockRanges(indexedCluster, dataStart, cluster), scanRange)).flat();
+const scanIndexedPositions = async (
+  scanRange: BlockScanner,
+  indexedCluster: IndexedCluster,
+  dataStart: number,
+  cluster: ClusterContext | null,
+): Promise<Block[] | null> => {
+  const blocks = (
+    await mapConcurrently(
+      planBlockRanges(indexedCluster, dataStart, cluster),
+      scanRange,
+    )
+  ).flat();
   const foundPositions = new Set(blocks.map(({ position }) => position));
-  return indexedCluster.subtitleBlocks.every(({ offset }) => foundPositions.has(dataStart + offset)) ? blocks : null;
+  return indexedCluster.subtitleBlocks.every(({ offset }) =>
+    foundPositions.has(dataStart + offset),
+  )
+    ? blocks
+    : null;
 };
 
 /** Returns null when an index entry does not lead to a subtitle block. */
@@ -57,13 +81,24 @@ export const readIndexedBlocks = async (
   const scanRange = createBlockScanner(reader, trackNumbers);
   let lastHeaderLength: number | null = null;
 
-  const readClusterBlocks = async (indexedCluster: IndexedCluster): Promise<Block[] | null> => {
+  const readClusterBlocks = async (
+    indexedCluster: IndexedCluster,
+  ): Promise<Block[] | null> => {
     const { start, end, subtitleBlocks } = indexedCluster;
-    if (subtitleBlocks.some(({ offset }) => start + offset >= end)) return scanRange(createScanRange(start, end));
+    if (subtitleBlocks.some(({ offset }) => start + offset >= end))
+      return scanRange(createScanRange(start, end));
 
     // Most cluster headers in a file have the same length. Assuming it halves the number of reads.
-    if (lastHeaderLength !== null && subtitleBlocks.every(({ timestamp }) => timestamp !== null)) {
-      const blocks = await scanIndexedPositions(scanRange, indexedCluster, start + lastHeaderLength, null);
+    if (
+      lastHeaderLength !== null &&
+      subtitleBlocks.every(({ timestamp }) => timestamp !== null)
+    ) {
+      const blocks = await scanIndexedPositions(
+        scanRange,
+        indexedCluster,
+        start + lastHeaderLength,
+        null,
+      );
       if (blocks) return blocks;
     }
 
@@ -71,11 +106,23 @@ export const readIndexedBlocks = async (
     const header = parseElementHeader(head, start, start);
     if (header?.id !== ELEMENT_ID.cluster) return null;
     lastHeaderLength = header.dataStart - start;
-    const timestamp = getUnsignedChild(head.subarray(lastHeaderLength), ELEMENT_ID.timestamp);
+    const timestamp = getUnsignedChild(
+      head.subarray(lastHeaderLength),
+      ELEMENT_ID.timestamp,
+    );
     if (timestamp === null) return scanRange(createScanRange(start, end));
-    return scanIndexedPositions(scanRange, indexedCluster, header.dataStart, { timestamp, dataEnd: header.dataEnd });
+    return scanIndexedPositions(scanRange, indexedCluster, header.dataStart, {
+      timestamp,
+      dataEnd: header.dataEnd,
+    });
   };
 
-  const blocksByCluster = await mapConcurrently(clusters.filter(({ subtitleBlocks }) => subtitleBlocks.length > 0), readClusterBlocks, onProgress);
-  return blocksByCluster.every((blocks) => blocks !== null) ? blocksByCluster.flat() : null;
+  const blocksByCluster = await mapConcurrently(
+    clusters.filter(({ subtitleBlocks }) => subtitleBlocks.length > 0),
+    readClusterBlocks,
+    onProgress,
+  );
+  return blocksByCluster.every((blocks) => blocks !== null)
+    ? blocksByCluster.flat()
+    : null;
 };

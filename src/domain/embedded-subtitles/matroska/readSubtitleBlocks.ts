@@ -4,12 +4,10 @@ import type { ByteReader } from "../../files/byteReader";
 import type { ProgressListener } from "../embeddedTrack";
 import { mapConcurrently } from "../mapConcurrently";
 import { type Block, createBlockScanner } from "./blockScanner";
-import {
-  type IndexedCluster,
-  readCueIndex } from "./cueIndex";
-import { readIndexedBlocks } from "./readIndexedBlocks";
+import { type IndexedCluster, readCueIndex } from "./cueIndex";
 import { getChild, getStringChild, getUidChild, listChildren } from "./ebml";
 import { ELEMENT_ID } from "./elementIds";
+import { readIndexedBlocks } from "./readIndexedBlocks";
 import { createScanRange, scanAllClusters } from "./scanClusters";
 import { readTopLevelElement, type Segment } from "./segment";
 import type { TrackEntry } from "./trackEntries";

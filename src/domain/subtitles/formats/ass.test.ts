@@ -153,5 +153,10 @@ describe("karaoke", () => {
 });
 
 test("the last field is the text even when Format misnames it", () => {
-  expect(parseTexts("Format: Start, End, Texto", "Dialogue: 0:00:01.00,0:00:02.00,a")).toEqual(["a"]);
+  expect(
+    parseTexts(
+      "Format: Start, End, Texto",
+      "Dialogue: 0:00:01.00,0:00:02.00,a",
+    ),
+  ).toEqual(["a"]);
 });

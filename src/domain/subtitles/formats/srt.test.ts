@@ -74,5 +74,8 @@ test("reads concatenated files", () => {
 });
 
 test("NUL padding after a line is not text", () => {
-  expect(parseTexts(`${FIRST_TIMING}\na\0\n\n${SECOND_TIMING}\nb\0`)).toEqual(["a", "b"]);
+  expect(parseTexts(`${FIRST_TIMING}\na\0\n\n${SECOND_TIMING}\nb\0`)).toEqual([
+    "a",
+    "b",
+  ]);
 });
