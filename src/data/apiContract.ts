@@ -85,7 +85,6 @@ export const verifyResponseSchema = z.object({
   expiresAt: timestampSchema.nullable(),
 });
 
-export type PracticeLevel = (typeof PRACTICE_LEVELS)[number];
 export type PracticeFilter = z.infer<typeof practiceFilterSchema>;
 export type PracticeVideo = z.infer<typeof practiceVideoSchema>;
 export type PracticeTrack = z.infer<typeof practiceTrackSchema>;
