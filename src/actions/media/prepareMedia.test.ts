@@ -100,6 +100,16 @@ test("a failed conversion names the codecs that it had to decode", async () => {
   );
 });
 
+test("a conversion that loses the video is refused", async () => {
+  const { runPreparation } = await setUpPreparation({
+    probeMedia: async (uri) =>
+      uri === SOURCE_URI
+        ? buildProbe("matroska", "av1", ["aac"])
+        : buildProbe("mp4", null, ["aac"]),
+  });
+  await expect(runPreparation()).rejects.toThrow("AV1 video can't be played");
+});
+
 test("undecodable video is refused", async () => {
   const { runPreparation } = await setUpPreparation({
     captureFrame: rejectCall,

@@ -1,6 +1,9 @@
 import type { MediaItem } from "@/src/data/mediaItem";
 import { planConversion } from "@/src/domain/media/conversionPlan";
-import { UnreadableMediaError } from "@/src/domain/media/mediaErrors";
+import {
+  createConversionError,
+  UnreadableMediaError,
+} from "@/src/domain/media/mediaErrors";
 
 import type { AppContext } from "../appContext";
 import type { TaskControls } from "../runTask";
@@ -48,14 +51,21 @@ export const prepareMedia = async (
         ? await media.probeMedia(convertedUri, signal)
         : probe,
     };
+    const audioTracks = probe.audioTracks
+      .filter((_track, index) => plan?.audioActions[index] !== "discard")
+      .map(({ language, label }) => ({ language, label }));
+    // FFmpeg omits a track of which no packet decodes, and can still succeed.
+    const hasLostTrack =
+      playable.probe.hasVideo !== probe.hasVideo ||
+      playable.probe.audioTracks.length !== audioTracks.length;
+    if (plan && hasLostTrack) throw createConversionError(probe, plan);
+
     await assertAudioDecodes(context, playable, signal);
     return {
       // A source without an index has only an estimated duration; its copy has the exact one.
       durationMs: playable.probe.durationMs,
       hasVideo: probe.hasVideo,
-      audioTracks: probe.audioTracks
-        .filter((_track, index) => plan?.audioActions[index] !== "discard")
-        .map(({ language, label }) => ({ language, label })),
+      audioTracks,
       convertedUri,
       thumbnailUri: await createThumbnail(context, playable, signal),
     };

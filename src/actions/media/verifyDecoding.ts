@@ -60,6 +60,8 @@ export const createThumbnail = async (
     if (error instanceof UserFacingError) throw error;
     // Corrupt cover art does not affect playback.
     if (!videoTrack) return null;
+    // Android can play AV1, but the FFmpeg build for phones cannot decode it.
+    if (videoTrack.codec === "av1") return null;
     throw createUndecodableError([describeVideoCodec(videoTrack.codec)], error);
   }
 };

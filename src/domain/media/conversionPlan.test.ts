@@ -88,11 +88,21 @@ test("video without presentation timestamps is transcoded", () => {
   ).toBe("transcode");
 });
 
-test("a declared audio track without channels is discarded", () => {
-  const audioTracks = [{ codec: "mp3", channelCount: 0 }];
+test("an audio track without channels is discarded beside a real one", () => {
+  const audioTracks = [
+    { codec: "mp3", channelCount: 0 },
+    { codec: "aac", channelCount: 2 },
+  ];
   expect(
     planForBrowser("other", "h264", [], { audioTracks }).audioActions,
-  ).toEqual(["discard"]);
+  ).toEqual(["discard", "copy"]);
+});
+
+test("the only audio track is never discarded", () => {
+  const audioTracks = [{ codec: "ac4", channelCount: 0 }];
+  expect(
+    planForBrowser("other", "h264", [], { audioTracks }).audioActions,
+  ).toEqual(["transcode"]);
 });
 
 test("a variable-bitrate MP3 is remuxed, which gives it an exact index", () => {

@@ -68,7 +68,11 @@ const planForContainer = (
       : "transcode";
   };
   const getAudioAction = (track: AudioTrackProbe): TrackAction => {
-    if (track.channelCount === 0) return "discard";
+    // Without another track to play, the conversion has to fail rather than produce a silent film.
+    if (track.channelCount === 0)
+      return audioTracks.some(({ channelCount }) => channelCount > 0)
+        ? "discard"
+        : "transcode";
     return capabilities.codecsByContainer[container]?.includes(track.codec)
       ? "copy"
       : "transcode";

@@ -59,7 +59,7 @@ export const createUndecodableError = (
 export const createConversionError = (
   { videoTrack, audioTracks }: MediaProbe,
   plan: ConversionPlan,
-  cause: unknown,
+  cause?: unknown,
 ): UserFacingError => {
   const descriptions = audioTracks
     .filter((_track, index) => plan.audioActions[index] === "transcode")

@@ -16,9 +16,6 @@ import {
 
 import { copyChannels } from "./decodeAudioChunks";
 
-/** The rates that every AAC encoder accepts. */
-const ENCODABLE_SAMPLE_RATES = [44_100, AAC_SAMPLE_RATE];
-
 /** Mediabunny's own downmix drops the centre channel, which carries the dialogue, from layouts other than 5.1. */
 const downmixSample = (sample: AudioSample): AudioSample =>
   new AudioSample({
@@ -43,7 +40,8 @@ export const prepareAacEncoding = async (
     quality: new Quality({
       bitrate: getAacChannelCount(channelCount) * AAC_BITRATE_PER_CHANNEL,
     }),
-    sampleRate: ENCODABLE_SAMPLE_RATES.includes(sampleRate)
+    // The source's rate is kept where possible, because Mediabunny resamples without a low-pass filter.
+    sampleRate: (await canEncodeAudio("aac", { sampleRate }))
       ? sampleRate
       : AAC_SAMPLE_RATE,
     ...(channelCount > 2 && {
