@@ -1,4 +1,5 @@
 import type { Services } from "@/src/services/services";
+import { type CastStore, createCastStore } from "@/src/storage/castStore";
 import { type Database, openDatabase } from "@/src/storage/database";
 import { createTaskStore, type TaskStore } from "@/src/storage/taskStore";
 import { createToastStore, type ToastStore } from "@/src/storage/toastStore";
@@ -7,6 +8,7 @@ import { createToastStore, type ToastStore } from "@/src/storage/toastStore";
 export type AppContext = {
   services: Services;
   database: Database;
+  cast: CastStore;
   tasks: TaskStore;
   toasts: ToastStore;
 };
@@ -16,6 +18,7 @@ export const createAppContext = async (
 ): Promise<AppContext> => ({
   services,
   database: await openDatabase(services),
+  cast: createCastStore(),
   tasks: createTaskStore(),
   toasts: createToastStore(),
 });
