@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { waitForIconFont } from "./support/iconFont";
 import { getSheet, getSubtitleRow, pauseAtStart } from "./support/player";
 
 test.use({
@@ -65,7 +66,8 @@ test("Practice follows the device going offline and online", async ({ page, cont
 });
 
 test("Retry loads the catalogue after a server outage", async ({ page, backend }) => {
-  await page.goto("/", { waitUntil: "networkidle" });
+  await page.goto("/");
+  await waitForIconFont(page);
   await backend.suspend();
   await page.getByRole("tab", { name: "Practice" }).click();
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
@@ -76,6 +78,7 @@ test("Retry loads the catalogue after a server outage", async ({ page, backend }
 });
 
 test("Retry opens a lesson after a server outage", async ({ page, backend }) => {
+  await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, COFFEE_LESSON);
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();

@@ -1,5 +1,6 @@
 import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { waitForIconFont } from "./support/iconFont";
 import { getPaywallHeading, subscribeToPremium } from "./support/premium";
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -37,7 +38,8 @@ test("a pending payment is explained on the Paywall", async ({ page }) => {
 });
 
 test("Restore completes a purchase that the server could not verify", async ({ page, backend }) => {
-  await page.goto("/premium", { waitUntil: "networkidle" });
+  await page.goto("/premium");
+  await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, "Subscribe");
   await expect(page.getByText("Your purchase isn't confirmed yet")).toBeVisible();
@@ -54,6 +56,7 @@ test.describe("after 8 days offline in an open app", () => {
     await page.route(VERIFY_URL, (route) => route.abort());
     await page.goto("/premium");
     await expect(page.getByText("You have Premium")).toBeVisible();
+    await waitForIconFont(page);
     await page.clock.fastForward(EIGHT_DAYS_MS);
   });
 

@@ -6,6 +6,7 @@ import { createFakeApi } from "@/dev/stand-ins/createFakeApi";
 import { encodeDevReceipt } from "@/dev/stand-ins/devReceipt";
 import { practiceTrackSchema, practiceVideoSchema } from "@/src/data/apiContract";
 import { CancellationError } from "@/src/domain/cancellation";
+import { FIXTURE_MANIFEST_PATH } from "@/test/support/server/backends";
 
 const FUTURE_TIMESTAMP = "2099-01-01T00:00:00.000Z";
 const PAST_TIMESTAMP = "2020-01-01T00:00:00.000Z";
@@ -22,7 +23,7 @@ let backend;
 
 beforeAll(async () => {
   backend = await startTemporaryBackend({
-    lessonManifestPath: "test/fixtures/lessons/manifest.json",
+    lessonManifestPath: FIXTURE_MANIFEST_PATH,
   });
 });
 

@@ -11,29 +11,27 @@ import LineTranslation from "./LineTranslation";
 import TargetLanguageSheet from "./TargetLanguageSheet";
 import ListRow from "../ui/ListRow";
 
-type Props = {
- line: SelectedLine;
- /** The whole line when nothing is selected. */
- selectedText: string };
+type Props = { line: SelectedLine; selectedText: string };
 
-/** Translates `selectedText` and shows the result below the row. */
+/** Translates the selection, or the whole line when nothing is selected, and shows the result below the row. */
 const TranslateLineRow = ({ line, selectedText }: Props): ReactNode => {
   const { isLocked, runIfUnlocked } = usePremiumGate("translation");
   const saveSettings = useAction(updateSettings);
   const languages = { source: line.language, target: useTargetLanguage() };
   const [requestedText, setRequestedText] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const text = selectedText.trim() || line.cue.text;
   const isTargetValid = !isSameLanguage(languages);
 
   const requestTranslation = (): void => {
-    setRequestedText(selectedText);
+    setRequestedText(text);
     if (!isTargetValid) setIsSheetOpen(true);
   };
 
   return (
     <>
       <ListRow
-        title={selectedText === line.cue.text ? "Translate" : "Translate selection"}
+        title={text === line.cue.text ? "Translate" : "Translate selection"}
         icon="translate"
         isLocked={isLocked}
         onPress={() => runIfUnlocked(requestTranslation)}
