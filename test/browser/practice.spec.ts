@@ -3,7 +3,12 @@ import type { Page } from "@playwright/test";
 import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { waitForIconFont } from "./support/iconFont";
-import { getSheet, getSubtitleRow, pauseAtStart } from "./support/player";
+import {
+  getMediaPositionMs,
+  getSheet,
+  getSubtitleRow,
+  pauseAtStart,
+} from "./support/player";
 
 test.use({
   entry: "release",
@@ -24,13 +29,37 @@ test.beforeEach(async ({ page }) => {
 
 test.afterEach(({ backend }) => backend.resume());
 
-test("a lesson opens with its original and the learner's language", async ({ page }) => {
+test("a lesson opens with its original and the learner's language", async ({
+  page,
+}) => {
   await pressButton(page, "My language: English");
   await selectOption(page, "German");
   await pressButton(page, COFFEE_LESSON);
   await pauseAtStart(page);
-  await expect(page.getByTestId("subtitle-a")).toHaveText("Un café, por favor.");
-  await expect(page.getByTestId("subtitle-b")).toHaveText("Einen Kaffee, bitte.");
+  await expect(page.getByTestId("subtitle-a")).toHaveText(
+    "Un café, por favor.",
+  );
+  await expect(page.getByTestId("subtitle-b")).toHaveText(
+    "Einen Kaffee, bitte.",
+  );
+});
+
+test("a reopened lesson resumes at its position", async ({ page }) => {
+  await pressButton(page, COFFEE_LESSON);
+  await pauseAtStart(page);
+  await getSubtitleRow(page, "¿Con leche?").click();
+  await expect.poll(() => getMediaPositionMs(page)).toBe(3000);
+  await pressButton(page, "Back");
+
+  await pressButton(page, COFFEE_LESSON);
+  const getFirstPlayedSecond = () =>
+    page
+      .locator("video")
+      .evaluate(
+        ({ played }: HTMLVideoElement) =>
+          played.length > 0 && Math.round(played.start(0)),
+      );
+  await expect.poll(getFirstPlayedSecond).toBe(3);
 });
 
 test("level and topic narrow the grid", async ({ page }) => {
@@ -58,14 +87,20 @@ test("a lesson shows its credit and licence", async ({ page }) => {
   await expect(getSheet(page)).toContainText("CC0 1.0");
 });
 
-test("Practice follows the device going offline and online", async ({ page, context }) => {
+test("Practice follows the device going offline and online", async ({
+  page,
+  context,
+}) => {
   await context.setOffline(true);
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
   await context.setOffline(false);
   await expect(getButton(page, COFFEE_LESSON)).toBeVisible();
 });
 
-test("Retry loads the catalogue after a server outage", async ({ page, backend }) => {
+test("Retry loads the catalogue after a server outage", async ({
+  page,
+  backend,
+}) => {
   await page.goto("/");
   await waitForIconFont(page);
   await backend.suspend();
@@ -77,7 +112,10 @@ test("Retry loads the catalogue after a server outage", async ({ page, backend }
   await expect(getButton(page, COFFEE_LESSON)).toBeVisible();
 });
 
-test("Retry opens a lesson after a server outage", async ({ page, backend }) => {
+test("Retry opens a lesson after a server outage", async ({
+  page,
+  backend,
+}) => {
   await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, COFFEE_LESSON);

@@ -8,7 +8,9 @@ const VERIFY_URL = "**/entitlement/verify";
 
 test.afterEach(({ backend }) => backend.resume());
 
-test("the Paywall lists the requested feature first, with the price", async ({ page }) => {
+test("the Paywall lists the requested feature first, with the price", async ({
+  page,
+}) => {
   await page.goto("/premium?feature=export");
   await expect(page.getByRole("listitem")).toHaveCount(9);
   await expect(page.getByRole("listitem").first()).toContainText("Export");
@@ -21,7 +23,9 @@ test("the Paywall links to the privacy policy", async ({ page }) => {
   await expect(page).toHaveURL("/settings/privacy");
 });
 
-test("a subscription survives a restart without verification", async ({ page }) => {
+test("a subscription survives a restart without verification", async ({
+  page,
+}) => {
   await subscribeToPremium(page);
   await page.route(VERIFY_URL, (route) => route.abort());
   await page.goto("/premium");
@@ -37,12 +41,17 @@ test("a pending payment is explained on the Paywall", async ({ page }) => {
   await expect(page.getByText("waiting for approval")).toBeVisible();
 });
 
-test("Restore completes a purchase that the server could not verify", async ({ page, backend }) => {
+test("Restore completes a purchase that the server could not verify", async ({
+  page,
+  backend,
+}) => {
   await page.goto("/premium");
   await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, "Subscribe");
-  await expect(page.getByText("Your purchase isn't confirmed yet")).toBeVisible();
+  await expect(
+    page.getByText("Your purchase isn't confirmed yet"),
+  ).toBeVisible();
 
   await backend.resume();
   await pressButton(page, "Restore");
@@ -61,14 +70,18 @@ test.describe("after 8 days offline in an open app", () => {
   });
 
   test("premium lapses", async ({ page }) => {
-    await expect(page.getByText("Go online to confirm your subscription")).toBeVisible();
+    await expect(
+      page.getByText("Go online to confirm your subscription"),
+    ).toBeVisible();
   });
 
   test("turning the clock back does not revive premium", async ({ page }) => {
     await expect(getButton(page, "Subscribe")).toBeVisible();
     await page.clock.setSystemTime(Date.now());
     await page.reload();
-    await expect(page.getByText("Go online to confirm your subscription")).toBeVisible();
+    await expect(
+      page.getByText("Go online to confirm your subscription"),
+    ).toBeVisible();
   });
 
   test("going online revives premium", async ({ page }) => {

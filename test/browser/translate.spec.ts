@@ -12,13 +12,20 @@ import {
 import { completePurchase, subscribeToPremium } from "./support/premium";
 
 // Each line has 48 or 49 characters, so ten lines fill a batch.
-const ROWS = buildNumberedRows("Dies ist ein recht langer Satz mit der Nummer:", 40, 2000);
+const ROWS = buildNumberedRows(
+  "Dies ist ein recht langer Satz mit der Nummer:",
+  40,
+  2000,
+);
 const LINES = ROWS.map(([, , text]) => text);
 
 const isTranslateUrl = (url: URL) => url.pathname === "/translate";
 
 /** Returns the batches that are sent from now on. `handleRequest` runs before each, with its index. */
-const recordBatches = async (page: Page, handleRequest?: (index: number) => unknown) => {
+const recordBatches = async (
+  page: Page,
+  handleRequest?: (index: number) => unknown,
+) => {
   const batches: string[][] = [];
   await page.route(isTranslateUrl, async (route) => {
     batches.push(route.request().postDataJSON().texts);
@@ -39,7 +46,9 @@ const startTranslation = async (page: Page) => {
 
 test.afterEach(({ backend }) => backend.resume());
 
-test("a free learner who follows a link to Translate can subscribe and continue", async ({ page }) => {
+test("a free learner who follows a link to Translate can subscribe and continue", async ({
+  page,
+}) => {
   const mediaId = await openFilm(page, { trackA: ROWS });
   await page.goto(`/watch/${mediaId}/translate`);
   await pressButton(page, "See Premium");
@@ -53,9 +62,14 @@ test.describe("with Premium", () => {
     await openFilm(page, { trackA: ROWS });
   });
 
-  test("a track is translated into a language found by its own name", async ({ page }) => {
+  test("a track is translated into a language found by its own name", async ({
+    page,
+  }) => {
     await chooseSubtitleMenuRow(page, "Translate");
-    await pressButton(page.getByRole("group", { name: "Translate into" }), "English");
+    await pressButton(
+      page.getByRole("group", { name: "Translate into" }),
+      "English",
+    );
     await page.getByLabel("Search languages").fill("日本");
     await page.getByRole("radio", { name: "Japanese" }).click();
     await pressButton(page, "Translate");
@@ -70,10 +84,15 @@ test.describe("with Premium", () => {
     await expect.poll(() => batches[0]).toEqual(LINES.slice(2, 12));
   });
 
-  test("after the server stops half way, Retry sends only the missing lines", async ({ page, backend }) => {
+  test("after the server stops half way, Retry sends only the missing lines", async ({
+    page,
+    backend,
+  }) => {
     await recordBatches(page, (index) => index === 2 && backend.suspend());
     await startTranslation(page);
-    await expect(page.getByText("Translation needs a connection")).toBeVisible();
+    await expect(
+      page.getByText("Translation needs a connection"),
+    ).toBeVisible();
     await expect(page.getByText("20 of 40 lines are translated")).toBeVisible();
 
     await backend.resume();
@@ -83,7 +102,9 @@ test.describe("with Premium", () => {
     expect(retriedBatches).toEqual([LINES.slice(20, 30), LINES.slice(30)]);
   });
 
-  test("the first lines can be watched while the rest is translated", async ({ page }) => {
+  test("the first lines can be watched while the rest is translated", async ({
+    page,
+  }) => {
     await stallSecondBatch(page);
     await startTranslation(page);
     await pressButton(page, "Keep watching");
@@ -103,10 +124,15 @@ test.describe("with Premium", () => {
 
   test("a refusal shows its message", async ({ page }) => {
     await page.route(isTranslateUrl, (route) =>
-      route.fulfill({ status: 429, json: { message: "Today's limit is used up" } }),
+      route.fulfill({
+        status: 429,
+        json: { message: "Today's limit is used up" },
+      }),
     );
     await startTranslation(page);
-    await expect(page.getByRole("alert")).toHaveText("Today's limit is used up");
+    await expect(page.getByRole("alert")).toHaveText(
+      "Today's limit is used up",
+    );
   });
 
   test("the line sheet translates its line", async ({ page }) => {

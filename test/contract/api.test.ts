@@ -4,7 +4,10 @@ import { createHttpApi } from "@/adapters/common/api/createHttpApi";
 import { startTemporaryBackend } from "@/dev/server/startTemporaryBackend";
 import { createFakeApi } from "@/dev/stand-ins/createFakeApi";
 import { encodeDevReceipt } from "@/dev/stand-ins/devReceipt";
-import { practiceTrackSchema, practiceVideoSchema } from "@/src/data/apiContract";
+import {
+  practiceTrackSchema,
+  practiceVideoSchema,
+} from "@/src/data/apiContract";
 import { CancellationError } from "@/src/domain/cancellation";
 import { FIXTURE_MANIFEST_PATH } from "@/test/support/server/backends";
 
@@ -31,7 +34,10 @@ afterAll(() => backend.stop());
 
 const createRealApi = () => {
   const installId = randomUUID();
-  return createHttpApi({ backendUrl: backend.url, getInstallId: async () => installId });
+  return createHttpApi({
+    backendUrl: backend.url,
+    getInstallId: async () => installId,
+  });
 };
 
 describe.each([
@@ -57,7 +63,9 @@ describe.each([
     [{ topic: "Food" }, ["A2"]],
     [{ level: "B1", topic: "Food" }, []],
   ])("lists lessons for the filter %j", async (filter, expectedLevels) => {
-    const videos = practiceVideoSchema.array().parse(await api.listPracticeVideos(filter));
+    const videos = practiceVideoSchema
+      .array()
+      .parse(await api.listPracticeVideos(filter));
     expect(videos.map((video) => video.level)).toEqual(expectedLevels);
   });
 
@@ -66,44 +74,69 @@ describe.each([
     const [original, ...translations] = practiceTrackSchema
       .array()
       .parse(await api.listPracticeTracks(video.id));
-    expect(original).toMatchObject({ language: video.sourceLang, isOriginal: true });
-    expect(translations.map((track) => track.language).sort()).toEqual(video.translationLangs.sort());
+    expect(original).toMatchObject({
+      language: video.sourceLang,
+      isOriginal: true,
+    });
+    expect(translations.map((track) => track.language).sort()).toEqual(
+      video.translationLangs.sort(),
+    );
   });
 
-  test("refuses an unknown lesson", () => expectRefusal(api.listPracticeTracks("no/such lesson"), 404));
+  test("refuses an unknown lesson", () =>
+    expectRefusal(api.listPracticeTracks("no/such lesson"), 404));
 
   test("rejects a call whose signal is aborted", () =>
-    expect(api.listPracticeVideos({}, AbortSignal.abort())).rejects.toThrow(CancellationError));
+    expect(api.listPracticeVideos({}, AbortSignal.abort())).rejects.toThrow(
+      CancellationError,
+    ));
 
   test("grants premium for a current receipt", async () => {
-    expect(await verifyPurchase(FUTURE_TIMESTAMP)).toEqual({ premium: true, expiresAt: FUTURE_TIMESTAMP });
+    expect(await verifyPurchase(FUTURE_TIMESTAMP)).toEqual({
+      premium: true,
+      expiresAt: FUTURE_TIMESTAMP,
+    });
   });
 
   test("denies premium for an expired receipt", async () => {
-    expect(await verifyPurchase(PAST_TIMESTAMP)).toMatchObject({ premium: false });
+    expect(await verifyPurchase(PAST_TIMESTAMP)).toMatchObject({
+      premium: false,
+    });
   });
 
   test("refuses an invalid receipt", () =>
-    expectRefusal(api.verifyReceipt({ store: "apple", receipt: "invalid" }), 422));
+    expectRefusal(
+      api.verifyReceipt({ store: "apple", receipt: "invalid" }),
+      422,
+    ));
 
-  test("refuses to translate for a free install", () => expectRefusal(api.translateTexts(REQUEST), 403));
+  test("refuses to translate for a free install", () =>
+    expectRefusal(api.translateTexts(REQUEST), 403));
 
   describe("for a premium install", () => {
     beforeEach(() => verifyPurchase(FUTURE_TIMESTAMP));
 
-    test.each(["en", "und"])("translates each text from %s in order", async (source) => {
-      expect(await api.translateTexts({ ...REQUEST, source })).toEqual({
-        results: ["[es] Hello", "[es] Two\nlines"],
-      });
-    });
+    test.each(["en", "und"])(
+      "translates each text from %s in order",
+      async (source) => {
+        expect(await api.translateTexts({ ...REQUEST, source })).toEqual({
+          results: ["[es] Hello", "[es] Two\nlines"],
+        });
+      },
+    );
 
     test("translates 500 characters", async () => {
       const text = "語".repeat(500);
-      expect(await api.translateTexts({ ...REQUEST, texts: [text] })).toEqual({ results: [`[es] ${text}`] });
+      expect(await api.translateTexts({ ...REQUEST, texts: [text] })).toEqual({
+        results: [`[es] ${text}`],
+      });
     });
 
     test("refuses 501 characters", () =>
-      expectRefusal(api.translateTexts({ ...REQUEST, texts: ["a".repeat(500), "b"] }), 400));
+      expectRefusal(
+        api.translateTexts({ ...REQUEST, texts: ["a".repeat(500), "b"] }),
+        400,
+      ));
 
     test("refuses an unsupported target language", () =>
       expectRefusal(api.translateTexts({ ...REQUEST, target: "tlh" }), 400));

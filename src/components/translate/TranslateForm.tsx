@@ -42,7 +42,10 @@ const TranslateForm = ({ tracks, defaultTrack }: Props): ReactNode => {
   });
   const earlierTrack = findTranslatedTrack(tracks, sourceTrack.id, target);
   const hasFailed =
-    translation.isError && translation.variables.sourceTrack.id === sourceTrack.id && translation.variables.target === target && !(translation.error instanceof CancellationError);
+    translation.isError &&
+    translation.variables.sourceTrack.id === sourceTrack.id &&
+    translation.variables.target === target &&
+    !(translation.error instanceof CancellationError);
   const startTranslation = (): void =>
     translation.mutate({ sourceTrack, target });
 

@@ -24,8 +24,3 @@ export const getPremiumStatus = (
     Math.max(nowMs, highWaterMarkMs) - Date.parse(entitlement.verifiedAt);
   return ageMs < OFFLINE_VALIDITY_MS ? "active" : "unverified";
 };
-
-export const isPremiumActive = (
-  entitlement: Entitlement | undefined,
-  nowMs: number,
-): boolean => getPremiumStatus(entitlement, nowMs) === "active";
