@@ -1,9 +1,25 @@
 import type { ReactNode } from "react";
 
+import PremiumStatusCard from "../premium/PremiumStatusCard";
 import ScreenLayout from "../ui/ScreenLayout";
+import ScrollContent from "../ui/ScrollContent";
+import AppearanceGroup from "./AppearanceGroup";
+import GeneralGroup from "./GeneralGroup";
+import GesturesGroup from "./GesturesGroup";
+import LanguageGroup from "./LanguageGroup";
+import PlaybackGroup from "./PlaybackGroup";
 
 const AppSettingsScreen = (): ReactNode => (
-  <ScreenLayout title="Settings">{null}</ScreenLayout>
+  <ScreenLayout title="Settings">
+    <ScrollContent>
+      <PremiumStatusCard />
+      <AppearanceGroup />
+      <PlaybackGroup />
+      <GesturesGroup />
+      <LanguageGroup />
+      <GeneralGroup />
+    </ScrollContent>
+  </ScreenLayout>
 );
 
 export default AppSettingsScreen;
