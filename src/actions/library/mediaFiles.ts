@@ -1,4 +1,3 @@
-import { UserFacingError } from "@/src/domain/errors";
 import { createAppUri, isAppUri } from "@/src/domain/files/appUri";
 import { getFileExtension } from "@/src/domain/library/fileName";
 import type { PickedFile } from "@/src/services/filePicker";
@@ -12,7 +11,6 @@ export const persistMediaFile = async (
   file: PickedFile,
   controls: TaskControls,
 ): Promise<string> => {
-  if (file.sizeBytes === 0) throw new UserFacingError("This file is empty");
   if (file.isPersistent) return file.uri;
   // The extension is kept because AVPlayer detects the container from it.
   const copyUri = createAppUri(

@@ -1,0 +1,48 @@
+import { build } from "esbuild";
+import { execFileSync } from "node:child_process";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import os from "node:os";
+import path from "node:path";
+
+const PACKAGE_DIRECTORY = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
+
+const listFiles = (directory: string, suffix: string): string[] =>
+  readdirSync(directory, { recursive: true, encoding: "utf8" })
+    .filter((filePath) => filePath.endsWith(suffix))
+    .map((filePath) => path.join(directory, filePath));
+
+/** Exports the Android, iOS and web release bundles and lists the sources in their source maps. */
+const listMetroSources = (): string[] => {
+  const outputDirectory = mkdtempSync(path.join(os.tmpdir(), "cuewren-licences-"));
+  try {
+    execFileSync(
+      "npx",
+      ["expo", "export", "--source-maps", "--no-bytecode", "--output-dir", outputDirectory],
+      { stdio: ["ignore", "ignore", "inherit"] },
+    );
+    return listFiles(outputDirectory, ".map").flatMap(
+      (mapPath): string[] => JSON.parse(readFileSync(mapPath, "utf8")).sources,
+    );
+  } finally {
+    rmSync(outputDirectory, { recursive: true, force: true });
+  }
+};
+
+const listWorkerSources = async (): Promise<string[]> => {
+  const { metafile } = await build({
+    entryPoints: listFiles("adapters/browser", ".worker.ts"),
+    external: ["node:*", "worker_threads"],
+    bundle: true,
+    format: "esm",
+    outdir: "workers",
+    write: false,
+    metafile: true,
+  });
+  return Object.keys(metafile.inputs);
+};
+
+/** Returns the directory of every npm package that contributes code to a release bundle. */
+export const listBundledPackageDirectories = async (): Promise<string[]> => {
+  const sources = [...listMetroSources(), ...(await listWorkerSources())];
+  return [...new Set(sources.flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? []))];
+};

@@ -1,0 +1,66 @@
+/**
+ * Code, fonts and models that ship as binaries or are downloaded by the app, and so appear in no
+ * JavaScript source map. `licence` names a file in scripts/licences/texts.
+ */
+export const NATIVE_COMPONENTS = [
+  {
+    name: "FFmpeg with x264 (browser build)",
+    licence: "GPL-2.0",
+    copyrightHolder: "the FFmpeg developers, the x264 project and the ffmpeg.wasm authors",
+    sourceUrl: "https://github.com/ffmpegwasm/ffmpeg.wasm",
+  },
+  {
+    name: "FFmpeg audio codecs (browser build)",
+    licence: "LGPL-2.1",
+    copyrightHolder: "the FFmpeg developers",
+    sourceUrl: "https://github.com/FFmpeg/FFmpeg",
+  },
+  {
+    name: "FFmpeg and FFmpegKit with GnuTLS and GMP (phone build)",
+    licence: "LGPL-3.0",
+    copyrightHolder: "the FFmpeg developers, Taner Sener and the Free Software Foundation",
+    sourceUrl: "https://github.com/arthenica/ffmpeg-kit",
+  },
+  {
+    name: "whisper.cpp",
+    licence: "MIT",
+    copyrightHolder: "The ggml authors",
+    sourceUrl: "https://github.com/ggml-org/whisper.cpp",
+  },
+  {
+    name: "Whisper speech models",
+    licence: "MIT",
+    copyrightHolder: "2022 OpenAI",
+    sourceUrl: "https://github.com/openai/whisper",
+  },
+  {
+    name: "Silero VAD",
+    licence: "MIT",
+    copyrightHolder: "2020-present Silero Team",
+    sourceUrl: "https://github.com/snakers4/silero-vad",
+  },
+  {
+    name: "Hermes",
+    licence: "MIT",
+    copyrightHolder: "Meta Platforms, Inc. and affiliates.",
+    sourceUrl: "https://github.com/facebook/hermes",
+  },
+  {
+    name: "AndroidX and Media3",
+    licence: "Apache-2.0",
+    copyrightHolder: "The Android Open Source Project",
+    sourceUrl: "https://github.com/androidx/media",
+  },
+  {
+    name: "OkHttp",
+    licence: "Apache-2.0",
+    copyrightHolder: "Square, Inc.",
+    sourceUrl: "https://github.com/square/okhttp",
+  },
+  {
+    name: "Material Icons",
+    licence: "Apache-2.0",
+    copyrightHolder: "Google LLC",
+    sourceUrl: "https://github.com/google/material-design-icons",
+  },
+];
