@@ -7,7 +7,11 @@ import type { ThirdPartyNotices } from "@/src/data/thirdPartyNotices";
 
 import { listBundledPackageDirectories } from "./licences/listBundledPackages";
 import { NATIVE_COMPONENTS } from "./licences/nativeComponents";
-import { type ComponentLicence, readPackageLicence, readStandardText } from "./licences/readPackageLicence";
+import {
+  type ComponentLicence,
+  readPackageLicence,
+  readStandardText,
+} from "./licences/readPackageLicence";
 
 const OUTPUT_PATH = "assets/licences.json";
 
@@ -20,20 +24,33 @@ const unwrapParagraphs = (text: string): string =>
     .join("\n\n");
 
 const createNotices = (components: ComponentLicence[]): ThirdPartyNotices => {
-  const sortedComponents = sortBy(components, ({ name }) => name.replace("@", "").toLowerCase(), "text");
-  const texts = uniq(sortedComponents.map(({ text }) => unwrapParagraphs(text)));
-  const notices = sortedComponents.map(({ name, licence, sourceUrl, text }) => ({
-    name,
-    licence,
-    sourceUrl,
-    textIndex: texts.indexOf(unwrapParagraphs(text)),
-  }));
-  return { notices: uniqBy(notices, ({ name, textIndex }) => `${name}/${textIndex}`), texts };
+  const sortedComponents = sortBy(
+    components,
+    ({ name }) => name.replace("@", "").toLowerCase(),
+    "text",
+  );
+  const texts = uniq(
+    sortedComponents.map(({ text }) => unwrapParagraphs(text)),
+  );
+  const notices = sortedComponents.map(
+    ({ name, licence, sourceUrl, text }) => ({
+      name,
+      licence,
+      sourceUrl,
+      textIndex: texts.indexOf(unwrapParagraphs(text)),
+    }),
+  );
+  return {
+    notices: uniqBy(notices, ({ name, textIndex }) => `${name}/${textIndex}`),
+    texts,
+  };
 };
 
 /** Regenerates the data of the Licences screen. Run it after the dependencies change. */
 const buildLicences = async (): Promise<void> => {
-  const packages = (await listBundledPackageDirectories()).map(readPackageLicence);
+  const packages = (await listBundledPackageDirectories()).map(
+    readPackageLicence,
+  );
   const nativeComponents = NATIVE_COMPONENTS.map((component) => ({
     ...component,
     text: readStandardText(component.licence, component.copyrightHolder),

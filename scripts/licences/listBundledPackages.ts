@@ -4,7 +4,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-const PACKAGE_DIRECTORY = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
+const PACKAGE_DIRECTORY =
+  /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 
 const listFiles = (directory: string, suffix: string): string[] =>
   readdirSync(directory, { recursive: true, encoding: "utf8" })
@@ -13,11 +14,20 @@ const listFiles = (directory: string, suffix: string): string[] =>
 
 /** Exports the Android, iOS and web release bundles and lists the sources in their source maps. */
 const listMetroSources = (): string[] => {
-  const outputDirectory = mkdtempSync(path.join(os.tmpdir(), "cuewren-licences-"));
+  const outputDirectory = mkdtempSync(
+    path.join(os.tmpdir(), "cuewren-licences-"),
+  );
   try {
     execFileSync(
       "npx",
-      ["expo", "export", "--source-maps", "--no-bytecode", "--output-dir", outputDirectory],
+      [
+        "expo",
+        "export",
+        "--source-maps",
+        "--no-bytecode",
+        "--output-dir",
+        outputDirectory,
+      ],
       { stdio: ["ignore", "ignore", "inherit"] },
     );
     return listFiles(outputDirectory, ".map").flatMap(
@@ -44,5 +54,9 @@ const listWorkerSources = async (): Promise<string[]> => {
 /** Returns the directory of every npm package that contributes code to a release bundle. */
 export const listBundledPackageDirectories = async (): Promise<string[]> => {
   const sources = [...listMetroSources(), ...(await listWorkerSources())];
-  return [...new Set(sources.flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? []))];
+  return [
+    ...new Set(
+      sources.flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? []),
+    ),
+  ];
 };

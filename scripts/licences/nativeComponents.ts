@@ -6,7 +6,8 @@ export const NATIVE_COMPONENTS = [
   {
     name: "FFmpeg with x264 (browser build)",
     licence: "GPL-2.0",
-    copyrightHolder: "the FFmpeg developers, the x264 project and the ffmpeg.wasm authors",
+    copyrightHolder:
+      "the FFmpeg developers, the x264 project and the ffmpeg.wasm authors",
     sourceUrl: "https://github.com/ffmpegwasm/ffmpeg.wasm",
   },
   {
@@ -18,7 +19,8 @@ export const NATIVE_COMPONENTS = [
   {
     name: "FFmpeg and FFmpegKit with GnuTLS and GMP (phone build)",
     licence: "LGPL-3.0",
-    copyrightHolder: "the FFmpeg developers, Taner Sener and the Free Software Foundation",
+    copyrightHolder:
+      "the FFmpeg developers, Taner Sener and the Free Software Foundation",
     sourceUrl: "https://github.com/arthenica/ffmpeg-kit",
   },
   {

@@ -8,14 +8,32 @@ const manifestSchema = z.object({
   name: z.string(),
   version: z.string(),
   license: z.string(),
-  author: z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]).optional(),
-  repository: z.union([z.string(), z.object({ url: z.string() }).transform(({ url }) => url)]).optional(),
+  author: z
+    .union([
+      z.string(),
+      z.object({ name: z.string() }).transform(({ name }) => name),
+    ])
+    .optional(),
+  repository: z
+    .union([
+      z.string(),
+      z.object({ url: z.string() }).transform(({ url }) => url),
+    ])
+    .optional(),
 });
 
-export type ComponentLicence = { name: string; licence: string; sourceUrl: string; text: string };
+export type ComponentLicence = {
+  name: string;
+  licence: string;
+  sourceUrl: string;
+  text: string;
+};
 
 /** Throws when scripts/licences/texts has no file for `spdxId`. */
-export const readStandardText = (spdxId: string, copyrightHolder: string): string =>
+export const readStandardText = (
+  spdxId: string,
+  copyrightHolder: string,
+): string =>
   `Copyright (c) ${copyrightHolder}\n\n${readFileSync(path.join(__dirname, "texts", `${spdxId}.txt`), "utf8")}`;
 
 /** Converts the forms of package.json's `repository` field to a web address. */
@@ -28,8 +46,11 @@ const normalizeRepositoryUrl = (repository: string): string =>
 
 /** Uses the package's own licence files, or the standard text of its licence when it publishes none. */
 export const readPackageLicence = (directory: string): ComponentLicence => {
-  const readPackageFile = (fileName: string): string => readFileSync(path.join(directory, fileName), "utf8");
-  const { name, version, license, author, repository } = manifestSchema.parse(JSON.parse(readPackageFile("package.json")));
+  const readPackageFile = (fileName: string): string =>
+    readFileSync(path.join(directory, fileName), "utf8");
+  const { name, version, license, author, repository } = manifestSchema.parse(
+    JSON.parse(readPackageFile("package.json")),
+  );
   const packageText = readdirSync(directory)
     .filter((fileName) => LICENCE_FILE_NAME.test(fileName))
     .map(readPackageFile)
@@ -37,7 +58,10 @@ export const readPackageLicence = (directory: string): ComponentLicence => {
   return {
     name,
     licence: license,
-    sourceUrl: repository ? normalizeRepositoryUrl(repository) : `npm:${name}@${version}`,
-    text: packageText || readStandardText(license, author || `the ${name} authors`),
+    sourceUrl: repository
+      ? normalizeRepositoryUrl(repository)
+      : `npm:${name}@${version}`,
+    text:
+      packageText || readStandardText(license, author || `the ${name} authors`),
   };
 };

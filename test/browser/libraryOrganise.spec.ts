@@ -1,6 +1,14 @@
 import { getButton, pickFiles, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { buildFile, buildSubtitleFile, chooseItemOption, getLibraryRows, importFiles, listStoredFiles, submitName } from "./support/library";
+import {
+  buildFile,
+  buildSubtitleFile,
+  chooseItemOption,
+  getLibraryRows,
+  importFiles,
+  listStoredFiles,
+  submitName,
+} from "./support/library";
 
 test.use({ entry: "release" });
 
@@ -36,7 +44,9 @@ test("a long press opens the item's options", async ({ page }) => {
   await page.mouse.down();
   await expect(page.getByRole("dialog", { name: "Noticias" })).toBeVisible();
   await page.mouse.up();
-  await expect(page.getByRole("dialog")).toContainText(/Rename.*Move to folder.*Attach subtitle.*Delete/);
+  await expect(page.getByRole("dialog")).toContainText(
+    /Rename.*Move to folder.*Attach subtitle.*Delete/,
+  );
 });
 
 test("an item can be renamed", async ({ page }) => {
@@ -65,9 +75,14 @@ test("Attach subtitle adds the badge", async ({ page }) => {
   await expect(getButton(page, "Noticias")).toContainText("DE");
 });
 
-test("Delete removes the row and its private copy after confirmation", async ({ page }) => {
+test("Delete removes the row and its private copy after confirmation", async ({
+  page,
+}) => {
   await chooseItemOption(page, "Noticias", "Delete");
-  await pressButton(page.getByRole("dialog", { name: "Delete “Noticias”?" }), "Delete");
+  await pressButton(
+    page.getByRole("dialog", { name: "Delete “Noticias”?" }),
+    "Delete",
+  );
   await expect(getLibraryRows(page)).toHaveText([/Canción/]);
   await expect.poll(() => listStoredFiles(page, "media")).toHaveLength(1);
 });
@@ -81,7 +96,9 @@ test("a folder filters the rows", async ({ page }) => {
 test("a folder name cannot be used twice", async ({ page }) => {
   await moveToNewFolder(page, "Canción", "Music");
   await moveToNewFolder(page, "Noticias", "music");
-  await expect(page.getByRole("alert")).toHaveText("You already have a folder with this name");
+  await expect(page.getByRole("alert")).toHaveText(
+    "You already have a folder with this name",
+  );
 });
 
 test("renaming a folder updates its rows", async ({ page }) => {
@@ -89,7 +106,9 @@ test("renaming a folder updates its rows", async ({ page }) => {
   await pressButton(page, "Folders");
   await pressButton(page, "Rename Music");
   await submitName(page, "Songs");
-  await expect(getLibraryRows(page).filter({ hasText: "Canción" })).toContainText("Songs");
+  await expect(
+    getLibraryRows(page).filter({ hasText: "Canción" }),
+  ).toContainText("Songs");
 });
 
 test("deleting the selected folder shows all items again", async ({ page }) => {

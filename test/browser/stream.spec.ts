@@ -1,6 +1,10 @@
 import { getButton, pickFiles, pressButton } from "./support/controls";
 import { test as base, expect } from "./support/fixtures";
-import { buildSubtitleFile, chooseItemOption, submitName } from "./support/library";
+import {
+  buildSubtitleFile,
+  chooseItemOption,
+  submitName,
+} from "./support/library";
 import { getMediaPositionMs } from "./support/player";
 import { startStreamServer } from "./support/streamServer";
 
@@ -20,7 +24,8 @@ const playAddress = async (page, address) => {
   await pressButton(page, "Play");
 };
 
-const expectPlaybackBeyond = (page, positionMs) => expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(positionMs);
+const expectPlaybackBeyond = (page, positionMs) =>
+  expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(positionMs);
 
 const visitAddress = async (page, address) => {
   await playAddress(page, address);
@@ -39,7 +44,10 @@ const seekForwardTo = (page, positionMs) =>
     )
     .toBeGreaterThanOrEqual(positionMs);
 
-test("acceptance 9: a starred and renamed stream is listed under Favourites", async ({ page, server }) => {
+test("acceptance 9: a starred and renamed stream is listed under Favourites", async ({
+  page,
+  server,
+}) => {
   await visitAddress(page, `${server.url}/film.mp4`);
   await pressButton(page, "Star film");
   await chooseItemOption(page, "film", "Rename");
@@ -51,7 +59,9 @@ test("acceptance 9: a starred and renamed stream is listed under Favourites", as
 test("an invalid address is rejected beside the field", async ({ page }) => {
   await page.goto("/stream");
   await playAddress(page, "film.mp4");
-  await expect(page.getByRole("alert")).toHaveText("Enter a valid http(s) address");
+  await expect(page.getByRole("alert")).toHaveText(
+    "Enter a valid http(s) address",
+  );
 });
 
 for (const [description, urlPath] of [
@@ -67,7 +77,10 @@ for (const [description, urlPath] of [
   });
 }
 
-test("a 404 shows Can't reach stream, and Retry plays once the file is back", async ({ page, server }) => {
+test("a 404 shows Can't reach stream, and Retry plays once the file is back", async ({
+  page,
+  server,
+}) => {
   await playAddress(page, `${server.url}/unavailable/film.mp4`);
   await expect(page.getByText("Can't reach stream")).toBeVisible();
   server.restoreService();
@@ -80,24 +93,34 @@ test("a web page shows Can't reach stream", async ({ page, server }) => {
   await expect(page.getByText("Can't reach stream")).toBeVisible();
 });
 
-test("a stall shows Can't reach stream, and Retry continues from there", async ({ page, server }) => {
+test("a stall shows Can't reach stream, and Retry continues from there", async ({
+  page,
+  server,
+}) => {
   await playAddress(page, `${server.url}/stall/film.mp4`);
   await expectPlaybackBeyond(page, 0);
   await seekForwardTo(page, 35_000);
-  await expect(page.getByText("Can't reach stream")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText("Can't reach stream")).toBeVisible({
+    timeout: 60_000,
+  });
   server.restoreService();
   await pressButton(page, "Retry");
   await expectPlaybackBeyond(page, 45_000);
 });
 
-test("a stream keeps its subtitles and position when its address is entered again", async ({ page, server }) => {
+test("a stream keeps its subtitles and position when its address is entered again", async ({
+  page,
+  server,
+}) => {
   await playAddress(page, `${server.url}/film.mp4`);
   await pressButton(page, "Pause");
   await seekForwardTo(page, 30_000);
   await pressButton(page, "Back");
   await expect(getButton(page, "film")).toContainText("Stopped at 0:3");
   await pressButton(page, "Options for film");
-  await pickFiles(page, "Attach subtitle", [buildSubtitleFile("film.srt", "Hola")]);
+  await pickFiles(page, "Attach subtitle", [
+    buildSubtitleFile("film.srt", "Hola"),
+  ]);
   await expect(page.getByText("Subtitles added")).toBeVisible();
 
   await page.reload();
@@ -107,13 +130,23 @@ test("a stream keeps its subtitles and position when its address is entered agai
   await expectPlaybackBeyond(page, 29_000);
 });
 
-test("the history lists the most recently opened stream first", async ({ page, server }) => {
-  for (const fileName of ["film.mp4", "podcast.mp3", "film.mp4"]) await visitAddress(page, `${server.url}/${fileName}`);
+test("the history lists the most recently opened stream first", async ({
+  page,
+  server,
+}) => {
+  for (const fileName of ["film.mp4", "podcast.mp3", "film.mp4"])
+    await visitAddress(page, `${server.url}/${fileName}`);
   await page.reload();
-  await expect(page.getByTestId("history-row")).toHaveText([/^film/, /^podcast/]);
+  await expect(page.getByTestId("history-row")).toHaveText([
+    /^film/,
+    /^podcast/,
+  ]);
 });
 
-test("deleting the only stream empties the history", async ({ page, server }) => {
+test("deleting the only stream empties the history", async ({
+  page,
+  server,
+}) => {
   await visitAddress(page, `${server.url}/film.mp4`);
   await chooseItemOption(page, "film", "Delete");
   await pressButton(page, "Delete");

@@ -2,13 +2,32 @@ import { execFileSync } from "node:child_process";
 
 import { pressButton } from "../browser/support/controls";
 import { expect, test } from "../browser/support/fixtures";
-import { FILM_PATH, importFiles, listStoredFiles, openItem } from "../browser/support/library";
+import {
+  FILM_PATH,
+  importFiles,
+  listStoredFiles,
+  openItem,
+} from "../browser/support/library";
 
 test.use({ entry: "release" });
 
-test("an item opens again after its converted copy is deleted", async ({ page }, testInfo) => {
+test("an item opens again after its converted copy is deleted", async ({
+  page,
+}, testInfo) => {
   const aviPath = testInfo.outputPath("film.avi");
-  execFileSync("ffmpeg", ["-v", "error", "-i", FILM_PATH, "-t", "4", "-c:v", "mpeg4", "-c:a", "libmp3lame", aviPath]);
+  execFileSync("ffmpeg", [
+    "-v",
+    "error",
+    "-i",
+    FILM_PATH,
+    "-t",
+    "4",
+    "-c:v",
+    "mpeg4",
+    "-c:a",
+    "libmp3lame",
+    aviPath,
+  ]);
   await page.goto("/");
   await importFiles(page, [aviPath]);
   await page.goto("/settings/storage");
@@ -20,5 +39,7 @@ test("an item opens again after its converted copy is deleted", async ({ page },
   await openItem(page, "film");
   await pressButton(page, "Convert and open");
 
-  await expect(page.locator("video")).toHaveJSProperty("videoWidth", 320, { timeout: 120_000 });
+  await expect(page.locator("video")).toHaveJSProperty("videoWidth", 320, {
+    timeout: 120_000,
+  });
 });

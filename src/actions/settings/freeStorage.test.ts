@@ -1,9 +1,15 @@
-import { createTestContext, seedMediaItem } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+} from "@/test/support/createTestContext";
 
-import { getMediaFileStatus, restoreConvertedCopy } from "../library/mediaFileStatus";
-import { prepareMedia } from "../media/prepareMedia";
 import { deleteConvertedCopies, deleteItemClips } from "./freeStorage";
 import { measureStorageUsage } from "./storageUsage";
+import {
+  getMediaFileStatus,
+  restoreConvertedCopy,
+} from "../library/mediaFileStatus";
+import { prepareMedia } from "../media/prepareMedia";
 
 jest.mock("../media/prepareMedia");
 
@@ -20,13 +26,24 @@ const CLIP = {
 let context;
 let item;
 
-const writeFile = (uri, sizeBytes) => context.services.files.writeFile(uri, new Uint8Array(sizeBytes));
-const getStatus = () => getMediaFileStatus(context, context.database.getRecord("mediaItems", item.id));
+const writeFile = (uri, sizeBytes) =>
+  context.services.files.writeFile(uri, new Uint8Array(sizeBytes));
+const getStatus = () =>
+  getMediaFileStatus(
+    context,
+    context.database.getRecord("mediaItems", item.id),
+  );
 
 beforeEach(async () => {
-  context = await createTestContext({ speechModels: { listStoredModels: async () => [MODEL] } });
-  item = await seedMediaItem(context, { convertedUri: "app://converted/a.mp4" });
-  await context.database.runTransaction((transaction) => transaction.putRecord("clips", CLIP.id, CLIP));
+  context = await createTestContext({
+    speechModels: { listStoredModels: async () => [MODEL] },
+  });
+  item = await seedMediaItem(context, {
+    convertedUri: "app://converted/a.mp4",
+  });
+  await context.database.runTransaction((transaction) =>
+    transaction.putRecord("clips", CLIP.id, CLIP),
+  );
   await writeFile(item.uri, 300);
   await writeFile(item.convertedUri, 20);
   await writeFile(CLIP.fileUri, 1);
@@ -58,7 +75,9 @@ test("converting again makes the item playable", async () => {
 
 test("a converted copy is kept when the original is missing", async () => {
   await context.services.files.deleteFile(item.uri);
-  await expect(deleteConvertedCopies(context, item.id)).rejects.toThrow("your only copy");
+  await expect(deleteConvertedCopies(context, item.id)).rejects.toThrow(
+    "your only copy",
+  );
   expect(await getStatus()).toBe("playable");
 });
 

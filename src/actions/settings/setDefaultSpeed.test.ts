@@ -1,5 +1,9 @@
 import { getPlayerPrefs } from "@/src/storage/preferences";
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 
 import { updatePlayerPrefs } from "../updatePreferences";
 import { setDefaultSpeed } from "./setDefaultSpeed";

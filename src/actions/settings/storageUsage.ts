@@ -23,27 +23,52 @@ export type StorageUsage = {
   convertedCopiesByItem: ItemUsage[];
 };
 
-const readFileSizes = async (files: FileStore, directory: AppDirectory): Promise<Map<string, number>> => {
+const readFileSizes = async (
+  files: FileStore,
+  directory: AppDirectory,
+): Promise<Map<string, number>> => {
   const sizesByUri = new Map<string, number>();
-  for (const uri of await files.listFiles(directory)) sizesByUri.set(uri, (await files.getFileSize(uri)) ?? 0);
+  for (const uri of await files.listFiles(directory))
+    sizesByUri.set(uri, (await files.getFileSize(uri)) ?? 0);
   return sizesByUri;
 };
 
-const sumSizes = (sizesByUri: Map<string, number>, uris = [...sizesByUri.keys()]): number =>
-  sumBy(uris, (uri) => sizesByUri.get(uri) ?? 0);
+const sumSizes = (
+  sizesByUri: Map<string, number>,
+  uris = [...sizesByUri.keys()],
+): number => sumBy(uris, (uri) => sizesByUri.get(uri) ?? 0);
 
 /** Measures the app's files on disk. */
-export const measureStorageUsage = async ({ services, database }: AppContext): Promise<StorageUsage> => {
-  const directories = ["media", "thumbnails", "converted", "clips", "saved-lines", "dictionaries"] as const;
-  const directorySizes = await Promise.all(directories.map((directory) => readFileSizes(services.files, directory)));
-  const [media, thumbnails, converted, clips, savedLines, dictionaries] = directorySizes;
+export const measureStorageUsage = async ({
+  services,
+  database,
+}: AppContext): Promise<StorageUsage> => {
+  const directories = [
+    "media",
+    "thumbnails",
+    "converted",
+    "clips",
+    "saved-lines",
+    "dictionaries",
+  ] as const;
+  const directorySizes = await Promise.all(
+    directories.map((directory) => readFileSizes(services.files, directory)),
+  );
+  const [media, thumbnails, converted, clips, savedLines, dictionaries] =
+    directorySizes;
   const models = await services.speechModels.listStoredModels();
   const clipsByMediaId = groupBy(database.listRecords("clips"), "mediaId");
 
-  const listItemUsage = (getSizeBytes: (item: MediaItem) => number): ItemUsage[] =>
+  const listItemUsage = (
+    getSizeBytes: (item: MediaItem) => number,
+  ): ItemUsage[] =>
     database
       .listRecords("mediaItems")
-      .map((item) => ({ mediaId: item.id, title: item.title, sizeBytes: getSizeBytes(item) }))
+      .map((item) => ({
+        mediaId: item.id,
+        title: item.title,
+        sizeBytes: getSizeBytes(item),
+      }))
       .filter((usage) => usage.sizeBytes > 0)
       .sort((first, second) => second.sizeBytes - first.sizeBytes);
 
@@ -54,7 +79,14 @@ export const measureStorageUsage = async ({ services, database }: AppContext): P
     savedLineBytes: sumSizes(savedLines),
     dictionaryBytes: sumSizes(dictionaries),
     models,
-    clipsByItem: listItemUsage((item) => sumSizes(clips, (clipsByMediaId[item.id] ?? []).map((clip) => clip.fileUri))),
-    convertedCopiesByItem: listItemUsage((item) => sumSizes(converted, listConvertedUris(item))),
+    clipsByItem: listItemUsage((item) =>
+      sumSizes(
+        clips,
+        (clipsByMediaId[item.id] ?? []).map((clip) => clip.fileUri),
+      ),
+    ),
+    convertedCopiesByItem: listItemUsage((item) =>
+      sumSizes(converted, listConvertedUris(item)),
+    ),
   };
 };

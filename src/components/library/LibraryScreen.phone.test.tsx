@@ -5,8 +5,8 @@ import { StoragePermissionError } from "@/src/domain/files/storagePermissionErro
 import { AppContextProvider } from "@/src/hooks/useAppContext";
 import { createTestContext } from "@/test/support/createTestContext";
 
-import SheetHost from "../ui/SheetHost";
 import LibraryScreen from "./LibraryScreen";
+import SheetHost from "../ui/SheetHost";
 
 jest.mock("../ui/AppIcon", () => () => null);
 
@@ -26,7 +26,9 @@ test("denied storage permission leads to the system settings", async () => {
   );
 
   await fireEventAsync.press(screen.getByRole("button", { name: "Import" }));
-  await fireEventAsync.press(screen.getByRole("button", { name: "Open system settings" }));
+  await fireEventAsync.press(
+    screen.getByRole("button", { name: "Open system settings" }),
+  );
 
   expect(filePicker.openSystemSettings).toHaveBeenCalledTimes(1);
 });

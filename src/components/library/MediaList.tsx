@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import groupBy from "lodash/groupBy";
 import mapValues from "lodash/mapValues";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import type { MediaItem } from "@/src/data/mediaItem";
 import { describeTrackLanguages } from "@/src/domain/library/describeMediaItem";
@@ -14,6 +13,7 @@ import MediaRow from "./MediaRow";
 
 /** Lets the last row scroll clear of the floating Import button. */
 const IMPORT_BUTTON_INSET = 88;
+const RENDERED_SCREEN_COUNT = 7;
 
 type Props = {
   items: MediaItem[];
@@ -21,6 +21,7 @@ type Props = {
   emptyState: ReactElement;
 };
 
+/** Uses FlatList because FlashList recycles rows, which breaks the keyboard and screen reader order after a sort. */
 const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
   const [menuMediaId, setMenuMediaId] = useState<string | null>(null);
   const menuItem = useRecord("mediaItems", menuMediaId);
@@ -31,7 +32,7 @@ const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
@@ -43,8 +44,7 @@ const MediaList = ({ items, header, emptyState }: Props): ReactNode => {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        // Anchoring would scroll after a sort and hide newly imported rows above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.content}

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import PremiumStatusCard from "../premium/PremiumStatusCard";
-import ScreenLayout from "../ui/ScreenLayout";
-import ScrollContent from "../ui/ScrollContent";
 import AppearanceGroup from "./AppearanceGroup";
 import GeneralGroup from "./GeneralGroup";
 import GesturesGroup from "./GesturesGroup";
 import LanguageGroup from "./LanguageGroup";
 import PlaybackGroup from "./PlaybackGroup";
+import PremiumStatusCard from "../premium/PremiumStatusCard";
+import ScreenLayout from "../ui/ScreenLayout";
+import ScrollContent from "../ui/ScrollContent";
 
 const AppSettingsScreen = (): ReactNode => (
   <ScreenLayout title="Settings">

@@ -6,12 +6,12 @@ import { useAction } from "@/src/hooks/useAction";
 import { useSettings } from "@/src/hooks/useSettings";
 import { SPACING } from "@/src/theme/metrics";
 
+import DefaultStyleSheet from "./DefaultStyleSheet";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import ChipGroup from "../ui/ChipGroup";
 import ListRow from "../ui/ListRow";
 import TitledGroup from "../ui/TitledGroup";
-import DefaultStyleSheet from "./DefaultStyleSheet";
 
 const THEME_OPTIONS = [
   { value: "system", label: "System" },
@@ -28,7 +28,12 @@ const AppearanceGroup = (): ReactNode => {
       <Card style={styles.card}>
         <View style={styles.theme}>
           <AppText variant="title">Theme</AppText>
-          <ChipGroup label="Theme" options={THEME_OPTIONS} value={settings.theme} onChange={(theme) => saveSettings({ theme })} />
+          <ChipGroup
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => saveSettings({ theme })}
+          />
         </View>
         <ListRow
           title="Default subtitle style"
@@ -37,14 +42,20 @@ const AppearanceGroup = (): ReactNode => {
           onPress={() => setIsEditingStyle(true)}
         />
       </Card>
-      {isEditingStyle && <DefaultStyleSheet onClose={() => setIsEditingStyle(false)} />}
+      {isEditingStyle && (
+        <DefaultStyleSheet onClose={() => setIsEditingStyle(false)} />
+      )}
     </TitledGroup>
   );
 };
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
-  theme: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  theme: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });
 
 export default AppearanceGroup;

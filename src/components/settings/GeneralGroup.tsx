@@ -16,12 +16,37 @@ const GeneralGroup = (): ReactNode => {
   return (
     <TitledGroup title="General">
       <Card>
-        <ListRow title="Clips" detail="Share or delete the clips you made" icon="chevron-right" onPress={() => navigation.navigate("Clips", {})} />
-        <ListRow title="Storage" detail="See what takes space, and free it" icon="chevron-right" onPress={() => navigation.navigate("Storage")} />
-        <ListRow title="Privacy" detail="No account and no tracking" icon="chevron-right" onPress={() => navigation.navigate("Privacy")} />
-        <ListRow title="Licences" detail="Open-source software in Cuewren" icon="chevron-right" onPress={() => navigation.navigate("Licences")} />
+        <ListRow
+          title="Clips"
+          detail="Share or delete the clips you made"
+          icon="chevron-right"
+          onPress={() => navigation.navigate("Clips", {})}
+        />
+        <ListRow
+          title="Storage"
+          detail="See what takes space, and free it"
+          icon="chevron-right"
+          onPress={() => navigation.navigate("Storage")}
+        />
+        <ListRow
+          title="Privacy"
+          detail="No account and no tracking"
+          icon="chevron-right"
+          onPress={() => navigation.navigate("Privacy")}
+        />
+        <ListRow
+          title="Licences"
+          detail="Open-source software in Cuewren"
+          icon="chevron-right"
+          onPress={() => navigation.navigate("Licences")}
+        />
       </Card>
-      <AppText selectable variant="secondary" color="textSecondary" style={styles.version}>
+      <AppText
+        selectable
+        variant="secondary"
+        color="textSecondary"
+        style={styles.version}
+      >
         Cuewren version {appVersion}
       </AppText>
     </TitledGroup>

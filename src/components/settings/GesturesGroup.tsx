@@ -9,12 +9,36 @@ import Card from "../ui/Card";
 import SwitchRow from "../ui/SwitchRow";
 import TitledGroup from "../ui/TitledGroup";
 
-const GESTURE_OPTIONS: { gesture: keyof AppSettings["gestures"]; title: string; detail: string }[] = [
-  { gesture: "seek", title: "Swipe to seek", detail: "Left or right across the picture" },
-  { gesture: "brightness", title: "Swipe for brightness", detail: "Up or down on the left side" },
-  { gesture: "volume", title: "Swipe for volume", detail: "Up or down on the right side" },
-  { gesture: "zoom", title: "Pinch to zoom", detail: "Enlarge the picture up to 4×" },
-  { gesture: "subtitle", title: "Subtitle gestures", detail: "Drag to move, pinch to resize" },
+const GESTURE_OPTIONS: {
+  gesture: keyof AppSettings["gestures"];
+  title: string;
+  detail: string;
+}[] = [
+  {
+    gesture: "seek",
+    title: "Swipe to seek",
+    detail: "Left or right across the picture",
+  },
+  {
+    gesture: "brightness",
+    title: "Swipe for brightness",
+    detail: "Up or down on the left side",
+  },
+  {
+    gesture: "volume",
+    title: "Swipe for volume",
+    detail: "Up or down on the right side",
+  },
+  {
+    gesture: "zoom",
+    title: "Pinch to zoom",
+    detail: "Enlarge the picture up to 4×",
+  },
+  {
+    gesture: "subtitle",
+    title: "Subtitle gestures",
+    detail: "Drag to move, pinch to resize",
+  },
 ];
 
 const GesturesGroup = (): ReactNode => {
@@ -29,7 +53,11 @@ const GesturesGroup = (): ReactNode => {
             title={title}
             detail={detail}
             value={settings.gestures[gesture]}
-            onChange={(isEnabled) => saveSettings(({ gestures }) => ({ gestures: { ...gestures, [gesture]: isEnabled } }))}
+            onChange={(isEnabled) =>
+              saveSettings(({ gestures }) => ({
+                gestures: { ...gestures, [gesture]: isEnabled },
+              }))
+            }
           />
         ))}
       </Card>

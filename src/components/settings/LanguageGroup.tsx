@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
 import { updateSettings } from "@/src/actions/updatePreferences";
-import { describeLanguage, type Language } from "@/src/domain/text/languages";
 import { TRANSLATION_LANGUAGE_TAGS } from "@/src/data/translationLanguages";
+import { describeLanguage, type Language } from "@/src/domain/text/languages";
 import { useTargetLanguage } from "@/src/hooks/translate/useTargetLanguage";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
@@ -47,7 +47,12 @@ const LanguageGroup = (): ReactNode => {
           tags={TRANSLATION_LANGUAGE_TAGS}
           firstOption={DEVICE_LANGUAGE_OPTION}
           selectedTag={translationLanguage ?? DEVICE_LANGUAGE_OPTION.tag}
-          onSelect={(tag) => saveSettings({ translationLanguage: tag === DEVICE_LANGUAGE_OPTION.tag ? null : tag })}
+          onSelect={(tag) =>
+            saveSettings({
+              translationLanguage:
+                tag === DEVICE_LANGUAGE_OPTION.tag ? null : tag,
+            })
+          }
           onClose={() => setIsChoosingLanguage(false)}
         />
       )}

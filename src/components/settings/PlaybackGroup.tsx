@@ -27,7 +27,9 @@ const PlaybackGroup = (): ReactNode => {
           title="Background playback"
           detail="Keep listening with the screen off or in another app"
           value={settings.backgroundPlayback}
-          onChange={(backgroundPlayback) => saveSettings({ backgroundPlayback })}
+          onChange={(backgroundPlayback) =>
+            saveSettings({ backgroundPlayback })
+          }
         />
         <View style={styles.field}>
           <SliderField
@@ -50,7 +52,8 @@ const PlaybackGroup = (): ReactNode => {
             onChange={(linePaddingMs) => saveSettings({ linePaddingMs })}
           />
           <AppText variant="secondary" color="textSecondary">
-            Extra time before a line pauses or repeats, for speech that runs past its subtitle
+            Extra time before a line pauses or repeats, for speech that runs
+            past its subtitle
           </AppText>
         </View>
       </Card>

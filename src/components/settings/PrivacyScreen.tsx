@@ -9,7 +9,11 @@ import Card from "../ui/Card";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
 
-const PRIVACY_TOPICS: { icon: GlyphName; title: string; paragraphs: string[] }[] = [
+const PRIVACY_TOPICS: {
+  icon: GlyphName;
+  title: string;
+  paragraphs: string[];
+}[] = [
   {
     icon: "smartphone",
     title: "What stays on this device",
@@ -50,11 +54,15 @@ const PrivacyScreen = (): ReactNode => (
         // Focusable, so that the page scrolls by keyboard although it has no control.
         <Card key={title} isPadded tabIndex={0}>
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>{title}</AppText>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
             <AppIcon name={icon} color="brand" />
           </View>
           {paragraphs.map((paragraph) => (
-            <AppText key={paragraph} color="textSecondary">{paragraph}</AppText>
+            <AppText key={paragraph} color="textSecondary">
+              {paragraph}
+            </AppText>
           ))}
         </Card>
       ))}

@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
 
 import { deleteSpeechModel } from "@/src/actions/generate/deleteSpeechModel";
-import { deleteConvertedCopies, deleteItemClips } from "@/src/actions/settings/freeStorage";
+import {
+  deleteConvertedCopies,
+  deleteItemClips,
+} from "@/src/actions/settings/freeStorage";
 import type { StorageUsage } from "@/src/actions/settings/storageUsage";
 import { SPEECH_MODEL_NAMES } from "@/src/data/speechModel";
 import { useAction } from "@/src/hooks/useAction";
 
-import ScrollContent from "../ui/ScrollContent";
 import StorageGroup from "./StorageGroup";
 import StorageSummary from "./StorageSummary";
+import ScrollContent from "../ui/ScrollContent";
 
 type Props = { usage: StorageUsage; onDeleted: () => void };
 
@@ -21,13 +24,15 @@ const StorageContent = ({ usage, onDeleted }: Props): ReactNode => {
       <StorageSummary usage={usage} />
       <StorageGroup
         title="Converted copies"
-        entries={usage.convertedCopiesByItem.map(({ mediaId, title, sizeBytes }) => ({
-          id: mediaId,
-          title,
-          sizeBytes,
-          deleteLabel: `Delete the converted copy of ${title}`,
-          deleteEntry: () => deleteCopies(mediaId),
-        }))}
+        entries={usage.convertedCopiesByItem.map(
+          ({ mediaId, title, sizeBytes }) => ({
+            id: mediaId,
+            title,
+            sizeBytes,
+            deleteLabel: `Delete the converted copy of ${title}`,
+            deleteEntry: () => deleteCopies(mediaId),
+          }),
+        )}
         emptyMessage="None. A file is converted only when this device can't play it."
         deleteMessage="The item keeps its subtitles and position. You can convert it again when you next open it."
         onDeleted={onDeleted}

@@ -27,19 +27,38 @@ type Props = {
   onDeleted: () => void;
 };
 
-const StorageGroup = ({ title, entries, emptyMessage, deleteMessage, onDeleted }: Props): ReactNode => {
+const StorageGroup = ({
+  title,
+  entries,
+  emptyMessage,
+  deleteMessage,
+  onDeleted,
+}: Props): ReactNode => {
   const [entryToDelete, setEntryToDelete] = useState<StorageEntry | null>(null);
   return (
     <TitledGroup title={title}>
       <Card isPadded={entries.length === 0}>
-        {entries.length === 0 && <AppText variant="secondary" color="textSecondary">{emptyMessage}</AppText>}
+        {entries.length === 0 && (
+          <AppText variant="secondary" color="textSecondary">
+            {emptyMessage}
+          </AppText>
+        )}
         {entries.map((entry) => (
           <View key={entry.id} style={styles.row}>
             <View style={styles.text}>
-              <AppText variant="title" numberOfLines={2}>{entry.title}</AppText>
-              <AppText variant="time" color="textSecondary">{prettyBytes(entry.sizeBytes)}</AppText>
+              <AppText variant="title" numberOfLines={2}>
+                {entry.title}
+              </AppText>
+              <AppText variant="time" color="textSecondary">
+                {prettyBytes(entry.sizeBytes)}
+              </AppText>
             </View>
-            <IconButton icon="delete-outline" label={entry.deleteLabel} color="danger" onPress={() => setEntryToDelete(entry)} />
+            <IconButton
+              icon="delete-outline"
+              label={entry.deleteLabel}
+              color="danger"
+              onPress={() => setEntryToDelete(entry)}
+            />
           </View>
         ))}
       </Card>

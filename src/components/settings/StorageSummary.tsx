@@ -15,7 +15,10 @@ type Props = { usage: StorageUsage };
 const StorageSummary = ({ usage }: Props): ReactNode => {
   const categories = [
     { name: "Imported media", sizeBytes: usage.libraryBytes },
-    { name: "Converted copies", sizeBytes: sumBy(usage.convertedCopiesByItem, "sizeBytes") },
+    {
+      name: "Converted copies",
+      sizeBytes: sumBy(usage.convertedCopiesByItem, "sizeBytes"),
+    },
     { name: "Speech models", sizeBytes: sumBy(usage.models, "sizeBytes") },
     { name: "Clips", sizeBytes: sumBy(usage.clipsByItem, "sizeBytes") },
     { name: "Dictionaries", sizeBytes: usage.dictionaryBytes },
@@ -25,16 +28,25 @@ const StorageSummary = ({ usage }: Props): ReactNode => {
   return (
     <Card isPadded>
       <View>
-        <AppText variant="display">{prettyBytes(usage.totalBytes)} used</AppText>
-        <AppText variant="secondary" color="textSecondary">{prettyBytes(usage.freeBytes)} available</AppText>
+        <AppText variant="display">
+          {prettyBytes(usage.totalBytes)} used
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {prettyBytes(usage.freeBytes)} available
+        </AppText>
       </View>
       {categories.map(({ name, sizeBytes }) => (
         <View key={name} style={styles.category}>
           <View style={styles.labels}>
             <AppText variant="secondary">{name}</AppText>
-            <AppText variant="time" color="textSecondary">{prettyBytes(sizeBytes)}</AppText>
+            <AppText variant="time" color="textSecondary">
+              {prettyBytes(sizeBytes)}
+            </AppText>
           </View>
-          <ProgressBar label={`${name}, share of used space`} progress={sizeBytes / usage.totalBytes} />
+          <ProgressBar
+            label={`${name}, share of used space`}
+            progress={sizeBytes / usage.totalBytes}
+          />
         </View>
       ))}
     </Card>
@@ -43,7 +55,11 @@ const StorageSummary = ({ usage }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   category: { gap: SPACING.xs },
-  labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  labels: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
 });
 
 export default StorageSummary;

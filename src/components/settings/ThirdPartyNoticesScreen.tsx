@@ -1,16 +1,21 @@
 import type { ReactNode } from "react";
 
-import { type ThirdPartyNotices, thirdPartyNoticesSchema } from "@/src/data/thirdPartyNotices";
+import {
+  type ThirdPartyNotices,
+  thirdPartyNoticesSchema,
+} from "@/src/data/thirdPartyNotices";
 import { useAsyncValue } from "@/src/hooks/useAsyncValue";
 
+import NoticeList from "./NoticeList";
 import Button from "../ui/Button";
 import LoadingView from "../ui/LoadingView";
 import ScreenLayout from "../ui/ScreenLayout";
 import StatusView from "../ui/StatusView";
-import NoticeList from "./NoticeList";
 
 const loadNotices = async (): Promise<ThirdPartyNotices> =>
-  thirdPartyNoticesSchema.parse((await import("@/assets/licences.json")).default);
+  thirdPartyNoticesSchema.parse(
+    (await import("@/assets/licences.json")).default,
+  );
 
 const ThirdPartyNoticesScreen = (): ReactNode => {
   const { value, error, reloadValue } = useAsyncValue(loadNotices);
@@ -19,7 +24,11 @@ const ThirdPartyNoticesScreen = (): ReactNode => {
       {value && <NoticeList notices={value.notices} texts={value.texts} />}
       {!value && !error && <LoadingView label="Loading licences" />}
       {error !== undefined && (
-        <StatusView icon="cloud-off" title="Can't load the licences" message="Check your connection.">
+        <StatusView
+          icon="cloud-off"
+          title="Can't load the licences"
+          message="Check your connection."
+        >
           <Button label="Retry" onPress={reloadValue} />
         </StatusView>
       )}

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { recordStreamVisit } from "@/src/actions/stream/streamHistory";
 import { groupStreamEntries } from "@/src/domain/stream/groupStreamEntries";
@@ -32,10 +31,9 @@ const StreamScreen = (): ReactNode => {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-        getItemType={(row) => typeof row}
         renderItem={({ item: row }) =>
           typeof row === "string" ? (
             <AppText
@@ -71,7 +69,6 @@ const StreamScreen = (): ReactNode => {
             />
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={CONTENT_COLUMN}
