@@ -16,6 +16,9 @@ import {
 
 import { copyChannels } from "./decodeAudioChunks";
 
+/** The rates that every AAC encoder accepts. */
+const ENCODABLE_SAMPLE_RATES = [44_100, AAC_SAMPLE_RATE];
+
 /** Mediabunny's own downmix drops the centre channel, which carries the dialogue, from layouts other than 5.1. */
 const downmixSample = (sample: AudioSample): AudioSample =>
   new AudioSample({
@@ -40,8 +43,7 @@ export const prepareAacEncoding = async (
     quality: new Quality({
       bitrate: getAacChannelCount(channelCount) * AAC_BITRATE_PER_CHANNEL,
     }),
-    // The source's rate is kept where possible, because Mediabunny resamples without a low-pass filter.
-    sampleRate: (await canEncodeAudio("aac", { sampleRate }))
+    sampleRate: ENCODABLE_SAMPLE_RATES.includes(sampleRate)
       ? sampleRate
       : AAC_SAMPLE_RATE,
     ...(channelCount > 2 && {
