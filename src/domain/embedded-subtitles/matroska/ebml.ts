@@ -3,7 +3,7 @@ import { decodeName, readUnsigned } from "../bytes";
 
 const MAX_ID_BYTES = 4;
 const MAX_INTEGER_BYTES = 8;
-export const MAX_HEADER_BYTES = MAX_ID_BYTES + MAX_INTEGER_BYTES;
+const MAX_HEADER_BYTES = MAX_ID_BYTES + MAX_INTEGER_BYTES;
 
 const NO_BYTES = new Uint8Array(0);
 
