@@ -25,11 +25,14 @@ const settingsSchema = z.object({
     .pipe(z.array(z.url().transform((url) => new URL(url).origin)))
     .optional(),
   WEB_DIRECTORY: z.string().optional(),
+  TV_DIRECTORY: z.string().optional(),
 
   REQUESTS_PER_MINUTE: limitSchema.default(1200),
   VERIFICATIONS_PER_MINUTE: limitSchema.default(60),
   TRANSLATION_CHARACTERS_PER_DAY: limitSchema.default(300_000),
   INSTALLS_PER_SUBSCRIPTION: limitSchema.default(10),
+
+  PAIRING_TIMEOUT_MS: timeoutSchema,
 
   TRANSLATION_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRANSLATION_MODEL: z.string().optional(),

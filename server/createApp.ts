@@ -1,6 +1,8 @@
 import cors from "cors";
 import express, { type Express } from "express";
 
+import { createPairingRouter } from "./cast/createPairingRouter";
+import { createTvRouter } from "./cast/createTvRouter";
 import { createEntitlementRouter } from "./entitlement/createEntitlementRouter";
 import { createHealthRouter } from "./http/createHealthRouter";
 import { createWebAppRouter } from "./http/createWebAppRouter";
@@ -41,6 +43,8 @@ export const createApp = (context: ServerContext): Express => {
       createUnredactedLogger(logger),
     ),
   );
+  app.use("/receivers", createPairingRouter(context));
+  app.use("/tv", createTvRouter(config));
   app.use(createHealthRouter(context));
   // The web app handles every remaining page request, so it is the last router.
   if (config.WEB_DIRECTORY) app.use(createWebAppRouter(config.WEB_DIRECTORY));

@@ -21,7 +21,7 @@ const prepareDevDatabase = async (databaseUrl: string): Promise<void> => {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
     console.warn(
-      `PostgreSQL is unavailable (${describeError(error)}), so Practice, translation and subscriptions are off; start it or set DATABASE_URL, then restart.`,
+      `PostgreSQL is unavailable (${describeError(error)}), so Practice, translation, casting and subscriptions are off; start it or set DATABASE_URL, then restart.`,
     );
     return;
   }
@@ -31,6 +31,7 @@ const prepareDevDatabase = async (databaseUrl: string): Promise<void> => {
 const runDevServer = async (): Promise<void> => {
   const config = parseConfig({
     LOG_LEVEL: "warn",
+    TV_DIRECTORY: "dev/public/tv",
     ...process.env,
     DATABASE_URL: getDevDatabaseUrl(),
     PORT: String(BACKEND_PORT),

@@ -86,6 +86,28 @@ export const subscriptionInstalls = pgTable(
   ],
 );
 
+/** The TVs that are waiting for a phone. A row is deleted when its pairing ends. */
+export const receivers = pgTable(
+  "receivers",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Known only to the TV. */
+    token: uuid().notNull().unique().defaultRandom(),
+    code: text().notNull().unique(),
+    name: text().notNull(),
+    /** The TV's IPv4 address or IPv6 /64 prefix. */
+    networkKey: text().notNull(),
+    offer: text(),
+    answer: text(),
+    polledAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index("receivers_network_key_index").on(table.networkKey),
+    index("receivers_expires_at_index").on(table.expiresAt),
+  ],
+);
+
 /** rate-limiter-flexible requires these columns in this order. */
 export const rateLimits = pgTable("rate_limits", {
   key: varchar({ length: 255 }).primaryKey(),

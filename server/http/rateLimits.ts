@@ -9,12 +9,14 @@ import { rateLimits } from "../database/schema";
 import { HttpError } from "../errors";
 
 export type RateLimiters = Record<
-  "requests" | "verifications" | "translationCharacters",
+  "requests" | "verifications" | "translationCharacters" | "receiverRegistrations" | "pairingGuesses",
   RateLimiterPostgres
 >;
 
 const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 24 * 60 * 60;
+const RECEIVER_REGISTRATIONS_PER_MINUTE = 60;
+const WRONG_CODES_PER_TEN_MINUTES = 10;
 
 /** Creates fixed-window counters in PostgreSQL, which all instances share. */
 export const createRateLimiters = (
@@ -52,6 +54,8 @@ export const createRateLimiters = (
       config.TRANSLATION_CHARACTERS_PER_DAY,
       DAY_SECONDS,
     ),
+    receiverRegistrations: createLimiter("receivers", RECEIVER_REGISTRATIONS_PER_MINUTE, MINUTE_SECONDS),
+    pairingGuesses: createLimiter("pairing", WRONG_CODES_PER_TEN_MINUTES, 10 * MINUTE_SECONDS),
   };
 };
 
@@ -67,7 +71,7 @@ export const convertLimiterError = (
     : error;
 
 /** An IPv6 client controls a whole /64 network, so its key is that prefix. */
-const getAddressKey = (clientAddress: string | undefined): string => {
+export const getAddressKey = (clientAddress: string | undefined): string => {
   if (!clientAddress || !ipaddr.isValid(clientAddress)) return "unknown";
   const address = ipaddr.process(clientAddress);
   return address instanceof ipaddr.IPv6
