@@ -3,6 +3,26 @@ import which from "which";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // WebRTC then offers this machine's own address instead of announcing a name by multicast.
+  "WebRtcHideLocalIpsWithMdns",
+  // Chromium reads only the last --disable-features, so Playwright's list is repeated here.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SuppressFullscreenFromUnfocusedView",
+  "ThirdPartyStoragePartitioning",
+];
+
 const findChromium = (): string => {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -22,5 +42,6 @@ export const getChromiumLaunchOptions = (): LaunchOptions => ({
     "--autoplay-policy=no-user-gesture-required",
     "--disable-quic",
     "--disable-gpu",
+    `--disable-features=${DISABLED_FEATURES.join(",")}`,
   ],
 });
