@@ -62,7 +62,11 @@ export const runReceiver = async (
       case "settings":
         presentation = {
           settings: message.settings,
-          tracks: applyOffsets(receivedTracks, message.offsetsMs, presentation?.tracks),
+          tracks: applyOffsets(
+            receivedTracks,
+            message.offsetsMs,
+            presentation?.tracks,
+          ),
         };
         return playback?.setPresentation(presentation);
       default:

@@ -1,6 +1,7 @@
 import ipaddr from "ipaddr.js";
 
-const MDNS_CANDIDATE = /^(a=candidate:\S+ \d+ udp \d+ )\S+\.local( [^\r\n]+)/gim;
+const MDNS_CANDIDATE =
+  /^(a=candidate:\S+ \d+ udp \d+ )\S+\.local( [^\r\n]+)/gim;
 const LOCAL_RANGES = ["private", "uniqueLocal", "loopback"];
 
 /**

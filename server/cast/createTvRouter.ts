@@ -5,7 +5,10 @@ import path from "node:path";
 import type { ServerConfig } from "../config";
 
 /** Serves Cuewren for TV, which is by default the one in the web build. */
-export const createTvRouter = ({ TV_DIRECTORY, WEB_DIRECTORY = "dist/web" }: ServerConfig): Router => {
+export const createTvRouter = ({
+  TV_DIRECTORY,
+  WEB_DIRECTORY = "dist/web",
+}: ServerConfig): Router => {
   const root = path.resolve(TV_DIRECTORY ?? path.join(WEB_DIRECTORY, "tv"));
   return Router()
     .use(compression())

@@ -9,7 +9,11 @@ import { rateLimits } from "../database/schema";
 import { HttpError } from "../errors";
 
 export type RateLimiters = Record<
-  "requests" | "verifications" | "translationCharacters" | "receiverRegistrations" | "pairingGuesses",
+  | "requests"
+  | "verifications"
+  | "translationCharacters"
+  | "receiverRegistrations"
+  | "pairingGuesses",
   RateLimiterPostgres
 >;
 
@@ -54,8 +58,16 @@ export const createRateLimiters = (
       config.TRANSLATION_CHARACTERS_PER_DAY,
       DAY_SECONDS,
     ),
-    receiverRegistrations: createLimiter("receivers", RECEIVER_REGISTRATIONS_PER_MINUTE, MINUTE_SECONDS),
-    pairingGuesses: createLimiter("pairing", WRONG_CODES_PER_TEN_MINUTES, 10 * MINUTE_SECONDS),
+    receiverRegistrations: createLimiter(
+      "receivers",
+      RECEIVER_REGISTRATIONS_PER_MINUTE,
+      MINUTE_SECONDS,
+    ),
+    pairingGuesses: createLimiter(
+      "pairing",
+      WRONG_CODES_PER_TEN_MINUTES,
+      10 * MINUTE_SECONDS,
+    ),
   };
 };
 

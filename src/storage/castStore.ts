@@ -21,6 +21,7 @@ export type CastSession = CastCapabilities & {
 
 type CastState = {
   session: CastSession | null;
+  isAutoplayBlocked: boolean;
   /** The item whose cast ended while it was paused, until the Player has taken it over. */
   pausedMediaId: string | null;
 };
@@ -29,4 +30,8 @@ type CastState = {
 export type CastStore = StoreApi<CastState>;
 
 export const createCastStore = (): CastStore =>
-  createStore<CastState>(() => ({ session: null, pausedMediaId: null }));
+  createStore<CastState>(() => ({
+    session: null,
+    isAutoplayBlocked: false,
+    pausedMediaId: null,
+  }));

@@ -58,7 +58,9 @@ const createFileResponse = async (event: WorkerEvent): Promise<Response> => {
   });
 };
 
-self.addEventListener("install", (event) => event.waitUntil(self.skipWaiting()));
+self.addEventListener("install", (event) =>
+  event.waitUntil(self.skipWaiting()),
+);
 self.addEventListener("activate", (event) =>
   event.waitUntil(self.clients.claim()),
 );

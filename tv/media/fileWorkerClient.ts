@@ -16,7 +16,8 @@ export type FileWorker = {
 
 export const registerFileWorker = (): FileWorker => {
   // The property is undefined on a page served over plain http.
-  const container = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  const container = navigator.serviceWorker as
+    ServiceWorkerContainer | undefined;
   const filesByPath = new Map<string, ByteReader>();
 
   const readRange = async (request: RangeRequest): Promise<RangeResponse> => {

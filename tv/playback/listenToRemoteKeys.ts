@@ -59,7 +59,10 @@ export const listenToRemoteKeys = ({
   };
 
   const handleKeyDown = (event: KeyboardEvent): void => {
-    const action = getTvAction(event, getLineStepAvailability(store.getState()));
+    const action = getTvAction(
+      event,
+      getLineStepAvailability(store.getState()),
+    );
     if (!action) return;
     event.preventDefault();
     const isRepeatable = action.type === "seekBy" || action.type === "step";

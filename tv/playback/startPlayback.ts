@@ -51,7 +51,8 @@ export const startPlayback = (request: PlaybackRequest): TvPlayback => {
   let player = openPlayer(0);
 
   const reportStatus = (): void => {
-    const { view, mediaInfo, isBuffering, isAutoplayBlocked } = store.getState();
+    const { view, mediaInfo, isBuffering, isAutoplayBlocked } =
+      store.getState();
     if (!mediaInfo) return;
     request.onStatus({
       ...getViewStatus(view),

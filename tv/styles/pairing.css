@@ -1,4 +1,9 @@
-#pairing-screen { display: flex; align-items: center; justify-content: space-between; padding: 0 6rem; }
+#pairing-screen {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 6rem;
+}
 
 .brand {
   position: absolute;
@@ -11,9 +16,18 @@
   line-height: 6rem;
 }
 
-.instructions h1 { margin-bottom: 3rem; font-size: 5rem; letter-spacing: -0.02em; line-height: 1.1; }
+.instructions h1 {
+  margin-bottom: 3rem;
+  font-size: 5rem;
+  letter-spacing: -0.02em;
+  line-height: 1.1;
+}
 
-.instructions li { margin-top: 1.6rem; font-size: 1.9rem; counter-increment: step; }
+.instructions li {
+  margin-top: 1.6rem;
+  font-size: 1.9rem;
+  counter-increment: step;
+}
 
 .instructions li::before {
   display: inline-block;
@@ -43,13 +57,26 @@
   text-align: center;
 }
 
-.code-card h2 { color: var(--brand); font-size: 2rem; }
+.code-card h2 {
+  color: var(--brand);
+  font-size: 2rem;
+}
 
 #pairing-code {
   color: var(--textPrimary);
-  font: 700 7rem/1 "Roboto Mono", Menlo, Consolas, monospace;
+  font:
+    700 7rem/1 "Roboto Mono",
+    Menlo,
+    Consolas,
+    monospace;
   letter-spacing: 0.18em;
   text-indent: 0.18em;
 }
 
-.footnote { position: absolute; bottom: 4.5rem; left: 6rem; color: var(--foregroundMuted); font-size: 1.6rem; }
+.footnote {
+  position: absolute;
+  bottom: 4.5rem;
+  left: 6rem;
+  color: var(--foregroundMuted);
+  font-size: 1.6rem;
+}

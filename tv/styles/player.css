@@ -9,11 +9,20 @@
   word-wrap: break-word;
 }
 
-.subtitle-row { display: flex; flex: none; align-items: flex-start; justify-content: center; }
+.subtitle-row {
+  display: flex;
+  flex: none;
+  align-items: flex-start;
+  justify-content: center;
+}
 
-.subtitle-box { max-width: 100%; }
+.subtitle-box {
+  max-width: 100%;
+}
 
-.concealed p { filter: blur(0.3em); }
+.concealed p {
+  filter: blur(0.3em);
+}
 
 /* The bar is at the top, so it never covers or moves subtitles in their usual position. */
 #info-bar {
@@ -24,14 +33,28 @@
   padding: 1.6rem 2.2rem;
   border-radius: 1.6rem;
   background: var(--readoutBackground);
-  transition: opacity 0.25s, visibility 0.25s;
+  transition:
+    opacity 0.25s,
+    visibility 0.25s;
 }
 
-#info-bar.dismissed { opacity: 0; visibility: hidden; }
+#info-bar.dismissed {
+  opacity: 0;
+  visibility: hidden;
+}
 
-#playback-icon { width: 1.6rem; height: 2rem; flex: none; border: solid; border-width: 0 0.55rem; }
+#playback-icon {
+  width: 1.6rem;
+  height: 2rem;
+  flex: none;
+  border: solid;
+  border-width: 0 0.55rem;
+}
 
-#playback-icon.playing { border-width: 1rem 0 1rem 1.6rem; border-color: transparent currentColor; }
+#playback-icon.playing {
+  border-width: 1rem 0 1rem 1.6rem;
+  border-color: transparent currentColor;
+}
 
 #title {
   overflow: hidden;
@@ -43,7 +66,11 @@
   white-space: nowrap;
 }
 
-#modes, #key-hints { display: flex; font-size: 1.5rem; }
+#modes,
+#key-hints {
+  display: flex;
+  font-size: 1.5rem;
+}
 
 #modes li {
   margin-right: 0.8rem;
@@ -54,13 +81,29 @@
   font-weight: 600;
 }
 
-#time { margin-left: 0.8rem; font-size: 1.7rem; font-variant-numeric: tabular-nums; }
+#time {
+  margin-left: 0.8rem;
+  font-size: 1.7rem;
+  font-variant-numeric: tabular-nums;
+}
 
-.track { overflow: hidden; height: 0.5rem; margin: 1.2rem 0 1.4rem; border-radius: 0.25rem; background: var(--translucentControl); }
+.track {
+  overflow: hidden;
+  height: 0.5rem;
+  margin: 1.2rem 0 1.4rem;
+  border-radius: 0.25rem;
+  background: var(--translucentControl);
+}
 
-#progress { height: 100%; background: var(--accent); }
+#progress {
+  height: 100%;
+  background: var(--accent);
+}
 
-#key-hints li { margin-right: 2.6rem; color: var(--foregroundMuted); }
+#key-hints li {
+  margin-right: 2.6rem;
+  color: var(--foregroundMuted);
+}
 
 kbd {
   margin-right: 0.8rem;
@@ -85,7 +128,9 @@ kbd {
   white-space: nowrap;
 }
 
-#autoplay-prompt { background: var(--readoutBackground); }
+#autoplay-prompt {
+  background: var(--readoutBackground);
+}
 
 #autoplay-prompt button {
   padding: 1.8rem 4.5rem;

@@ -64,7 +64,9 @@ export const createReceiverConnection = (
   const setPresentation = (presentation: CastPresentation): void => {
     const messages = getPresentationMessages(presentation, sentPresentation);
     const encodedMessages = messages.map(encodeMessage);
-    if (encodedMessages.some(({ length }) => length > MAX_CONTROL_MESSAGE_BYTES))
+    if (
+      encodedMessages.some(({ length }) => length > MAX_CONTROL_MESSAGE_BYTES)
+    )
       throw new UserFacingError("These subtitles are too large for a TV");
     encodedMessages.forEach(link.control.sendMessage);
     sentPresentation = presentation;

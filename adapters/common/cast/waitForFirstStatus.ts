@@ -22,7 +22,10 @@ export const createLoadError = (
 
 /** A TV reports its first status when the media is ready. */
 export const waitForFirstStatus = async (
-  { deviceName, addListener }: Pick<CastConnection, "deviceName" | "addListener">,
+  {
+    deviceName,
+    addListener,
+  }: Pick<CastConnection, "deviceName" | "addListener">,
   signal: AbortSignal | undefined,
 ): Promise<void> => {
   const nextEvent = new Promise<CastEvent>((resolve) => {

@@ -12,6 +12,7 @@ import {
 import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
+import { consumePausedHandoff } from "../cast/consumePausedHandoff";
 import { prepareAudioTrack } from "../media/prepareAudioTrack";
 import { showError } from "../toasts";
 import { updatePlayerPrefs } from "../updatePreferences";
@@ -125,7 +126,10 @@ export const createPlaybackSession = (
     });
   };
 
-  const openMedia = (): void => loadMedia(resumePoint?.isPlaying ?? true);
+  const openMedia = (): void =>
+    loadMedia(
+      resumePoint?.isPlaying ?? !consumePausedHandoff(context, mediaId),
+    );
 
   const selectAudioTrack = async (audioTrackIndex: number): Promise<void> => {
     const item = getItem();

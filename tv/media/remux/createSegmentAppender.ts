@@ -51,7 +51,10 @@ export const createSegmentAppender = (
     appendSegment,
     async waitForPlayhead(timestampSeconds) {
       throwIfCancelled(signal);
-      while (timestampSeconds > element.currentTime + FORWARD_BUFFER_SECONDS && element.readyState >= element.HAVE_FUTURE_DATA)
+      while (
+        timestampSeconds > element.currentTime + FORWARD_BUFFER_SECONDS &&
+        element.readyState >= element.HAVE_FUTURE_DATA
+      )
         await waitForDelay(BUFFER_CHECK_INTERVAL_MS, signal);
     },
   };

@@ -1,4 +1,15 @@
-import { ADTS, CustomSource, FLAC, Input, MATROSKA, MP3, MP4, OGG, QTFF, WEBM } from "mediabunny";
+import {
+  ADTS,
+  CustomSource,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP3,
+  MP4,
+  OGG,
+  QTFF,
+  WEBM,
+} from "mediabunny";
 
 import type { ByteReader } from "@/src/domain/files/byteReader";
 

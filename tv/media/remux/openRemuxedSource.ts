@@ -47,7 +47,10 @@ const fillBuffer = async (
   mediaSource.endOfStream();
 };
 
-const isPositionBuffered = ({ buffered, currentTime }: HTMLMediaElement): boolean =>
+const isPositionBuffered = ({
+  buffered,
+  currentTime,
+}: HTMLMediaElement): boolean =>
   buffered.length > 0 &&
   currentTime >= buffered.start(0) &&
   currentTime <= buffered.end(0);

@@ -1,0 +1,11 @@
+import type { AppContext } from "../appContext";
+
+/** Returns true, once, when the cast of `mediaId` ended while it was paused. */
+export const consumePausedHandoff = (
+  { cast }: AppContext,
+  mediaId: string,
+): boolean => {
+  const { pausedMediaId } = cast.getState();
+  cast.setState({ pausedMediaId: null });
+  return pausedMediaId === mediaId;
+};
