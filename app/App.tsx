@@ -1,4 +1,6 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
@@ -32,6 +34,8 @@ const App = ({ services }: Props): ReactNode => {
   const [queryClient] = useState(createQueryClient);
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
   const { startup, retryStartup } = useStartup(services);
+  // Loads the icon font alongside the stored data. Icons that load it themselves throw on a slow network.
+  useFonts(MaterialIcons.font);
 
   useEffect(() => {
     if (startup.status !== "loading") hideSplashScreen();
