@@ -1,6 +1,6 @@
 import type { PlaybackCapabilities } from "@/src/domain/media/conversionPlan";
 
-export type AndroidDecoder = { mimeType: string; profiles: number[] };
+type AndroidDecoder = { mimeType: string; profiles: number[] };
 
 /** What AVPlayer plays on every device that runs the minimum iOS version. */
 export const IOS_CAPABILITIES: PlaybackCapabilities = {

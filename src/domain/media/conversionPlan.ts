@@ -16,7 +16,7 @@ export type PlaybackCapabilities = {
 };
 
 /** Video is transcoded to 8-bit H.264, and audio to mono or stereo AAC. */
-export type TrackAction = "copy" | "transcode" | "discard";
+type TrackAction = "copy" | "transcode" | "discard";
 
 type OutputContainer = "mp4" | "matroska";
 

@@ -8,7 +8,7 @@ const CHUNK_SAMPLE_COUNT = 2 * DECODED_SAMPLE_RATE;
 /** Smaller deviations are timestamp rounding; correcting them would add clicks. FFmpeg uses the same value. */
 const DISCONTINUITY_THRESHOLD_SECONDS = 0.1;
 
-export type MonoAudio = { sampleRate: number; samples: Float32Array };
+type MonoAudio = { sampleRate: number; samples: Float32Array };
 export type TimedMonoAudio = MonoAudio & { timestampSeconds: number };
 
 /** Makes `frames` contiguous from `startSeconds`: gaps become silence, and earlier or overlapping samples are dropped. */
