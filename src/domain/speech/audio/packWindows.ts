@@ -4,7 +4,7 @@ import { getDurationMs } from "../speechEngine";
 import type { SpeechBatch, SpeechRegion } from "./speechRegion";
 
 /** Whisper's encoder takes 30 s and costs the same for less. It runs a second time when speech touches the end. */
-export const MAX_WINDOW_MS = 29_500;
+const MAX_WINDOW_MS = 29_500;
 /** A window of at least this length may close early at a long pause, which is probably a sentence's end. */
 const MIN_FULL_WINDOW_MS = 25_000;
 const LONG_PAUSE_MS = 300;
