@@ -33,7 +33,7 @@ const GenerateScreen = ({
         >
           <Button
             label="Go to Library"
-            onPress={() => navigation.popTo("Home")}
+            onPress={() => navigation.popTo("Home", { screen: "Library" })}
           />
         </StatusView>
       </ScreenLayout>

@@ -9,7 +9,8 @@ import { transcribeAudio } from "./transcribeAudio";
 const SENTENCE = joinSignals(createSpeech(6000), createSilence(1000));
 const SENTENCE_COUNT = 13;
 const AUDIO = joinSignals(...times(SENTENCE_COUNT, () => SENTENCE));
-const SENTENCE_TIMES = times(SENTENCE_COUNT, (index) => [index * 7000, index * 7000 + 6000]);
+const ONSET_MARGIN_MS = 30;
+const SENTENCE_TIMES = times(SENTENCE_COUNT, (index) => [Math.max(0, index * 7000 - ONSET_MARGIN_MS), index * 7000 + 6000]);
 
 const createEngine = () => ({
   detectSpeech: detectSound,

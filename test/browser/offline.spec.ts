@@ -1,0 +1,75 @@
+import { execFileSync } from "node:child_process";
+import { appendFileSync, cpSync } from "node:fs";
+import path from "node:path";
+
+import { startTemporaryBackend } from "@/dev/server/startTemporaryBackend";
+
+import { expect, test } from "./support/fixtures";
+import { FILM_PATH, importFiles, openItem } from "./support/library";
+import { getMediaPositionMs } from "./support/player";
+import { waitForServiceWorker } from "./support/serviceWorker";
+
+test.use({ entry: "release", serviceWorkers: "allow" });
+
+test.describe("after one visit", () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto("/");
+    await waitForServiceWorker(page);
+  });
+
+  test.afterEach(({ backend }) => backend.resume());
+
+  test("the app opens, imports and plays without its server", async ({ page, backend }) => {
+    await backend.suspend();
+    await page.reload();
+    await importFiles(page, [FILM_PATH]);
+    await openItem(page, "film");
+    await page.reload();
+    await expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(0);
+  });
+
+  test("the cached app is still cross-origin isolated", async ({ page, backend }) => {
+    await backend.suspend();
+    await page.reload();
+    expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
+  });
+
+  test("neither API responses nor WebAssembly engines are cached", async ({ page }) => {
+    const cachedUrls = await page.evaluate(async () => {
+      await Promise.all([fetch("/practice"), fetch("/models")]);
+      const urls = [];
+      for (const name of await caches.keys())
+        for (const request of await (await caches.open(name)).keys()) urls.push(request.url);
+      return urls;
+    });
+    expect(cachedUrls).toContainEqual(expect.stringContaining("/index.html"));
+    expect(cachedUrls.filter((url) => /\/practice|\/models|\.wasm/.test(url))).toEqual([]);
+  });
+
+  test("the backend's own addresses do not open the app", async ({ page }) => {
+    const response = await page.goto("/models");
+    expect(response.headers()["content-type"]).toContain("application/json");
+  });
+});
+
+test("a new release replaces the cached one once the app has been closed", async ({ page }, testInfo) => {
+  const webDirectory = testInfo.outputPath("web");
+  cpSync("dist/web", webDirectory, { recursive: true });
+  const backend = await startTemporaryBackend({ webDirectory });
+  try {
+    await page.goto(backend.url);
+    await waitForServiceWorker(page);
+    appendFileSync(path.join(webDirectory, "index.html"), "<!-- second release -->");
+    execFileSync("npx", ["tsx", "scripts/buildServiceWorker.ts", webDirectory]);
+    // Browsers make this check by themselves some seconds after a navigation.
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+
+    const reopenApp = async () => {
+      await page.goto("about:blank");
+      return (await page.goto(backend.url)).text();
+    };
+    await expect.poll(reopenApp).toContain("second release");
+  } finally {
+    await backend.stop();
+  }
+});
