@@ -1,11 +1,14 @@
+import { getModelFileName, type ModelFileId } from "@/src/data/speechModel";
 import { copyFile, link, mkdtemp } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 
-import { getModelFileName, type ModelFileId } from "@/src/data/speechModel";
-
 import { getSamplePath } from "../samples";
-import { MINIMAL_SIZE, type ModelSize, writeSyntheticModel } from "./writeSyntheticModel";
+import {
+  MINIMAL_SIZE,
+  type ModelSize,
+  writeSyntheticModel,
+} from "./writeSyntheticModel";
 
 export const SYNTHETIC_SENTENCES = [
   "Mañana iremos juntos al mercado.",
@@ -23,7 +26,8 @@ export const createSyntheticModelDirectory = async (
 ): Promise<string> => {
   const vadPath = getSamplePath("models/silero-v6.2.0-ggml.bin");
   const directory = await mkdtemp(path.join(os.tmpdir(), "cuewren-models-"));
-  const getPath = (id: ModelFileId): string => path.join(directory, getModelFileName(id));
+  const getPath = (id: ModelFileId): string =>
+    path.join(directory, getModelFileName(id));
   await copyFile(vadPath, getPath("vad"));
   await writeSyntheticModel(getPath("fast"), size, sentences);
   await link(getPath("fast"), getPath("accurate"));

@@ -1,7 +1,11 @@
 import { computeWordErrorRate } from "./wordErrorRate";
 
 test("ignores case and punctuation", () => {
-  expect(computeWordErrorRate([{ reference: "dónde está", hypothesis: "¿Dónde\nestá?" }])).toBe(0);
+  expect(
+    computeWordErrorRate([
+      { reference: "dónde está", hypothesis: "¿Dónde\nestá?" },
+    ]),
+  ).toBe(0);
 });
 
 test("pools the errors of all pairs", () => {

@@ -19,7 +19,10 @@ test.describe("after one visit", () => {
 
   test.afterEach(({ backend }) => backend.resume());
 
-  test("the app opens, imports and plays without its server", async ({ page, backend }) => {
+  test("the app opens, imports and plays without its server", async ({
+    page,
+    backend,
+  }) => {
     await backend.suspend();
     await page.reload();
     await importFiles(page, [FILM_PATH]);
@@ -28,22 +31,30 @@ test.describe("after one visit", () => {
     await expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(0);
   });
 
-  test("the cached app is still cross-origin isolated", async ({ page, backend }) => {
+  test("the cached app is still cross-origin isolated", async ({
+    page,
+    backend,
+  }) => {
     await backend.suspend();
     await page.reload();
     expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
   });
 
-  test("neither API responses nor WebAssembly engines are cached", async ({ page }) => {
+  test("neither API responses nor WebAssembly engines are cached", async ({
+    page,
+  }) => {
     const cachedUrls = await page.evaluate(async () => {
       await Promise.all([fetch("/practice"), fetch("/models")]);
       const urls = [];
       for (const name of await caches.keys())
-        for (const request of await (await caches.open(name)).keys()) urls.push(request.url);
+        for (const request of await (await caches.open(name)).keys())
+          urls.push(request.url);
       return urls;
     });
     expect(cachedUrls).toContainEqual(expect.stringContaining("/index.html"));
-    expect(cachedUrls.filter((url) => /\/practice|\/models|\.wasm/.test(url))).toEqual([]);
+    expect(
+      cachedUrls.filter((url) => /\/practice|\/models|\.wasm/.test(url)),
+    ).toEqual([]);
   });
 
   test("the backend's own addresses do not open the app", async ({ page }) => {
@@ -52,17 +63,24 @@ test.describe("after one visit", () => {
   });
 });
 
-test("a new release replaces the cached one once the app has been closed", async ({ page }, testInfo) => {
+test("a new release replaces the cached one once the app has been closed", async ({
+  page,
+}, testInfo) => {
   const webDirectory = testInfo.outputPath("web");
   cpSync("dist/web", webDirectory, { recursive: true });
   const backend = await startTemporaryBackend({ webDirectory });
   try {
     await page.goto(backend.url);
     await waitForServiceWorker(page);
-    appendFileSync(path.join(webDirectory, "index.html"), "<!-- second release -->");
+    appendFileSync(
+      path.join(webDirectory, "index.html"),
+      "<!-- second release -->",
+    );
     execFileSync("npx", ["tsx", "scripts/buildServiceWorker.ts", webDirectory]);
     // Browsers make this check by themselves some seconds after a navigation.
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await page.evaluate(
+      async () => void (await (await navigator.serviceWorker.ready).update()),
+    );
 
     const reopenApp = async () => {
       await page.goto("about:blank");

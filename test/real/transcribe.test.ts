@@ -3,7 +3,10 @@ import { rm } from "node:fs/promises";
 import path from "node:path";
 
 import { composeAudio, writeAudioFile } from "@/dev/speech/composeAudio";
-import { createSyntheticModelDirectory, SYNTHETIC_SENTENCES } from "@/dev/speech/createSyntheticModelDirectory";
+import {
+  createSyntheticModelDirectory,
+  SYNTHETIC_SENTENCES,
+} from "@/dev/speech/createSyntheticModelDirectory";
 import { listRecordings } from "@/dev/speech/fleursRecordings";
 
 // Runs the command-line tool on whisper.cpp's Node addon, the trained Silero detector and real speech.
@@ -34,7 +37,9 @@ describe("30 recordings joined with tone, noise and silence", () => {
     const filePath = path.join(modelDirectory, "joined.flac");
     writeAudioFile(audio.samples, filePath);
     utterances = audio.utterances;
-    cues = JSON.parse(runTranscribe("--model", "fast", "--language", "es", filePath).stdout).cues;
+    cues = JSON.parse(
+      runTranscribe("--model", "fast", "--language", "es", filePath).stdout,
+    ).cues;
   });
 
   test("the engine's text reaches the cues in order", () => {
@@ -45,22 +50,33 @@ describe("30 recordings joined with tone, noise and silence", () => {
   test("no cue extends over tone, noise or silence", () => {
     const isWithinUtterance = (cue) =>
       utterances.some(
-        ({ startMs, endMs }) => cue.startMs >= startMs - EDGE_TOLERANCE_MS && cue.endMs <= endMs + EDGE_TOLERANCE_MS,
+        ({ startMs, endMs }) =>
+          cue.startMs >= startMs - EDGE_TOLERANCE_MS &&
+          cue.endMs <= endMs + EDGE_TOLERANCE_MS,
       );
     expect(cues.filter((cue) => !isWithinUtterance(cue))).toEqual([]);
   });
 
   test("90% of the utterances' edges have a cue edge within 150 ms", () => {
     const matchedEdges = ["startMs", "endMs"].flatMap((edge) =>
-      utterances.filter((utterance) => cues.some((cue) => Math.abs(cue[edge] - utterance[edge]) <= EDGE_TOLERANCE_MS)),
+      utterances.filter((utterance) =>
+        cues.some(
+          (cue) => Math.abs(cue[edge] - utterance[edge]) <= EDGE_TOLERANCE_MS,
+        ),
+      ),
     );
     console.log("MATCHED", matchedEdges.length, cues.length);
-    expect(matchedEdges.length / (2 * utterances.length)).toBeGreaterThanOrEqual(0.9);
+    expect(
+      matchedEdges.length / (2 * utterances.length),
+    ).toBeGreaterThanOrEqual(0.9);
   });
 });
 
 test("an unreadable file yields an error line", () => {
-  expect(JSON.parse(runTranscribe("missing.mp3").stdout)).toEqual({ file: "missing.mp3", error: expect.any(String) });
+  expect(JSON.parse(runTranscribe("missing.mp3").stdout)).toEqual({
+    file: "missing.mp3",
+    error: expect.any(String),
+  });
 });
 
 test("an unknown language is a usage error", () => {

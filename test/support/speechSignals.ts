@@ -1,16 +1,25 @@
 import range from "lodash/range";
 
 import { concatenateSamples } from "@/src/domain/media/concatenateSamples";
-import { FRAME_LENGTH, FRAME_MS, SAMPLES_PER_MS } from "@/src/domain/speech/audio/audioLevels";
+import {
+  FRAME_LENGTH,
+  FRAME_MS,
+  SAMPLES_PER_MS,
+} from "@/src/domain/speech/audio/audioLevels";
 
-export const createSilence = (durationMs) => new Float32Array(durationMs * SAMPLES_PER_MS);
+export const createSilence = (durationMs) =>
+  new Float32Array(durationMs * SAMPLES_PER_MS);
 
 export const createTone = (durationMs, amplitude = 0.2) =>
-  createSilence(durationMs).map((_, index) => (index % 16 < 8 ? amplitude : -amplitude));
+  createSilence(durationMs).map((_, index) =>
+    index % 16 < 8 ? amplitude : -amplitude,
+  );
 
 /** A tone whose level changes every 50 ms, as speech does. */
 export const createSpeech = (durationMs, amplitude = 0.2) =>
-  createTone(durationMs, amplitude).map((sample, index) => (index % 1600 < 800 ? sample : sample / 3));
+  createTone(durationMs, amplitude).map((sample, index) =>
+    index % 1600 < 800 ? sample : sample / 3,
+  );
 
 export const joinSignals = (...signals) => concatenateSamples(signals);
 
@@ -21,7 +30,9 @@ export async function* streamSamples(samples, chunkLength = 32_000) {
 
 /** A detector for `SpeechEngine` that reports every run of frames that are not digital silence. */
 export const detectSound = async (samples) => {
-  const frames = range(0, samples.length, FRAME_LENGTH).map((index) => (samples[index] ? "1" : "0"));
+  const frames = range(0, samples.length, FRAME_LENGTH).map((index) =>
+    samples[index] ? "1" : "0",
+  );
   return [...frames.join("").matchAll(/1+/g)].map((run) => ({
     startMs: run.index * FRAME_MS,
     endMs: (run.index + run[0].length) * FRAME_MS,
@@ -32,7 +43,11 @@ export const detectSound = async (samples) => {
 export const buildRegion = ([startMs, endMs]) => ({
   startMs,
   endMs,
-  audio: { startMs, endMs, levels: new Float32Array((endMs - startMs) / FRAME_MS).fill(1) },
+  audio: {
+    startMs,
+    endMs,
+    levels: new Float32Array((endMs - startMs) / FRAME_MS).fill(1),
+  },
 });
 
 export const toPair = ({ startMs, endMs }) => [startMs, endMs];

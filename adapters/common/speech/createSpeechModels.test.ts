@@ -6,7 +6,11 @@ import { createNodeFileStore } from "@/dev/node/createNodeFileStore";
 import { createModelsRouter } from "@/server/models/createModelsRouter";
 import { createModelRepository } from "@/server/models/modelRepository";
 import { CancellationError } from "@/src/domain/cancellation";
-import { computeSha256, serveApp, startMockPublisher } from "@/test/support/server/startMockPublisher";
+import {
+  computeSha256,
+  serveApp,
+  startMockPublisher,
+} from "@/test/support/server/startMockPublisher";
 import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 
 import { createSpeechModels } from "./createSpeechModels";
@@ -32,7 +36,12 @@ const setUpModels = async () => {
       .use("/models", createModelsRouter(repository, { error: jest.fn() })),
   );
   const files = createNodeFileStore(createTemporaryDirectory());
-  return { publisher, files, handleRangeRequest, models: createSpeechModels({ backendUrl, files }) };
+  return {
+    publisher,
+    files,
+    handleRangeRequest,
+    models: createSpeechModels({ backendUrl, files }),
+  };
 };
 
 const downloadFirstChunk = async (models) => {
@@ -45,11 +54,15 @@ const downloadFirstChunk = async (models) => {
 };
 
 const hashStoredModel = async (models) =>
-  computeSha256(readFileSync((await models.resolveModelPaths("accurate")).whisperPath));
+  computeSha256(
+    readFileSync((await models.resolveModelPaths("accurate")).whisperPath),
+  );
 
 test("the download size includes the detector", async () => {
   const { models } = await setUpModels();
-  expect(await models.fetchDownloadSize("accurate")).toBe(MODEL_BYTES.length + "vad".length);
+  expect(await models.fetchDownloadSize("accurate")).toBe(
+    MODEL_BYTES.length + "vad".length,
+  );
 });
 
 test("a downloaded model equals the backend's file", async () => {
@@ -61,7 +74,10 @@ test("a downloaded model equals the backend's file", async () => {
 test("a finished download leaves no staging files", async () => {
   const { models, files } = await setUpModels();
   await models.downloadModel("accurate");
-  expect(await files.listFiles("models")).toEqual(["app://models/accurate.bin", "app://models/vad.bin"]);
+  expect(await files.listFiles("models")).toEqual([
+    "app://models/accurate.bin",
+    "app://models/vad.bin",
+  ]);
 });
 
 test("an interrupted download is listed as incomplete", async () => {
@@ -82,14 +98,19 @@ test("a resumed download requests only the missing chunks", async () => {
 
 test("a chunk that a kill truncated is downloaded again", async () => {
   const { models, files } = await setUpModels();
-  await files.writeFile("app://models/accurate.bin.chunk-0", MODEL_BYTES.subarray(0, 100));
+  await files.writeFile(
+    "app://models/accurate.bin.chunk-0",
+    MODEL_BYTES.subarray(0, 100),
+  );
   await models.downloadModel("accurate");
   expect(await hashStoredModel(models)).toBe(computeSha256(MODEL_BYTES));
 });
 
 test("a chunk with another checksum fails the download", async () => {
   const { models, handleRangeRequest } = await setUpModels();
-  handleRangeRequest.mockImplementation((_request, response) => response.status(206).send("other"));
+  handleRangeRequest.mockImplementation((_request, response) =>
+    response.status(206).send("other"),
+  );
   await expect(models.downloadModel("accurate")).rejects.toThrow("damaged");
   expect(await models.listStoredModels()).toEqual([]);
 });
@@ -97,13 +118,17 @@ test("a chunk with another checksum fails the download", async () => {
 test("a dropped connection is reported to the learner", async () => {
   const { models, handleRangeRequest } = await setUpModels();
   handleRangeRequest.mockImplementation((request) => request.socket.destroy());
-  await expect(models.downloadModel("accurate")).rejects.toThrow("Check your connection");
+  await expect(models.downloadModel("accurate")).rejects.toThrow(
+    "Check your connection",
+  );
 });
 
 test("a download that would not fit is refused before its first request", async () => {
   const { models, files, handleRangeRequest } = await setUpModels();
   files.getFreeBytes = async () => MODEL_BYTES.length;
-  await expect(models.downloadModel("accurate")).rejects.toThrow("Not enough storage");
+  await expect(models.downloadModel("accurate")).rejects.toThrow(
+    "Not enough storage",
+  );
   expect(handleRangeRequest).not.toHaveBeenCalled();
 });
 
@@ -117,7 +142,9 @@ test("a model that the backend lacks is prepared first", async () => {
 test("a failed preparation is reported to the learner", async () => {
   const { models, publisher } = await setUpModels();
   publisher.isAvailable = false;
-  await expect(models.downloadModel("fast")).rejects.toThrow("couldn't prepare");
+  await expect(models.downloadModel("fast")).rejects.toThrow(
+    "couldn't prepare",
+  );
 });
 
 test("deleting one model keeps the other usable", async () => {
@@ -125,7 +152,9 @@ test("deleting one model keeps the other usable", async () => {
   await models.downloadModel("fast");
   await models.downloadModel("accurate");
   await models.deleteModel("accurate");
-  expect(await models.listStoredModels()).toMatchObject([{ model: "fast", isComplete: true }]);
+  expect(await models.listStoredModels()).toMatchObject([
+    { model: "fast", isComplete: true },
+  ]);
 });
 
 test("deleting the last model also deletes its chunks and the detector", async () => {

@@ -1,7 +1,10 @@
 import { createSingleInstanceCoordinator } from "@/adapters/phone/createSingleInstanceCoordinator";
 import { createFakeSpeechServices } from "@/dev/stand-ins/createFakeSpeechServices";
 import { UserFacingError } from "@/src/domain/errors";
-import { createTestContext, seedMediaItem } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+} from "@/test/support/createTestContext";
 
 import { cancelGeneration } from "./cancelGeneration";
 import { deleteSpeechModel } from "./deleteSpeechModel";
@@ -9,8 +12,17 @@ import { failInterruptedJobs } from "./failInterruptedJobs";
 import { resumeGeneration, startGeneration } from "./startGeneration";
 import { deleteMediaItem } from "../library/deleteMediaItem";
 
-const REQUEST = { mediaId: "media-1", model: "fast", language: "auto", audioTrackIndex: 0 };
-const EXPECTED_TEXTS = ["First generated line", "Second generated line", "Third generated line"];
+const REQUEST = {
+  mediaId: "media-1",
+  model: "fast",
+  language: "auto",
+  audioTrackIndex: 0,
+};
+const EXPECTED_TEXTS = [
+  "First generated line",
+  "Second generated line",
+  "Third generated line",
+];
 
 const createContext = async () => {
   const context = await createTestContext(createFakeSpeechServices(0));
@@ -22,44 +34,57 @@ const createContext = async () => {
 const getJob = ({ database }, mediaId = "media-1") =>
   database.listRecords("generationJobs").find((job) => job.mediaId === mediaId);
 
-const loadTexts = async ({ database }, ownerId) => (await database.loadCues(ownerId)).map((cue) => cue.text);
+const loadTexts = async ({ database }, ownerId) =>
+  (await database.loadCues(ownerId)).map((cue) => cue.text);
 
 const listCueKeys = async ({ services }) =>
-  (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith("cues/"));
+  (await services.keyValueStore.getAllKeys()).filter((key) =>
+    key.startsWith("cues/"),
+  );
 
 /** Starts a job and suspends it after its first checkpoint, until `finishJob` is called. */
 const startSuspendedJob = (context) =>
   new Promise((resolve) => {
     const { run } = context.services.transcriber;
-    jest.spyOn(context.services.transcriber, "run").mockImplementationOnce((uri, model, language, onProgress, options) =>
-      run(uri, model, language, onProgress, {
-        ...options,
-        onCheckpoint: jest.fn(options.onCheckpoint).mockImplementationOnce(async (checkpoint) => {
-          await options.onCheckpoint(checkpoint);
-          await new Promise((continueJob) => {
-            const finishJob = () => {
-              continueJob();
-              return completion;
-            };
-            resolve({ jobId: getJob(context).id, finishJob });
-          });
+    jest
+      .spyOn(context.services.transcriber, "run")
+      .mockImplementationOnce((uri, model, language, onProgress, options) =>
+        run(uri, model, language, onProgress, {
+          ...options,
+          onCheckpoint: jest
+            .fn(options.onCheckpoint)
+            .mockImplementationOnce(async (checkpoint) => {
+              await options.onCheckpoint(checkpoint);
+              await new Promise((continueJob) => {
+                const finishJob = () => {
+                  continueJob();
+                  return completion;
+                };
+                resolve({ jobId: getJob(context).id, finishJob });
+              });
+            }),
         }),
-      }),
-    );
+      );
     const completion = startGeneration(context, REQUEST);
   });
 
 const queueSecondJob = async (context) => {
   await seedMediaItem(context, { id: "media-2" });
   const isQueued = new Promise((resolve) => context.tasks.subscribe(resolve));
-  const completion = startGeneration(context, { ...REQUEST, mediaId: "media-2" });
+  const completion = startGeneration(context, {
+    ...REQUEST,
+    mediaId: "media-2",
+  });
   await isQueued;
   return { completion };
 };
 
 /** A killed instance keeps its storage and loses its locks. */
 const restartApp = async ({ services }) => {
-  const context = await createTestContext({ ...services, instanceCoordinator: createSingleInstanceCoordinator() });
+  const context = await createTestContext({
+    ...services,
+    instanceCoordinator: createSingleInstanceCoordinator(),
+  });
   await failInterruptedJobs(context);
   return context;
 };
@@ -74,19 +99,24 @@ test("a finished job's track becomes track A", async () => {
 test("the track is marked as generated, in the detected language", async () => {
   const context = await createContext();
   await startGeneration(context, REQUEST);
-  expect(context.database.listRecords("tracks")).toMatchObject([{ origin: "generated", language: "en" }]);
+  expect(context.database.listRecords("tracks")).toMatchObject([
+    { origin: "generated", language: "en" },
+  ]);
 });
 
 test.each([
   ["fast", ["queued", "running", "done"]],
   ["accurate", ["queued", "downloadingModel", "running", "done"]],
-])("with only the fast model stored, a job for %s passes through %j", async (model, expectedStates) => {
-  const context = await createContext();
-  const states = new Set();
-  context.database.records.subscribe(() => states.add(getJob(context).state));
-  await startGeneration(context, { ...REQUEST, model });
-  expect([...states]).toEqual(expectedStates);
-});
+])(
+  "with only the fast model stored, a job for %s passes through %j",
+  async (model, expectedStates) => {
+    const context = await createContext();
+    const states = new Set();
+    context.database.records.subscribe(() => states.add(getJob(context).state));
+    await startGeneration(context, { ...REQUEST, model });
+    expect([...states]).toEqual(expectedStates);
+  },
+);
 
 test("generating again keeps the earlier track's cues", async () => {
   const context = await createContext();
@@ -116,14 +146,19 @@ test("cancelling after the job is done keeps its track's cues", async () => {
 test("media without speech fails and adds no track", async () => {
   const context = await createContext();
   context.services.transcriber.run = async () => [];
-  await expect(startGeneration(context, REQUEST)).rejects.toThrow("No speech found");
+  await expect(startGeneration(context, REQUEST)).rejects.toThrow(
+    "No speech found",
+  );
   expect(context.database.listRecords("tracks")).toEqual([]);
 });
 
 test("a failed download is recorded on the job", async () => {
   const context = await createContext();
-  context.services.speechModels.downloadModel = () => Promise.reject(new UserFacingError("Offline"));
-  await expect(startGeneration(context, { ...REQUEST, model: "accurate" })).rejects.toThrow("Offline");
+  context.services.speechModels.downloadModel = () =>
+    Promise.reject(new UserFacingError("Offline"));
+  await expect(
+    startGeneration(context, { ...REQUEST, model: "accurate" }),
+  ).rejects.toThrow("Offline");
   expect(getJob(context)).toMatchObject({ state: "failed", error: "Offline" });
 });
 
@@ -165,10 +200,17 @@ test("a second job is queued until the first has ended", async () => {
   const { completion } = await queueSecondJob(context);
   const statePairs = new Set();
   context.database.records.subscribe(() =>
-    statePairs.add(`${getJob(context).state} ${getJob(context, "media-2").state}`),
+    statePairs.add(
+      `${getJob(context).state} ${getJob(context, "media-2").state}`,
+    ),
   );
   await Promise.all([finishJob(), completion]);
-  expect([...statePairs]).toEqual(["running queued", "done queued", "done running", "done done"]);
+  expect([...statePairs]).toEqual([
+    "running queued",
+    "done queued",
+    "done running",
+    "done done",
+  ]);
 });
 
 test("a job that is cancelled in the queue never runs", async () => {
@@ -184,14 +226,18 @@ test("a job that is cancelled in the queue never runs", async () => {
 test("a second job for the same item is refused", async () => {
   const context = await createContext();
   await startSuspendedJob(context);
-  await expect(startGeneration(context, REQUEST)).rejects.toThrow("already being generated");
+  await expect(startGeneration(context, REQUEST)).rejects.toThrow(
+    "already being generated",
+  );
 });
 
 test("deleting the media stops its job and leaves nothing", async () => {
   const context = await createContext();
   const { finishJob } = await startSuspendedJob(context);
   await deleteMediaItem(context, "media-1");
-  expect(context.services.transcriber.run.mock.calls[0][4].signal.aborted).toBe(true);
+  expect(context.services.transcriber.run.mock.calls[0][4].signal.aborted).toBe(
+    true,
+  );
   await finishJob();
   expect(getJob(context)).toBeUndefined();
   expect(await listCueKeys(context)).toEqual([]);
@@ -200,5 +246,7 @@ test("deleting the media stops its job and leaves nothing", async () => {
 test("a model cannot be deleted while a job uses it", async () => {
   const context = await createContext();
   await startSuspendedJob(context);
-  await expect(deleteSpeechModel(context, "fast")).rejects.toThrow("is generating subtitles");
+  await expect(deleteSpeechModel(context, "fast")).rejects.toThrow(
+    "is generating subtitles",
+  );
 });

@@ -71,7 +71,7 @@ const GenerateForm = ({ item, previousJob }: Props): ReactNode => {
         isPrimary={!hasOutcomeAction}
       />
       <AppText variant="secondary" color="textSecondary" style={styles.note}>
-        Speech is recognised on this device. Your audio never leaves it.
+        Your audio never leaves this device.
       </AppText>
     </>
   );

@@ -4,7 +4,11 @@ import { pressButton } from "./controls";
 import { importFiles, openItem } from "./library";
 
 /** Imports a file, whose name without the extension is `title`, and opens Generate from its empty subtitle list. */
-export const openGenerateScreen = async (page: Page, filePath: string, title: string) => {
+export const openGenerateScreen = async (
+  page: Page,
+  filePath: string,
+  title: string,
+) => {
   await page.goto("/");
   await importFiles(page, [filePath]);
   await openItem(page, title);
@@ -12,15 +16,19 @@ export const openGenerateScreen = async (page: Page, filePath: string, title: st
   await page.waitForURL(/\/generate$/);
 };
 
-export const getHeading = (page: Page, name: string) => page.getByRole("heading", { name });
+export const getHeading = (page: Page, name: string) =>
+  page.getByRole("heading", { name });
 
-export const getGeneratedLines = (page: Page) => page.getByTestId("generated-line");
+export const getGeneratedLines = (page: Page) =>
+  page.getByTestId("generated-line");
 
 /** Reads the stored values whose keys start with `prefix`, in key order. It needs the test entry. */
 export const readStoredValues = (page: Page, prefix: string) =>
   page.evaluate(async (keyPrefix) => {
     const { keyValueStore } = window.services;
-    const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).sort();
+    const keys = (await keyValueStore.getAllKeys())
+      .filter((key) => key.startsWith(keyPrefix))
+      .sort();
     const values = await keyValueStore.getMany(keys);
     return keys.map((key) => JSON.parse(values[key]));
   }, prefix);
@@ -36,7 +44,9 @@ export const suspendJobsAfterFirstCues = (page: Page) =>
         async onCheckpoint(checkpoint) {
           await options.onCheckpoint(checkpoint);
           if (checkpoint.cues.length === 0) return;
-          await new Promise((resolve) => options.signal.addEventListener("abort", resolve));
+          await new Promise((resolve) =>
+            options.signal.addEventListener("abort", resolve),
+          );
         },
       });
   });

@@ -6,6 +6,8 @@ export const waitForServiceWorker = (page: Page) =>
     () =>
       new Promise<void>((resolve) => {
         if (navigator.serviceWorker.controller) resolve();
-        navigator.serviceWorker.addEventListener("controllerchange", () => resolve());
+        navigator.serviceWorker.addEventListener("controllerchange", () =>
+          resolve(),
+        );
       }),
   );

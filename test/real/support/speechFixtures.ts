@@ -6,7 +6,10 @@ import { createSyntheticModelDirectory } from "@/dev/speech/createSyntheticModel
 import { listRecordings } from "@/dev/speech/fleursRecordings";
 
 import { pressButton } from "../../browser/support/controls";
-import { test as base, expect as baseExpect } from "../../browser/support/fixtures";
+import {
+  test as base,
+  expect as baseExpect,
+} from "../../browser/support/fixtures";
 
 // Tests with these fixtures run whisper.cpp's WebAssembly build and the trained Silero detector on real speech.
 // Whisper's weights are synthetic, so they show nothing about recognition accuracy.
@@ -17,6 +20,7 @@ export const expect = baseExpect.configure({ timeout: 240_000 });
 
 export const test = base.extend({
   backendOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, provideFixture) => {
       const speechModelDirectory = await createSyntheticModelDirectory();
       await provideFixture({ speechModelDirectory });
@@ -27,8 +31,14 @@ export const test = base.extend({
   /** About one minute, with enough speech for two windows. */
   clip: [
     async ({ backendOptions }, provideFixture) => {
-      const { samples, utterances } = composeAudio(listRecordings().slice(0, 6), 0.7);
-      const filePath = path.join(backendOptions.speechModelDirectory, "clip.mp3");
+      const { samples, utterances } = composeAudio(
+        listRecordings().slice(0, 6),
+        0.7,
+      );
+      const filePath = path.join(
+        backendOptions.speechModelDirectory,
+        "clip.mp3",
+      );
       writeAudioFile(samples, filePath);
       await provideFixture({ filePath, utterances });
     },
@@ -40,4 +50,3 @@ export const downloadAndGenerate = async (page) => {
   await pressButton(page, "Generate");
   await pressButton(page, "Download");
 };
-

@@ -19,9 +19,11 @@ afterAll(() =>
   }),
 );
 
-export const readCheckpointFixture = (fileName) => readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
+export const readCheckpointFixture = (fileName) =>
+  readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
 
-export const computeSha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
+export const computeSha256 = (bytes) =>
+  createHash("sha256").update(bytes).digest("hex");
 
 /** Serves an Express app on loopback until the test file ends, and returns its URL. */
 export const serveApp = async (app) => {

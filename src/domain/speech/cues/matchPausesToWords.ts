@@ -10,8 +10,8 @@ import type { BreakType, TimedWord } from "./words";
 
 /** Whisper often rounds its timestamps to whole seconds. */
 const TIME_ERROR_DEVIATION_MS = 1000;
-/** Changes of speaking rate move the error by about 400 ms over 2 s of speech. */
-const DRIFT_VARIANCE_PER_MS = 80;
+/** Speaking rate and timestamp errors change the error by about 800 ms over 2 s of speech. */
+const DRIFT_VARIANCE_PER_MS = 320;
 const MIN_DRIFT_DURATION_MS = 700;
 /** The cost of a pause of REFERENCE_PAUSE_MS at each type of break. */
 const BREAK_COSTS: Record<BreakType, number> = {

@@ -1,10 +1,18 @@
 import { measureWidth, splitWords } from "./words";
 
 test.each([
-  ["French spaced punctuation", " Il dit : « Quoi ? »", [" Il", " dit :", " « Quoi ? »"]],
+  [
+    "French spaced punctuation",
+    " Il dit : « Quoi ? »",
+    [" Il", " dit :", " « Quoi ? »"],
+  ],
   ["a dialogue dash", " - Hola. - ¿Qué?", [" - Hola.", " - ¿Qué?"]],
   ["Chinese brackets", "他说。「好」", ["他", "说。", "「好」"]],
-  ["small kana and length marks", "ちょっとコーヒー", ["ちょっ", "と", "コー", "ヒー"]],
+  [
+    "small kana and length marks",
+    "ちょっとコーヒー",
+    ["ちょっ", "と", "コー", "ヒー"],
+  ],
   ["a Latin word in Japanese", "新iPhoneだ", ["新", "iPhone", "だ"]],
   ["Thai vowels and tone marks", "ไม่มา", ["ไม่", "มา"]],
   ["a character outside the basic plane", "𠮷野", ["𠮷", "野"]],
