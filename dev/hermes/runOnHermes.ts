@@ -1,6 +1,7 @@
 import { transformAsync } from "@babel/core";
-import { build } from "esbuild";
+import { build, type Plugin } from "esbuild";
 import { execFile } from "node:child_process";
+import { existsSync } from "node:fs";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -35,7 +36,24 @@ const getExecutablePath = (): string => {
   );
 };
 
-export const bundleEntry = async (entryPath: string): Promise<string> => {
+/** Like Metro, prefers `name.native.js` to `name.js`. */
+const NATIVE_FILE_PLUGIN: Plugin = {
+  name: "native-files",
+  setup({ onResolve }) {
+    onResolve({ filter: /^\..*\.js$/ }, (request) => {
+      const nativePath = path.resolve(
+        request.resolveDir,
+        request.path.replace(/\.js$/, ".native.js"),
+      );
+      return existsSync(nativePath) ? { path: nativePath } : null;
+    });
+  },
+};
+
+export const bundleEntry = async (
+  entryPath: string,
+  plugins: Plugin[] = [],
+): Promise<string> => {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
     bundle: true,
@@ -44,6 +62,7 @@ export const bundleEntry = async (entryPath: string): Promise<string> => {
     target: "es2017",
     conditions: ["react-native"],
     logLevel: "error",
+    plugins,
   });
   return outputFiles[0].text;
 };
@@ -77,7 +96,9 @@ const lowerSyntax = async (code: string): Promise<string> => {
  * The VM provides the language only: no React Native, `performance` or `TextDecoder`.
  */
 export const runOnHermes = async (entryPath: string): Promise<string> => {
-  const code = await lowerSyntax(await bundleEntry(entryPath));
+  const code = await lowerSyntax(
+    await bundleEntry(entryPath, [NATIVE_FILE_PLUGIN]),
+  );
   const outputDirectory = await mkdtemp(path.join(tmpdir(), "cuewren-hermes-"));
   try {
     const scriptPath = path.join(outputDirectory, "bundle.js");
