@@ -89,12 +89,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   languages: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap" },
+  // The gaps shrink, so that the seven chips share one row on a 360-point screen.
   levels: {
-    width: 420,
+    width: 350,
     maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: SPACING.xs,
+    justifyContent: "space-between",
+    rowGap: SPACING.xs,
   },
   topics: {
     flexDirection: "row",

@@ -39,7 +39,6 @@ const LevelChip = ({ level, isSelected, onPress }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: SPACING.sm,
