@@ -1,0 +1,14 @@
+const padTwoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`;
+
+/** Formats a non-negative integer `timeMs` as `hh:mm:ss`, `fractionSeparator` and three digits. */
+export const formatTimestamp = (
+  timeMs: number,
+  fractionSeparator: "," | ".",
+): string => {
+  const hours = padTwoDigits(Math.floor(timeMs / 3_600_000));
+  const minutes = padTwoDigits(Math.floor(timeMs / 60_000) % 60);
+  const seconds = padTwoDigits(Math.floor(timeMs / 1000) % 60);
+  const fraction = `${timeMs % 1000}`.padStart(3, "0");
+  return `${hours}:${minutes}:${seconds}${fractionSeparator}${fraction}`;
+};

@@ -1,0 +1,45 @@
+import {
+  splitCueParagraphs,
+  type StyledText,
+  type TextRun,
+} from "../subtitle-layout/cueParagraphs";
+
+type EscapeText = (text: string) => string;
+
+const BLANK_LINE = /^[^\S\n]*$/gm;
+const ZERO_WIDTH_SPACE = "\u200B";
+
+/** Escapes `text` for element content in WebVTT and HTML. */
+export const escapeMarkup: EscapeText = (text) =>
+  text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;");
+
+const writeRun = (
+  { text, isItalic, reading }: TextRun,
+  escapeText: EscapeText,
+): string => {
+  const markup = reading
+    ? `<ruby>${escapeText(text)}<rt>${escapeText(reading)}</rt></ruby>`
+    : escapeText(text);
+  return isItalic ? `<i>${markup}</i>` : markup;
+};
+
+/**
+ * Writes `cue` with `<i>` and `<ruby>` tags. A blank line would terminate the cue in SRT and
+ * WebVTT, so it is written as a zero-width space.
+ */
+export const writeCueMarkup = (
+  cue: StyledText,
+  escapeText: EscapeText,
+): string => {
+  const markup =
+    cue.italics || cue.rubies
+      ? splitCueParagraphs(cue)
+          .map(({ runs }) =>
+            runs.map((run) => writeRun(run, escapeText)).join(""),
+          )
+          .join("\n")
+      : escapeText(cue.text);
+  return markup.includes("\n")
+    ? markup.replace(BLANK_LINE, ZERO_WIDTH_SPACE)
+    : markup;
+};

@@ -1,0 +1,20 @@
+import type { CueContent } from "@/src/data/cue";
+
+import { applyOffset } from "./applyOffset";
+import { formatTimestamp } from "./formatTimestamp";
+import { escapeMarkup, writeCueMarkup } from "./writeCueMarkup";
+
+const MARKUP_CHARACTER = /[&<>{]/;
+
+/** `{\` is escaped too, because players remove ASS override blocks from WebVTT. */
+const escapeVttText = (text: string): string =>
+  MARKUP_CHARACTER.test(text)
+    ? escapeMarkup(text).replace(/\{(?=\\)/g, "&#123;")
+    : text;
+
+const writeVttCue = (cue: CueContent): string =>
+  `${formatTimestamp(cue.startMs, ".")} --> ${formatTimestamp(cue.endMs, ".")}\n${writeCueMarkup(cue, escapeVttText)}\n\n`;
+
+/** Writes `cues` as WebVTT with `offsetMs` applied. Italics and ruby are kept. */
+export const writeVtt = (cues: readonly CueContent[], offsetMs = 0): string =>
+  `WEBVTT\n\n${applyOffset(cues, offsetMs).map(writeVttCue).join("")}`;
