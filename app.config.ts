@@ -17,6 +17,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Cuewren finds your TV and sends videos straight to it.",
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoadsForMedia: true,
         NSAllowsLocalNetworking: true,
@@ -25,6 +27,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // WebRTC monitors the network while casting.
+    permissions: [
+      "android.permission.ACCESS_NETWORK_STATE",
+      "android.permission.CHANGE_NETWORK_STATE",
+    ],
     adaptiveIcon: {
       backgroundColor: "#A8431C",
       foregroundImage: "./assets/adaptive-icon.png",

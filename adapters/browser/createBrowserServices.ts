@@ -2,6 +2,7 @@ import type { Services } from "@/src/services/services";
 
 import { createCommonServices } from "../common/createCommonServices";
 import { createBrowserBilling } from "./billing/createBrowserBilling";
+import { createBrowserCaster } from "./cast/createBrowserCaster";
 import { createBrowserSharing } from "./createBrowserSharing";
 import { createTabCoordinator } from "./createTabCoordinator";
 import { createBrowserFilePicker } from "./files/createBrowserFilePicker";
@@ -23,6 +24,7 @@ export const createBrowserServices = (backendUrl: string): Services => {
   return {
     ...services,
     billing: createBrowserBilling(),
+    caster: createBrowserCaster(dependencies),
     createPlayer: createBrowserPlayer,
     display: createBrowserDisplay(),
     filePicker: createBrowserFilePicker(),

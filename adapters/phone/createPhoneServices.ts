@@ -2,6 +2,7 @@ import type { Services } from "@/src/services/services";
 
 import { createCommonServices } from "../common/createCommonServices";
 import { createPhoneBilling } from "./billing/createPhoneBilling";
+import { createPhoneCaster } from "./cast/createPhoneCaster";
 import { createPhoneSharing } from "./createPhoneSharing";
 import { createSingleInstanceCoordinator } from "./createSingleInstanceCoordinator";
 import { createPhoneFilePicker } from "./files/createPhoneFilePicker";
@@ -23,6 +24,7 @@ export const createPhoneServices = (backendUrl: string): Services => {
   return {
     ...services,
     billing: createPhoneBilling(),
+    caster: createPhoneCaster(dependencies),
     createPlayer: createPhonePlayer,
     display: createPhoneDisplay(),
     filePicker: createPhoneFilePicker(),

@@ -1,5 +1,6 @@
 import type { Api } from "./api";
 import type { Billing } from "./billing";
+import type { Caster } from "./caster";
 import type { Display } from "./display";
 import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
@@ -17,6 +18,7 @@ import type { Transcriber } from "./transcriber";
 export type Services = {
   api: Api;
   billing: Billing;
+  caster: Caster;
   createPlayer(): Player;
   display: Display;
   filePicker: FilePicker;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { RADII, SPACING } from "@/src/theme/metrics";
@@ -7,7 +7,11 @@ import { usePalette } from "@/src/theme/usePalette";
 
 import AppText from "./AppText";
 
-type Props = TextInputProps & { label: string; error?: string | null };
+type Props = TextInputProps & {
+  label: string;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+};
 
 const TextField = ({
   label,
