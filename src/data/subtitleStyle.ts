@@ -25,7 +25,7 @@ export const DEFAULT_TRACK_STYLES: TrackStyles = {
     sizePct: 100,
     color: "#FFFFFF",
     bgOpacity: 0.7,
-    verticalPos: 0.9,
+    verticalPos: 0.95,
   },
   b: {
     font: "system",

@@ -71,7 +71,7 @@ const LineSheet = ({
         isLocked={selectionGate.isLocked}
         onPress={() => selectionGate.runIfUnlocked(() => copyText(targetText))}
       />
-      <TranslateLineRow line={line} selectedText={targetText} />
+      <TranslateLineRow line={line} selectedText={selectedText} />
       <ListRow
         title="Share text"
         icon="share"

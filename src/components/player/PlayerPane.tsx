@@ -8,13 +8,12 @@ import { useControlsVisibility } from "@/src/hooks/player/useControlsVisibility"
 import { useStudyMode } from "@/src/hooks/player/useStudyMode";
 import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 import { MEDIA_COLORS } from "@/src/theme/colors";
-import { RADII, SPACING } from "@/src/theme/metrics";
 import { ThemeProvider } from "@/src/theme/usePalette";
 
-import Button from "../ui/Button";
 import ControlBar from "./controls/ControlBar";
 import ControlPanel from "./controls/ControlPanel";
 import TopBar from "./controls/TopBar";
+import UnlockButton from "./controls/UnlockButton";
 import Picture from "./picture/Picture";
 import type { PlayerPartProps } from "./playerPartProps";
 
@@ -45,13 +44,13 @@ const PlayerPane = ({
     isPlaying && !areControlsDocked && !autoPause.isEnabled && !view.isLocked;
   const { areControlsVisible, showControls, hideControls } =
     useControlsVisibility(canHideControls);
-  const areControlsEnabled = areControlsVisible && !view.isLocked;
-  const coveredInsets = areControlsEnabled
+  const areBarsVisible = areControlsVisible && !view.isLocked;
+  const coveredInsets = areBarsVisible
     ? { top: topBarSize.height, bottom: panelSize.height }
     : safeArea;
   const barProps = {
     isDocked: areControlsDocked,
-    isEnabled: areControlsEnabled,
+    isVisible: areBarsVisible,
     onActivity: showControls,
   };
 
@@ -115,13 +114,7 @@ const PlayerPane = ({
             </ControlBar>
           )}
           {view.isLocked && (
-            <Button
-              label="Unlock"
-              icon="lock"
-              variant="secondary"
-              onPress={() => view.setIsLocked(false)}
-              style={[styles.unlockButton, { top: safeArea.top + SPACING.xs }]}
-            />
+            <UnlockButton dockedPanelHeight={areControlsDocked ? panelSize.height : null} onPress={() => view.setIsLocked(false)} />
           )}
         </View>
       </View>
@@ -133,12 +126,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
   hidden: { display: "none" },
-  unlockButton: {
-    position: "absolute",
-    zIndex: 2,
-    right: SPACING.sm,
-    borderRadius: RADII.pill,
-  },
 });
 
 export default PlayerPane;

@@ -10,6 +10,7 @@ import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Cue } from "@/src/data/cue";
+import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 
 import ManualScrollDetector from "./ManualScrollDetector";
 
@@ -32,6 +33,7 @@ const FollowingCueList = ({
 }: Props): ReactNode => {
   const listRef = useRef<FlashListRef<Cue>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [listSize, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -45,7 +47,7 @@ const FollowingCueList = ({
       viewPosition: FOLLOWED_ROW_POSITION,
       animated: isNearViewport && !isMotionReduced,
     });
-  }, [followedIndex, isLoaded, isMotionReduced]);
+  }, [followedIndex, isLoaded, isMotionReduced, listSize]);
 
   return (
     <ManualScrollDetector onManualScroll={onManualScroll}>
@@ -58,6 +60,7 @@ const FollowingCueList = ({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        onLayout={handleLayout}
         onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={onManualScroll}
       />

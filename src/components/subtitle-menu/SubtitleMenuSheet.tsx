@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { attachSubtitleFile } from "@/src/actions/subtitles/attachSubtitleFile";
@@ -8,6 +8,7 @@ import { usePalette } from "@/src/theme/usePalette";
 
 import SubtitleToolRows from "./SubtitleToolRows";
 import TrackSettingRows from "./TrackSettingRows";
+import TrackSettingSheet, { type TrackSetting } from "./TrackSettingSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
 
@@ -16,15 +17,21 @@ type Props = { mediaId: string; onClose: () => void };
 const SubtitleMenuSheet = ({ mediaId, onClose }: Props): ReactNode => {
   const palette = usePalette();
   const attachFile = useAction(attachSubtitleFile);
+  const [setting, setSetting] = useState<TrackSetting | null>(null);
 
   const loadFile = (): void => {
     onClose();
     void attachFile(mediaId);
   };
 
+  // The setting's sheet replaces the menu, which would hide its effect on the picture.
+  if (setting) {
+    return <TrackSettingSheet setting={setting} mediaId={mediaId} onClose={() => setSetting(null)} />;
+  }
+
   return (
     <BottomSheet title="Subtitles" onClose={onClose}>
-      <TrackSettingRows mediaId={mediaId} />
+      <TrackSettingRows mediaId={mediaId} onOpenSetting={setSetting} />
       <View style={[styles.divider, { backgroundColor: palette.divider }]} />
       <ListRow title="Load a file" icon="file-open" onPress={loadFile} />
       <SubtitleToolRows mediaId={mediaId} onNavigate={onClose} />

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { TRACK_SLOTS, type TrackSlot } from "@/src/data/subtitleTrack";
+import { TRACK_SLOTS } from "@/src/data/subtitleTrack";
 import {
   describeTrack,
   formatOffset,
@@ -8,22 +8,15 @@ import {
 } from "@/src/domain/tracks/describeTrack";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
 
-import ListenFirstSheet from "./ListenFirstSheet";
-import OffsetSheet from "./OffsetSheet";
-import TrackSheet from "./TrackSheet";
-import TrackStyleSheet from "./TrackStyleSheet";
 import AppText from "../ui/AppText";
 import ListRow from "../ui/ListRow";
+import type { TrackSetting } from "./TrackSettingSheet";
 
-type SheetName = TrackSlot | "offset" | "style" | "listenFirst";
+type Props = { mediaId: string; onOpenSetting: (setting: TrackSetting) => void };
 
-type Props = { mediaId: string };
-
-/** The rows that choose a media item's tracks and set how they are displayed, with their sheets. */
-const TrackSettingRows = ({ mediaId }: Props): ReactNode => {
+/** The rows that choose a media item's tracks and set how they are displayed. */
+const TrackSettingRows = ({ mediaId, onOpenSetting }: Props): ReactNode => {
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const sheetProps = { mediaId, onClose: () => setSheetName(null) };
   const mainTrack = tracksBySlot.a ?? tracksBySlot.b;
 
   return (
@@ -37,7 +30,7 @@ const TrackSettingRows = ({ mediaId }: Props): ReactNode => {
           }
           icon="chevron-right"
           disabled={tracks.length === 0}
-          onPress={() => setSheetName(slot)}
+          onPress={() => onOpenSetting(slot)}
         />
       ))}
       <ListRow
@@ -51,25 +44,18 @@ const TrackSettingRows = ({ mediaId }: Props): ReactNode => {
           )
         }
         disabled={!mainTrack}
-        onPress={() => setSheetName("offset")}
+        onPress={() => onOpenSetting("offset")}
       />
       <ListRow
         title="Style"
         icon="format-size"
-        onPress={() => setSheetName("style")}
+        onPress={() => onOpenSetting("style")}
       />
       <ListRow
         title="Listen first"
         icon="hearing"
-        onPress={() => setSheetName("listenFirst")}
+        onPress={() => onOpenSetting("listenFirst")}
       />
-
-      {(sheetName === "a" || sheetName === "b") && (
-        <TrackSheet slot={sheetName} {...sheetProps} />
-      )}
-      {sheetName === "offset" && <OffsetSheet {...sheetProps} />}
-      {sheetName === "style" && <TrackStyleSheet {...sheetProps} />}
-      {sheetName === "listenFirst" && <ListenFirstSheet {...sheetProps} />}
     </>
   );
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TrackStyles } from "@/src/data/subtitleStyle";
@@ -7,15 +7,15 @@ import type { StyledText } from "@/src/domain/subtitle-layout/cueParagraphs";
 import { getFitScale } from "@/src/domain/subtitle-layout/fitTextBoxes";
 import { stackTracks } from "@/src/domain/subtitle-layout/stackTracks";
 import {
+  type ControlInsets,
+  getSubtitleArea,
   getSubtitleFontSize,
-  getSubtitleMargin,
   type Size,
   TEXT_BOX_EM,
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
 
 import TrackTextBox from "./TrackTextBox";
 
-const NO_INSETS = { top: 0, bottom: 0 };
 const ONE_LINE_HEIGHT_EM =
   TEXT_BOX_EM.lineHeight + 2 * TEXT_BOX_EM.paddingVertical;
 
@@ -25,12 +25,11 @@ type Props = {
   /** Null for a slot without a track. An empty array reserves one line, so the other track does not move. */
   cues: Record<TrackSlot, readonly StyledText[] | null>;
   trackStyles: TrackStyles;
-  /** The heights that controls cover. */
-  insets?: { top: number; bottom: number };
+  insets?: ControlInsets;
   concealedSlots?: Record<TrackSlot, boolean>;
   /** The text boxes' test ids are this prefix, a hyphen and the slot. */
   testIdPrefix?: string;
-  /** Wraps a track's text box, for example in gesture handlers. */
+  /** Wraps a track's text box, which is null between cues. */
   wrapTextBox?: (textBox: ReactNode, slot: TrackSlot) => ReactNode;
 };
 
@@ -39,20 +38,14 @@ const SubtitleOverlay = ({
   pictureSize,
   cues,
   trackStyles,
-  insets = NO_INSETS,
+  insets,
   concealedSlots,
   testIdPrefix = "subtitle",
   wrapTextBox,
 }: Props): ReactNode => {
   if (pictureSize.width === 0) return null;
 
-  const margin = getSubtitleMargin(pictureSize);
-  const area = {
-    top: insets.top + margin,
-    left: margin,
-    width: pictureSize.width - 2 * margin,
-    height: pictureSize.height - insets.top - insets.bottom - 2 * margin,
-  };
+  const area = getSubtitleArea(pictureSize, insets);
   const tracks = TRACK_SLOTS.filter((slot) => cues[slot]).map((slot) => ({
     slot,
     cues: (cues[slot] ?? []).filter((cue) => cue.text.trim() !== ""),
@@ -61,10 +54,14 @@ const SubtitleOverlay = ({
   }));
   const fitScale = getFitScale(tracks, area);
   const { rows, spaceBelow } = stackTracks(tracks);
+  // The column is reversed instead of its children: a browser cancels a drag on a reordered element.
+  const isReversed = rows[0]?.track !== tracks[0];
+  const spacesFromTop = [...rows.map((row) => row.spaceAbove), spaceBelow];
+  const spaces = isReversed ? [...spacesFromTop].reverse() : spacesFromTop;
 
   const renderTrack = (track: (typeof tracks)[number]): ReactNode => {
     const fontSize = track.fontSize * fitScale;
-    const textBox = (
+    const textBox = track.cues.length === 0 ? null : (
       <TrackTextBox
         {...track}
         testID={`${testIdPrefix}-${track.slot}`}
@@ -74,28 +71,29 @@ const SubtitleOverlay = ({
     );
     return (
       <View
-        key={track.slot}
         style={[styles.track, { minHeight: fontSize * ONE_LINE_HEIGHT_EM }]}
       >
-        {track.cues.length > 0 &&
-          (wrapTextBox?.(textBox, track.slot) ?? textBox)}
+        {wrapTextBox ? wrapTextBox(textBox, track.slot) : textBox}
       </View>
     );
   };
 
   return (
-    <View style={[styles.area, area]}>
-      {rows.flatMap(({ track, spaceAbove }, index) => [
-        <View key={index} style={[styles.space, { flexGrow: spaceAbove }]} />,
-        renderTrack(track),
-      ])}
-      <View style={[styles.space, { flexGrow: spaceBelow }]} />
+    <View style={[styles.area, area, isReversed && styles.reversed]}>
+      {tracks.map((track, index) => (
+        <Fragment key={track.slot}>
+          <View style={[styles.space, { flexGrow: spaces[index] }]} />
+          {renderTrack(track)}
+        </Fragment>
+      ))}
+      <View style={[styles.space, { flexGrow: spaces[tracks.length] }]} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", overflow: "hidden", pointerEvents: "box-none" },
+  area: { position: "absolute", gap: 1, overflow: "hidden", pointerEvents: "box-none" },
+  reversed: { flexDirection: "column-reverse" },
   track: { alignItems: "center", pointerEvents: "box-none" },
   space: { pointerEvents: "none" },
 });

@@ -56,8 +56,8 @@ export const getSwipedLevel = (
 export const getDraggedVerticalPos = (
   startPos: number,
   deltaY: number,
-  pictureHeight: number,
-): number => clamp(startPos + deltaY / pictureHeight, 0, 1);
+  freeHeight: number,
+): number => clamp(startPos + deltaY / Math.max(1, freeHeight), 0, 1);
 
 export const getPinchedZoom = (startZoom: number, scale: number): number =>
   clamp(startZoom * scale, ZOOM_RANGE.minimum, ZOOM_RANGE.maximum);

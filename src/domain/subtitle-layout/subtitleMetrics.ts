@@ -1,5 +1,10 @@
 export type Size = { width: number; height: number };
 
+/** The heights of the picture that controls cover. */
+export type ControlInsets = { top: number; bottom: number };
+
+export const NO_INSETS: ControlInsets = { top: 0, bottom: 0 };
+
 /** The dimensions of a track's text box, as multiples of its font size. */
 export const TEXT_BOX_EM = {
   lineHeight: 1.3,
@@ -28,9 +33,16 @@ export const getSubtitleFontSize = (
   return (baseFontSize * sizePct) / 100;
 };
 
-/** Returns the distance that text boxes keep from each edge of the picture. */
-export const getSubtitleMargin = (pictureSize: Size): number =>
-  getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
+/** Returns the rectangle in which text boxes are stacked. */
+export const getSubtitleArea = (pictureSize: Size, insets: ControlInsets = NO_INSETS): Size & { top: number; left: number } => {
+  const margin = getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
+  return {
+    top: insets.top + margin,
+    left: margin,
+    width: pictureSize.width - 2 * margin,
+    height: pictureSize.height - insets.top - insets.bottom - 2 * margin,
+  };
+};
 
 export const getTextBoxColor = (bgOpacity: number): string =>
   `rgba(0, 0, 0, ${bgOpacity})`;

@@ -1,4 +1,5 @@
 import minBy from "lodash/minBy";
+import sumBy from "lodash/sumBy";
 import type { View } from "react-native";
 
 import type { TrackSlot } from "@/src/data/subtitleTrack";
@@ -18,6 +19,7 @@ export type GestureTracker = {
   registerTextBox(slot: TrackSlot, textBox: View | null): void;
   /** Returns the slot whose text box is at `point`, which is relative to the picture. */
   findSlotAt(point: Point): TrackSlot | undefined;
+  measureTextHeight(): number;
   recordTouchDown(point: Point): void;
   getTouchDownPoint(): Point;
   /** True when the latest touch became a swipe or a pinch. */
@@ -62,6 +64,7 @@ export const createGestureTracker = (
         .filter(({ distance }) => distance <= TEXT_BOX_HIT_SLOP);
       return minBy(candidates, "distance")?.slot;
     },
+    measureTextHeight: () => sumBy([...textBoxes.values()], (textBox) => textBox.getBoundingClientRect().height),
     recordTouchDown(point) {
       touchDownPoint = point;
       hasTouchMoved = false;

@@ -34,15 +34,15 @@ type Options = {
   session: PlaybackSession;
   view: PlayerViewState;
   styleDraft: StyleDraft;
-  /** The height over which a subtitle can be dragged. */
-  subtitleAreaHeight: number;
+  /** Returns the height over which a subtitle can be dragged. */
+  measureFreeHeight(): number;
 };
 
 export const useGestureAdjustments = ({
   session,
   view,
   styleDraft,
-  subtitleAreaHeight,
+  measureFreeHeight,
 }: Options): AdjustmentFactories => {
   const durationMs = usePlaybackState(session, (state) => state.durationMs);
   const { volume, maximumVolume, setVolume } = useVolume(session);
@@ -89,11 +89,13 @@ export const useGestureAdjustments = ({
         fraction: zoom / ZOOM_RANGE.maximum,
       };
     },
-    moveSubtitle: (slot) => (motion, isFinal) => {
+    moveSubtitle: (slot) => {
+const freeHeight = measureFreeHeight();
+return (motion, isFinal) => {
       const verticalPos = getDraggedVerticalPos(
         displayedStyles[slot].verticalPos,
         motion.deltaY,
-        subtitleAreaHeight,
+        freeHeight,
       );
       const applyStyle = isFinal ? commitStyle : previewStyle;
       applyStyle(slot, { verticalPos });
@@ -102,7 +104,7 @@ export const useGestureAdjustments = ({
         value: formatPercent(verticalPos),
         fraction: verticalPos,
       };
-    },
+};    },
     resizeSubtitle: (slot) => (motion, isFinal) => {
       const sizePct = getPinchedSizePct(
         displayedStyles[slot].sizePct,

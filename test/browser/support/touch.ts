@@ -3,7 +3,8 @@ import type { Locator, Page } from "@playwright/test";
 type Point = { x: number; y: number };
 type FingerPath = { from: Point; to: Point };
 
-const MOVE_STEP_COUNT = 12;
+/** A finger accelerates and decelerates, so a gesture activates near the start of its path. */
+const PATH_FRACTIONS = [0, 0.02, 0.05, 0.08, 0.12, 0.3, 0.6, 0.9, 0.98, 1];
 
 /** Returns the point at fractions `x` and `y` of the element's box. */
 export const getPointIn = async (locator: Locator, x = 0.5, y = 0.5) => {
@@ -17,13 +18,13 @@ export const getPointIn = async (locator: Locator, x = 0.5, y = 0.5) => {
 /** Moves fingers with real touch events. Returns the function that lifts them. */
 const moveFingers = async (page: Page, paths: FingerPath[]) => {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+  for (const fraction of PATH_FRACTIONS) {
     await session.send("Input.dispatchTouchEvent", {
-      type: step === 0 ? "touchStart" : "touchMove",
+      type: fraction === 0 ? "touchStart" : "touchMove",
       touchPoints: paths.map(({ from, to }, id) => ({
         id,
-        x: from.x + ((to.x - from.x) * step) / MOVE_STEP_COUNT,
-        y: from.y + ((to.y - from.y) * step) / MOVE_STEP_COUNT,
+        x: from.x + ((to.x - from.x) * fraction),
+        y: from.y + ((to.y - from.y) * fraction),
       })),
     });
   }

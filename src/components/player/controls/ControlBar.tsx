@@ -2,15 +2,14 @@ import type { ReactNode } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { MEDIA_COLORS } from "@/src/theme/colors";
-import { DISABLED_OPACITY } from "@/src/theme/metrics";
 
 type Props = {
   edge: "top" | "bottom";
   /** The safe-area inset at `edge`. */
   safeInset: number;
   isDocked: boolean;
-  /** A disabled bar is dimmed when docked and invisible when it is over the picture. */
-  isEnabled: boolean;
+  /** An invisible bar keeps its size, so hiding it does not change the layout. */
+  isVisible: boolean;
   onActivity: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
@@ -20,15 +19,15 @@ const ControlBar = ({
   edge,
   safeInset,
   isDocked,
-  isEnabled,
+  isVisible,
   onActivity,
   onLayout,
   children,
 }: Props): ReactNode => (
   <View
     testID={`${edge}-controls`}
-    aria-hidden={!isEnabled}
-    inert={!isEnabled}
+    aria-hidden={!isVisible}
+    inert={!isVisible}
     onLayout={onLayout}
     onTouchStart={onActivity}
     onTouchMove={onActivity}
@@ -36,7 +35,7 @@ const ControlBar = ({
     style={[
       edge === "top" ? { paddingTop: safeInset } : { paddingBottom: safeInset },
       !isDocked && [styles.overlay, { [edge]: 0 }],
-      !isEnabled && (isDocked ? styles.dimmed : styles.invisible),
+      !isVisible && styles.invisible,
     ]}
   >
     {children}
@@ -51,7 +50,6 @@ const styles = StyleSheet.create({
     right: 0,
     backgroundColor: MEDIA_COLORS.scrim,
   },
-  dimmed: { opacity: DISABLED_OPACITY, pointerEvents: "none" },
   invisible: { opacity: 0, pointerEvents: "none" },
 });
 

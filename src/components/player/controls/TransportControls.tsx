@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
+import { SPACING } from "@/src/theme/metrics";
 
 import SpeedButton from "./SpeedButton";
 import IconButton from "../../ui/IconButton";
@@ -26,8 +27,9 @@ const TransportControls = ({
   onLock,
 }: Props): ReactNode => {
   const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
+  const isSeekable = usePlaybackState(session, (state) => state.isSeekable);
   const { isLocked, runIfUnlocked } = usePremiumGate("lineNavigation");
-  const lineButtonProps = { size: 32, isLocked, disabled: !hasLines };
+  const lineButtonProps = { size: 32, isLocked, disabled: !hasLines || !isSeekable };
 
   return (
     <View style={styles.row}>
@@ -42,7 +44,7 @@ const TransportControls = ({
       <IconButton
         icon={isPlaying ? "pause" : "play-arrow"}
         label={isPlaying ? "Pause" : "Play"}
-        size={50}
+        size={48}
         onPress={session.togglePlayback}
       />
       <IconButton
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
+    // Seven buttons need the extra width on a 320-point screen.
+    marginHorizontal: -SPACING.xs,
   },
 });
 

@@ -1,17 +1,19 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import type { PlayerLayout } from "@/src/domain/player/playerLayout";
-import { useRecords } from "@/src/hooks/useRecords";
+import { isJobActive } from "@/src/domain/speech/jobState";
+import { useGenerationJob } from "@/src/hooks/generate/useGenerationJob";
+import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
+import { SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
 
 import type { PlayerPartProps } from "../playerPartProps";
+import Banner from "../../ui/Banner";
 import EmptyListView from "./EmptyListView";
 import GenerationProgress from "./GenerationProgress";
 import PlaybackList from "./PlaybackList";
-
-const ACTIVE_JOB_STATES = ["queued", "downloadingModel", "running"];
 
 type Props = PlayerPartProps & { layout: PlayerLayout };
 
@@ -25,9 +27,9 @@ const ListPane = ({
   layout,
 }: Props): ReactNode => {
   const palette = usePalette();
-  const activeJob = useRecords("generationJobs").find(
-    (job) => job.mediaId === mediaId && ACTIVE_JOB_STATES.includes(job.state),
-  );
+  const job = useGenerationJob(mediaId);
+  const activeJob = job && isJobActive(job) ? job : null;
+  const isSeekable = usePlaybackState(session, (state) => state.isSeekable);
 
   return (
     <SafeAreaView
@@ -40,6 +42,7 @@ const ListPane = ({
       ]}
     >
       {activeJob && <GenerationProgress job={activeJob} />}
+      {tracks.a && !isSeekable && (<View style={styles.notice}><Banner severity="info" message="This stream can't jump to a line, repeat or skip." /></View>)}
       {tracks.a && (
         <PlaybackList
           session={session}
@@ -56,6 +59,7 @@ const ListPane = ({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  notice: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
   nonInteractive: { pointerEvents: "none" },
 });
 

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { updateTrackStyle } from "@/src/actions/tracks/updateTrackStyle";
+import { type ControlInsets, getSubtitleArea, NO_INSETS } from "@/src/domain/subtitle-layout/subtitleMetrics";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { createGestureTracker } from "@/src/hooks/player/createGestureTracker";
 import { useGestureAdjustments } from "@/src/hooks/player/useGestureAdjustments";
@@ -22,11 +23,8 @@ import BufferingIndicator from "./BufferingIndicator";
 import ReadoutBadge from "./ReadoutBadge";
 import SubtitleLayer from "./SubtitleLayer";
 
-const NO_INSETS = { top: 0, bottom: 0 };
-
 type Props = PlayerPartProps & {
-  /** The heights that controls cover. */
-  insets?: { top: number; bottom: number };
+  insets?: ControlInsets;
   areControlsHidden: boolean;
   onTap: () => void;
 };
@@ -38,7 +36,7 @@ const Picture = ({
   onTap,
   ...partProps
 }: Props): ReactNode => {
-  const { session, mediaId, hasVideo, tracks, view, onOpenLine } = partProps;
+  const { session, mediaId, hasVideo, view, onOpenLine } = partProps;
   const [size, handleLayout] = useLayoutSize();
   const [readout, showReadout] = useReadout();
   const [tracker] = useState(() => createGestureTracker(showReadout));
@@ -48,12 +46,12 @@ const Picture = ({
     saveStyle(mediaId, slot, changes),
   );
 
-  const subtitleAreaHeight = size.height - insets.top - insets.bottom;
+  const measureFreeHeight = (): number => getSubtitleArea(size, insets).height - tracker.measureTextHeight();
   const adjustments = useGestureAdjustments({
     session,
     view,
     styleDraft,
-    subtitleAreaHeight,
+    measureFreeHeight,
   });
   const gesture = usePictureGesture({
     tracker,
@@ -76,12 +74,11 @@ const Picture = ({
         style={[styles.picture, view.isLocked && styles.nonInteractive]}
       >
         <View
-          testID="video-frame"
           style={[styles.layer, { transform: [{ scale: view.zoom }] }]}
         >
           {hasVideo && <VideoSurface session={session} style={styles.video} />}
           {!hasVideo && (
-            <AudioArtwork isBehindText={Boolean(tracks.a ?? tracks.b)} />
+            <AudioArtwork session={session} />
           )}
         </View>
         <View

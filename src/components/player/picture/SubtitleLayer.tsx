@@ -5,7 +5,7 @@ import type { Cue } from "@/src/data/cue";
 import type { TrackStyles } from "@/src/data/subtitleStyle";
 import type { TrackSlot } from "@/src/data/subtitleTrack";
 import { getAudioStyles } from "@/src/domain/subtitle-layout/audioStyles";
-import type { Size } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import type { ControlInsets, Size } from "@/src/domain/subtitle-layout/subtitleMetrics";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import type { GestureTracker } from "@/src/hooks/player/createGestureTracker";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
@@ -21,7 +21,7 @@ const findMainCue = (cues: readonly Cue[]): Cue | undefined =>
 
 type Props = PlayerPartProps & {
   pictureSize: Size;
-  insets: { top: number; bottom: number };
+  insets: ControlInsets;
   trackStyles: TrackStyles;
   tracker: GestureTracker;
 };
@@ -67,17 +67,16 @@ const SubtitleLayer = ({
     else onOpenLine(slot, cue);
   };
 
+  // The target stays mounted between cues, because a browser drops a touch whose target is removed.
   const wrapTextBox = (textBox: ReactNode, slot: TrackSlot): ReactNode => (
     <Touchable
       aria-label={
         isConcealed(slot) ? `Reveal track ${slot.toUpperCase()}` : undefined
       }
       onPress={() => handlePress(slot)}
-      style={styles.touchTarget}
+      style={textBox ? styles.touchTarget : styles.hidden}
     >
-      <View ref={(element) => tracker.registerTextBox(slot, element)}>
-        {textBox}
-      </View>
+      {textBox && (<View ref={(element) => tracker.registerTextBox(slot, element)} style={styles.textBox}>{textBox}</View>)}
     </Touchable>
   );
 
@@ -94,6 +93,8 @@ const SubtitleLayer = ({
 };
 
 const styles = StyleSheet.create({
+  hidden: { display: "none" },
+  textBox: { pointerEvents: "none" },
   // The negative margin cancels the padding, so the larger target does not affect stacking.
   touchTarget: {
     maxWidth: "100%",
