@@ -1,3 +1,4 @@
+import meanBy from "lodash/meanBy";
 import minBy from "lodash/minBy";
 import sumBy from "lodash/sumBy";
 import type { View } from "react-native";
@@ -22,6 +23,8 @@ export type GestureTracker = {
   measureTextHeight(): number;
   recordTouchDown(point: Point): void;
   getTouchDownPoint(): Point;
+  recordPinchTouches(points: Point[]): void;
+  getPinchCenter(): Point;
   /** True when the latest touch became a swipe or a pinch. */
   hasTouchMoved(): boolean;
   /** `adjustment` is null for a gesture that is turned off. */
@@ -37,6 +40,7 @@ export const createGestureTracker = (
   const textBoxes = new Map<TrackSlot, View>();
   let pictureView: View | null = null;
   let touchDownPoint: Point = { x: 0, y: 0 };
+  let pinchCenter: Point = { x: 0, y: 0 };
   let hasTouchMoved = false;
   let activeAdjustment: Adjustment | null = null;
   let latestMotion: GestureMotion | null = null;
@@ -70,6 +74,10 @@ export const createGestureTracker = (
       hasTouchMoved = false;
     },
     getTouchDownPoint: () => touchDownPoint,
+    recordPinchTouches(points) {
+ pinchCenter = { x: meanBy(points, "x"), y: meanBy(points, "y") };
+},
+    getPinchCenter: () => pinchCenter,
     hasTouchMoved: () => hasTouchMoved,
     startGesture(adjustment) {
       hasTouchMoved = true;

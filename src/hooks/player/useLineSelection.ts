@@ -9,8 +9,6 @@ import {
   type SelectedLine,
 } from "@/src/domain/playback/selectedLine";
 
-import { usePlaybackState } from "../playback/usePlaybackState";
-
 export type OpenLineHandler = (slot: TrackSlot, cue: Cue) => void;
 
 type Selection = {
@@ -34,15 +32,15 @@ export const useLineSelection = (
   mediaId: string,
   tracks: SelectedTracks,
 ): LineSelection => {
-  const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
   const [selection, setSelection] = useState<Selection | null>(null);
 
   const openLine: OpenLineHandler = (slot, cue) => {
+    const wasPlaying = session.store.getState().isPlaying;
     session.pause();
     setSelection({
       line: createSelectedLine({ mediaId, tracks, slot, cue }),
       positionMs: session.getPositionMs(),
-      wasPlaying: isPlaying,
+      wasPlaying,
     });
   };
 

@@ -58,8 +58,9 @@ export const usePictureGesture = ({
     tracker.updateGesture(getPanMotion(event));
   };
 
-  const startPinch = (event: { focalX: number; focalY: number }): void => {
-    const slot = tracker.findSlotAt({ x: event.focalX, y: event.focalY });
+  // The event's focal point is not used: it is relative to the view on phones and to the window in a browser.
+  const startPinch = (): void => {
+    const slot = tracker.findSlotAt(tracker.getPinchCenter());
     const kind = classifyPinch(slot !== undefined, enabledGestures);
     tracker.startGesture(kind && adjustments[kind](slot ?? "a"));
   };
@@ -76,6 +77,7 @@ export const usePictureGesture = ({
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(isEnabled)
+    .onTouchesDown((event) => tracker.recordPinchTouches(event.allTouches))
     .onStart(startPinch)
     .onUpdate(({ scale }) =>
       tracker.updateGesture({ deltaX: 0, deltaY: 0, scale }),

@@ -6,7 +6,6 @@ import { updatePlayerPrefs } from "@/src/actions/updatePreferences";
 import { SPEED_RANGE } from "@/src/data/playerPrefs";
 import { formatPercent } from "@/src/domain/text/formatRatio";
 
-import { usePlaybackState } from "../playback/usePlaybackState";
 import { usePremiumGate } from "../premium/usePremiumGate";
 import { useAction } from "../useAction";
 import type { OpenLineHandler } from "./useLineSelection";
@@ -34,7 +33,6 @@ export const usePlayerShortcuts = ({
   onOpenLine,
   showReadout,
 }: Options): void => {
-  const currentCue = usePlaybackState(session, (state) => state.currentCue);
   const { runIfUnlocked } = usePremiumGate("lineNavigation");
   const autoPause = useStudyMode(mediaId, "autoPause");
   const autoRepeat = useStudyMode(mediaId, "autoRepeat");
@@ -61,13 +59,18 @@ export const usePlayerShortcuts = ({
       ),
     }));
 
+  const openCurrentLine = (): void => {
+    const { currentCue } = session.store.getState();
+    if (currentCue) onOpenLine("a", currentCue);
+  };
+
   useShortcutListener(
     {
       togglePlayback: () => session.togglePlayback(),
       previousLine: () => runIfUnlocked(() => session.stepLine("previous")),
       repeatLine: () => runIfUnlocked(() => session.stepLine("repeat")),
       nextLine: () => runIfUnlocked(() => session.stepLine("next")),
-      openLine: () => currentCue && onOpenLine("a", currentCue),
+      openLine: openCurrentLine,
       seekBackward: () => session.seekBy(-SEEK_STEP_MS),
       seekForward: () => session.seekBy(SEEK_STEP_MS),
       increaseVolume: () => changeVolumeBy(VOLUME_STEP),

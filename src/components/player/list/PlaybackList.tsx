@@ -3,13 +3,16 @@ import { Keyboard } from "react-native";
 
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
 import type { Cue } from "@/src/data/cue";
-import type { TrackSlot } from "@/src/data/subtitleTrack";
+import type { PlayerPrefs } from "@/src/data/playerPrefs";
 import type { LoadedTrack } from "@/src/domain/playback/loadedTrack";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import type { OpenLineHandler } from "@/src/hooks/player/useLineSelection";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 
 import SubtitleList from "../../subtitle-list/SubtitleList";
+
+const shouldConceal = (visibility: PlayerPrefs["trackVisibility"]["a"], isPlaying: boolean): boolean =>
+ visibility === "blurred" || (visibility === "whilePaused" && isPlaying);
 
 type Props = {
   session: PlaybackSession;
@@ -28,15 +31,12 @@ const PlaybackList = ({
   onOpenLine,
 }: Props): ReactNode => {
   const { trackVisibility } = usePlayerPrefs(mediaId);
-  const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
+  const isConcealed = usePlaybackState(session, (state) => shouldConceal(trackVisibility.a, state.isPlaying));
+  const isPairConcealed = usePlaybackState(session, (state) => shouldConceal(trackVisibility.b, state.isPlaying));
   const currentCueIndex = usePlaybackState(
     session,
     (state) => state.currentCue?.index ?? null,
   );
-
-  const isConcealed = (slot: TrackSlot): boolean =>
-    trackVisibility[slot] === "blurred" ||
-    (trackVisibility[slot] === "whilePaused" && isPlaying);
 
   const seekToCue = (cue: Cue): void => {
     Keyboard.dismiss();
@@ -48,8 +48,8 @@ const PlaybackList = ({
       track={track}
       pairedTrack={pairedTrack}
       currentCueIndex={currentCueIndex}
-      isConcealed={isConcealed("a")}
-      isPairConcealed={isConcealed("b")}
+      isConcealed={isConcealed}
+      isPairConcealed={isPairConcealed}
       onSeek={seekToCue}
       onOpenLine={(cue) => onOpenLine("a", cue)}
     />
