@@ -20,7 +20,7 @@ import PlayerSheets from "./sheets/PlayerSheets";
 type Props = {
   mediaId: string;
   title: string;
-  /** Applies until the media has loaded. For a stream it is a guess from the URL. */
+  /** For a stream this is inferred from the URL, so a picture may still appear when it is false. */
   isVideoExpected: boolean;
 };
 
@@ -28,9 +28,7 @@ const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
   const session = usePlaybackSession(mediaId);
   const errorKind = usePlaybackState(session, (state) => state.errorKind);
   const aspectRatio = usePlaybackState(session, (state) => state.aspectRatio);
-  const hasVideo = usePlaybackState(session, (state) =>
-    state.status === "ready" ? state.aspectRatio !== null : isVideoExpected,
-  );
+  const hasVideo = isVideoExpected || aspectRatio !== null;
   const tracks = useSelectedTracks(mediaId);
   const view = usePlayerView();
   const { selection, openLine, dismissLine, clearSelection } = useLineSelection(
