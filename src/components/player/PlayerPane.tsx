@@ -114,7 +114,10 @@ const PlayerPane = ({
             </ControlBar>
           )}
           {view.isLocked && (
-            <UnlockButton dockedPanelHeight={areControlsDocked ? panelSize.height : null} onPress={() => view.setIsLocked(false)} />
+            <UnlockButton
+              dockedPanelHeight={areControlsDocked ? panelSize.height : null}
+              onPress={() => view.setIsLocked(false)}
+            />
           )}
         </View>
       </View>

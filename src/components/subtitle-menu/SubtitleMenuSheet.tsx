@@ -26,7 +26,13 @@ const SubtitleMenuSheet = ({ mediaId, onClose }: Props): ReactNode => {
 
   // The setting's sheet replaces the menu, which would hide its effect on the picture.
   if (setting) {
-    return <TrackSettingSheet setting={setting} mediaId={mediaId} onClose={() => setSetting(null)} />;
+    return (
+      <TrackSettingSheet
+        setting={setting}
+        mediaId={mediaId}
+        onClose={() => setSetting(null)}
+      />
+    );
   }
 
   return (

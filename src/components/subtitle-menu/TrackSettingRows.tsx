@@ -8,11 +8,14 @@ import {
 } from "@/src/domain/tracks/describeTrack";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
 
+import type { TrackSetting } from "./TrackSettingSheet";
 import AppText from "../ui/AppText";
 import ListRow from "../ui/ListRow";
-import type { TrackSetting } from "./TrackSettingSheet";
 
-type Props = { mediaId: string; onOpenSetting: (setting: TrackSetting) => void };
+type Props = {
+  mediaId: string;
+  onOpenSetting: (setting: TrackSetting) => void;
+};
 
 /** The rows that choose a media item's tracks and set how they are displayed. */
 const TrackSettingRows = ({ mediaId, onOpenSetting }: Props): ReactNode => {

@@ -61,14 +61,15 @@ const SubtitleOverlay = ({
 
   const renderTrack = (track: (typeof tracks)[number]): ReactNode => {
     const fontSize = track.fontSize * fitScale;
-    const textBox = track.cues.length === 0 ? null : (
-      <TrackTextBox
-        {...track}
-        testID={`${testIdPrefix}-${track.slot}`}
-        fontSize={fontSize}
-        isConcealed={concealedSlots?.[track.slot]}
-      />
-    );
+    const textBox =
+      track.cues.length === 0 ? null : (
+        <TrackTextBox
+          {...track}
+          testID={`${testIdPrefix}-${track.slot}`}
+          fontSize={fontSize}
+          isConcealed={concealedSlots?.[track.slot]}
+        />
+      );
     return (
       <View
         style={[styles.track, { minHeight: fontSize * ONE_LINE_HEIGHT_EM }]}
@@ -92,7 +93,12 @@ const SubtitleOverlay = ({
 };
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", gap: 1, overflow: "hidden", pointerEvents: "box-none" },
+  area: {
+    position: "absolute",
+    gap: 1,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
   reversed: { flexDirection: "column-reverse" },
   track: { alignItems: "center", pointerEvents: "box-none" },
   space: { pointerEvents: "none" },

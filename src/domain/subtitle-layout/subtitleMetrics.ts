@@ -34,7 +34,10 @@ export const getSubtitleFontSize = (
 };
 
 /** Returns the rectangle in which text boxes are stacked. */
-export const getSubtitleArea = (pictureSize: Size, insets: ControlInsets = NO_INSETS): Size & { top: number; left: number } => {
+export const getSubtitleArea = (
+  pictureSize: Size,
+  insets: ControlInsets = NO_INSETS,
+): Size & { top: number; left: number } => {
   const margin = getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
   return {
     top: insets.top + margin,

@@ -68,15 +68,19 @@ export const createGestureTracker = (
         .filter(({ distance }) => distance <= TEXT_BOX_HIT_SLOP);
       return minBy(candidates, "distance")?.slot;
     },
-    measureTextHeight: () => sumBy([...textBoxes.values()], (textBox) => textBox.getBoundingClientRect().height),
+    measureTextHeight: () =>
+      sumBy(
+        [...textBoxes.values()],
+        (textBox) => textBox.getBoundingClientRect().height,
+      ),
     recordTouchDown(point) {
       touchDownPoint = point;
       hasTouchMoved = false;
     },
     getTouchDownPoint: () => touchDownPoint,
     recordPinchTouches(points) {
- pinchCenter = { x: meanBy(points, "x"), y: meanBy(points, "y") };
-},
+      pinchCenter = { x: meanBy(points, "x"), y: meanBy(points, "y") };
+    },
     getPinchCenter: () => pinchCenter,
     hasTouchMoved: () => hasTouchMoved,
     startGesture(adjustment) {

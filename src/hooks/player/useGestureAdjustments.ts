@@ -90,21 +90,22 @@ export const useGestureAdjustments = ({
       };
     },
     moveSubtitle: (slot) => {
-const freeHeight = measureFreeHeight();
-return (motion, isFinal) => {
-      const verticalPos = getDraggedVerticalPos(
-        displayedStyles[slot].verticalPos,
-        motion.deltaY,
-        freeHeight,
-      );
-      const applyStyle = isFinal ? commitStyle : previewStyle;
-      applyStyle(slot, { verticalPos });
-      return {
-        label: "Subtitle position",
-        value: formatPercent(verticalPos),
-        fraction: verticalPos,
+      const freeHeight = measureFreeHeight();
+      return (motion, isFinal) => {
+        const verticalPos = getDraggedVerticalPos(
+          displayedStyles[slot].verticalPos,
+          motion.deltaY,
+          freeHeight,
+        );
+        const applyStyle = isFinal ? commitStyle : previewStyle;
+        applyStyle(slot, { verticalPos });
+        return {
+          label: "Subtitle position",
+          value: formatPercent(verticalPos),
+          fraction: verticalPos,
+        };
       };
-};    },
+    },
     resizeSubtitle: (slot) => (motion, isFinal) => {
       const sizePct = getPinchedSizePct(
         displayedStyles[slot].sizePct,

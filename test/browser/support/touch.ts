@@ -4,7 +4,9 @@ type Point = { x: number; y: number };
 type FingerPath = { from: Point; to: Point };
 
 /** A finger accelerates and decelerates, so a gesture activates near the start of its path. */
-const PATH_FRACTIONS = [0, 0.02, 0.05, 0.08, 0.12, 0.3, 0.6, 0.9, 0.98, 1];
+const PATH_FRACTIONS = [
+  0, 0.02, 0.05, 0.08, 0.12, 0.16, 0.3, 0.6, 0.9, 0.98, 1,
+];
 
 /** Returns the point at fractions `x` and `y` of the element's box. */
 export const getPointIn = async (locator: Locator, x = 0.5, y = 0.5) => {
@@ -23,8 +25,8 @@ const moveFingers = async (page: Page, paths: FingerPath[]) => {
       type: fraction === 0 ? "touchStart" : "touchMove",
       touchPoints: paths.map(({ from, to }, id) => ({
         id,
-        x: from.x + ((to.x - from.x) * fraction),
-        y: from.y + ((to.y - from.y) * fraction),
+        x: from.x + (to.x - from.x) * fraction,
+        y: from.y + (to.y - from.y) * fraction,
       })),
     });
   }

@@ -29,7 +29,11 @@ const TransportControls = ({
   const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
   const isSeekable = usePlaybackState(session, (state) => state.isSeekable);
   const { isLocked, runIfUnlocked } = usePremiumGate("lineNavigation");
-  const lineButtonProps = { size: 32, isLocked, disabled: !hasLines || !isSeekable };
+  const lineButtonProps = {
+    size: 32,
+    isLocked,
+    disabled: !hasLines || !isSeekable,
+  };
 
   return (
     <View style={styles.row}>

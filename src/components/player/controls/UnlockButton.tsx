@@ -31,8 +31,19 @@ const UnlockButton = ({ dockedPanelHeight, onPress }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  overPicture: { position: "absolute", zIndex: 2, right: SPACING.sm, borderRadius: RADII.pill, backgroundColor: MEDIA_COLORS.scrim },
-  overPanel: { position: "absolute", bottom: 0, alignSelf: "center", justifyContent: "center" },
+  overPicture: {
+    position: "absolute",
+    zIndex: 2,
+    right: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: MEDIA_COLORS.scrim,
+  },
+  overPanel: {
+    position: "absolute",
+    bottom: 0,
+    alignSelf: "center",
+    justifyContent: "center",
+  },
 });
 
 export default UnlockButton;

@@ -9,11 +9,11 @@ import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
 
-import type { PlayerPartProps } from "../playerPartProps";
-import Banner from "../../ui/Banner";
 import EmptyListView from "./EmptyListView";
 import GenerationProgress from "./GenerationProgress";
 import PlaybackList from "./PlaybackList";
+import Banner from "../../ui/Banner";
+import type { PlayerPartProps } from "../playerPartProps";
 
 type Props = PlayerPartProps & { layout: PlayerLayout };
 
@@ -42,7 +42,14 @@ const ListPane = ({
       ]}
     >
       {activeJob && <GenerationProgress job={activeJob} />}
-      {tracks.a && !isSeekable && (<View style={styles.notice}><Banner severity="info" message="This stream can't jump to a line, repeat or skip." /></View>)}
+      {tracks.a && !isSeekable && (
+        <View style={styles.notice}>
+          <Banner
+            severity="info"
+            message="This stream can't jump to a line, repeat or skip."
+          />
+        </View>
+      )}
       {tracks.a && (
         <PlaybackList
           session={session}

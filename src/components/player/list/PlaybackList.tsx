@@ -11,8 +11,11 @@ import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 
 import SubtitleList from "../../subtitle-list/SubtitleList";
 
-const shouldConceal = (visibility: PlayerPrefs["trackVisibility"]["a"], isPlaying: boolean): boolean =>
- visibility === "blurred" || (visibility === "whilePaused" && isPlaying);
+const shouldConceal = (
+  visibility: PlayerPrefs["trackVisibility"]["a"],
+  isPlaying: boolean,
+): boolean =>
+  visibility === "blurred" || (visibility === "whilePaused" && isPlaying);
 
 type Props = {
   session: PlaybackSession;
@@ -31,8 +34,12 @@ const PlaybackList = ({
   onOpenLine,
 }: Props): ReactNode => {
   const { trackVisibility } = usePlayerPrefs(mediaId);
-  const isConcealed = usePlaybackState(session, (state) => shouldConceal(trackVisibility.a, state.isPlaying));
-  const isPairConcealed = usePlaybackState(session, (state) => shouldConceal(trackVisibility.b, state.isPlaying));
+  const isConcealed = usePlaybackState(session, (state) =>
+    shouldConceal(trackVisibility.a, state.isPlaying),
+  );
+  const isPairConcealed = usePlaybackState(session, (state) =>
+    shouldConceal(trackVisibility.b, state.isPlaying),
+  );
   const currentCueIndex = usePlaybackState(
     session,
     (state) => state.currentCue?.index ?? null,

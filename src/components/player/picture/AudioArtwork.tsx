@@ -14,14 +14,20 @@ type Props = { session: PlaybackSession };
 
 /** A decorative waveform for media that has no picture, displayed until the first line. */
 const AudioArtwork = ({ session }: Props): ReactNode => {
-  const hasReachedLine = usePlaybackState(session, ({ currentCue, cuesA, cuesB }) => currentCue !== null || cuesA.length + cuesB.length > 0);
+  const hasReachedLine = usePlaybackState(
+    session,
+    ({ currentCue, cuesA, cuesB }) =>
+      currentCue !== null || cuesA.length + cuesB.length > 0,
+  );
   if (hasReachedLine) return null;
-  return (<View style={styles.waveform}>
-    {BAR_HEIGHTS.map((height, index) => (
-      <View key={index} style={[styles.bar, { height }]} />
-    ))}
-  </View>
-);};
+  return (
+    <View style={styles.waveform}>
+      {BAR_HEIGHTS.map((height, index) => (
+        <View key={index} style={[styles.bar, { height }]} />
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   waveform: {
@@ -30,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 9,
- opacity: 0.4,
+    opacity: 0.4,
   },
   bar: {
     width: 8,

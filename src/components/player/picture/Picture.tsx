@@ -3,7 +3,11 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { updateTrackStyle } from "@/src/actions/tracks/updateTrackStyle";
-import { type ControlInsets, getSubtitleArea, NO_INSETS } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import {
+  type ControlInsets,
+  getSubtitleArea,
+  NO_INSETS,
+} from "@/src/domain/subtitle-layout/subtitleMetrics";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { createGestureTracker } from "@/src/hooks/player/createGestureTracker";
 import { useGestureAdjustments } from "@/src/hooks/player/useGestureAdjustments";
@@ -46,7 +50,8 @@ const Picture = ({
     saveStyle(mediaId, slot, changes),
   );
 
-  const measureFreeHeight = (): number => getSubtitleArea(size, insets).height - tracker.measureTextHeight();
+  const measureFreeHeight = (): number =>
+    getSubtitleArea(size, insets).height - tracker.measureTextHeight();
   const adjustments = useGestureAdjustments({
     session,
     view,
@@ -73,13 +78,9 @@ const Picture = ({
         onLayout={handleLayout}
         style={[styles.picture, view.isLocked && styles.nonInteractive]}
       >
-        <View
-          style={[styles.layer, { transform: [{ scale: view.zoom }] }]}
-        >
+        <View style={[styles.layer, { transform: [{ scale: view.zoom }] }]}>
           {hasVideo && <VideoSurface session={session} style={styles.video} />}
-          {!hasVideo && (
-            <AudioArtwork session={session} />
-          )}
+          {!hasVideo && <AudioArtwork session={session} />}
         </View>
         <View
           testID="brightness-overlay"

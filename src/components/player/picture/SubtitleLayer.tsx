@@ -5,7 +5,10 @@ import type { Cue } from "@/src/data/cue";
 import type { TrackStyles } from "@/src/data/subtitleStyle";
 import type { TrackSlot } from "@/src/data/subtitleTrack";
 import { getAudioStyles } from "@/src/domain/subtitle-layout/audioStyles";
-import type { ControlInsets, Size } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import type {
+  ControlInsets,
+  Size,
+} from "@/src/domain/subtitle-layout/subtitleMetrics";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import type { GestureTracker } from "@/src/hooks/player/createGestureTracker";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
@@ -76,7 +79,14 @@ const SubtitleLayer = ({
       onPress={() => handlePress(slot)}
       style={textBox ? styles.touchTarget : styles.hidden}
     >
-      {textBox && (<View ref={(element) => tracker.registerTextBox(slot, element)} style={styles.textBox}>{textBox}</View>)}
+      {textBox && (
+        <View
+          ref={(element) => tracker.registerTextBox(slot, element)}
+          style={styles.textBox}
+        >
+          {textBox}
+        </View>
+      )}
     </Touchable>
   );
 

@@ -2,6 +2,7 @@ import compact from "lodash/compact";
 import uniq from "lodash/uniq";
 import type { ReactNode } from "react";
 
+import { getAudioTrackTaskKey } from "@/src/actions/media/prepareAudioTrack";
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
@@ -14,11 +15,15 @@ import ChipGroup from "../../ui/ChipGroup";
 import TaskProgress from "../../ui/TaskProgress";
 import TitledGroup from "../../ui/TitledGroup";
 
-import { getAudioTrackTaskKey } from "@/src/actions/media/prepareAudioTrack";
-
-const describeAudioTrack = ({ language, label }: MediaItem["audioTracks"][number], index: number): string => {
-  const languageName = language === UNDETERMINED_LANGUAGE ? null : describeLanguage(language).name;
-  return uniq(compact([languageName, label])).join(" · ") || `Audio ${index + 1}`;
+const describeAudioTrack = (
+  { language, label }: MediaItem["audioTracks"][number],
+  index: number,
+): string => {
+  const languageName =
+    language === UNDETERMINED_LANGUAGE ? null : describeLanguage(language).name;
+  return (
+    uniq(compact([languageName, label])).join(" · ") || `Audio ${index + 1}`
+  );
 };
 
 type Props = { session: PlaybackSession; mediaId: string };
@@ -32,7 +37,10 @@ const AudioTrackPicker = ({ session, mediaId }: Props): ReactNode => {
     <TitledGroup title="Audio track">
       <ChipGroup
         label="Audio track"
-        options={audioTracks.map((track, index) => ({ value: index, label: describeAudioTrack(track, index) }))}
+        options={audioTracks.map((track, index) => ({
+          value: index,
+          label: describeAudioTrack(track, index),
+        }))}
         value={audioTrackIndex}
         onChange={session.selectAudioTrack}
       />
