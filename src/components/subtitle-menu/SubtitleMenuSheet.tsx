@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { attachSubtitleFile } from "@/src/actions/subtitles/attachSubtitleFile";
 import { useAction } from "@/src/hooks/useAction";
+import type { CastLimitations } from "@/src/services/caster";
 import { SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
 
@@ -12,9 +13,17 @@ import TrackSettingSheet, { type TrackSetting } from "./TrackSettingSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
 
-type Props = { mediaId: string; onClose: () => void };
+type Props = {
+  mediaId: string;
+  limitations?: CastLimitations;
+  onClose: () => void;
+};
 
-const SubtitleMenuSheet = ({ mediaId, onClose }: Props): ReactNode => {
+const SubtitleMenuSheet = ({
+  mediaId,
+  limitations,
+  onClose,
+}: Props): ReactNode => {
   const palette = usePalette();
   const attachFile = useAction(attachSubtitleFile);
   const [setting, setSetting] = useState<TrackSetting | null>(null);
@@ -37,7 +46,11 @@ const SubtitleMenuSheet = ({ mediaId, onClose }: Props): ReactNode => {
 
   return (
     <BottomSheet title="Subtitles" onClose={onClose}>
-      <TrackSettingRows mediaId={mediaId} onOpenSetting={setSetting} />
+      <TrackSettingRows
+        mediaId={mediaId}
+        limitations={limitations}
+        onOpenSetting={setSetting}
+      />
       <View style={[styles.divider, { backgroundColor: palette.divider }]} />
       <ListRow title="Load a file" icon="file-open" onPress={loadFile} />
       <SubtitleToolRows mediaId={mediaId} onNavigate={onClose} />

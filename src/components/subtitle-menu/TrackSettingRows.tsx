@@ -7,6 +7,7 @@ import {
   SLOT_LABELS,
 } from "@/src/domain/tracks/describeTrack";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
+import type { CastLimitations } from "@/src/services/caster";
 
 import type { TrackSetting } from "./TrackSettingSheet";
 import AppText from "../ui/AppText";
@@ -14,11 +15,17 @@ import ListRow from "../ui/ListRow";
 
 type Props = {
   mediaId: string;
+  /** A setting that the connected TV lacks is disabled and displays the reason. */
+  limitations?: CastLimitations;
   onOpenSetting: (setting: TrackSetting) => void;
 };
 
 /** The rows that choose a media item's tracks and set how they are displayed. */
-const TrackSettingRows = ({ mediaId, onOpenSetting }: Props): ReactNode => {
+const TrackSettingRows = ({
+  mediaId,
+  limitations = {},
+  onOpenSetting,
+}: Props): ReactNode => {
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
   const mainTrack = tracksBySlot.a ?? tracksBySlot.b;
 
@@ -29,15 +36,19 @@ const TrackSettingRows = ({ mediaId, onOpenSetting }: Props): ReactNode => {
           key={slot}
           title={SLOT_LABELS[slot]}
           detail={
-            tracksBySlot[slot] ? describeTrack(tracksBySlot[slot]).title : "Off"
+            limitations.trackChoice ??
+            (tracksBySlot[slot]
+              ? describeTrack(tracksBySlot[slot]).title
+              : "Off")
           }
           icon="chevron-right"
-          disabled={tracks.length === 0}
+          disabled={tracks.length === 0 || Boolean(limitations.trackChoice)}
           onPress={() => onOpenSetting(slot)}
         />
       ))}
       <ListRow
         title="Offset"
+        detail={limitations.offset}
         icon="timer"
         trailing={
           mainTrack && (
@@ -46,16 +57,20 @@ const TrackSettingRows = ({ mediaId, onOpenSetting }: Props): ReactNode => {
             </AppText>
           )
         }
-        disabled={!mainTrack}
+        disabled={!mainTrack || Boolean(limitations.offset)}
         onPress={() => onOpenSetting("offset")}
       />
       <ListRow
         title="Style"
+        detail={limitations.style}
+        disabled={Boolean(limitations.style)}
         icon="format-size"
         onPress={() => onOpenSetting("style")}
       />
       <ListRow
         title="Listen first"
+        detail={limitations.listenFirst}
+        disabled={Boolean(limitations.listenFirst)}
         icon="hearing"
         onPress={() => onOpenSetting("listenFirst")}
       />

@@ -28,7 +28,7 @@ type LineSelection = {
 };
 
 export const useLineSelection = (
-  session: PlaybackSession,
+  session: Pick<PlaybackSession, "store" | "play" | "pause" | "getPositionMs">,
   mediaId: string,
   tracks: SelectedTracks,
 ): LineSelection => {

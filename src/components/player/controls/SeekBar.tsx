@@ -14,7 +14,7 @@ import AppText from "../../ui/AppText";
 const DRAG_STEP_MS = 100;
 
 type Props = {
-  session: PlaybackSession;
+  session: Pick<PlaybackSession, "store" | "seekTo">;
   /** Puts the times beside the track instead of beneath its ends. */
   isCompact: boolean;
 };

@@ -8,15 +8,16 @@ import AppText from "../../ui/AppText";
 import Touchable from "../../ui/Touchable";
 import SpeedSheet from "../sheets/SpeedSheet";
 
-type Props = { mediaId: string };
+type Props = { mediaId: string; disabled?: boolean };
 
-const SpeedButton = ({ mediaId }: Props): ReactNode => {
+const SpeedButton = ({ mediaId, disabled }: Props): ReactNode => {
   const speedText = formatMultiplier(usePlayerPrefs(mediaId).speed);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Touchable
         aria-label="Speed"
+        disabled={disabled}
         accessibilityHint={speedText}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}

@@ -10,9 +10,14 @@ import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
 import Touchable from "../../ui/Touchable";
 
-type Props = { mediaId: string; mode: StudyMode; label: string };
+type Props = {
+  mediaId: string;
+  mode: StudyMode;
+  label: string;
+  disabled?: boolean;
+};
 
-const StudySwitch = ({ mediaId, mode, label }: Props): ReactNode => {
+const StudySwitch = ({ mediaId, mode, label, disabled }: Props): ReactNode => {
   const palette = usePalette();
   const { isEnabled, isLocked, toggleMode } = useStudyMode(mediaId, mode);
   return (
@@ -21,6 +26,7 @@ const StudySwitch = ({ mediaId, mode, label }: Props): ReactNode => {
       aria-label={label}
       aria-checked={isEnabled}
       accessibilityHint={isLocked ? "Needs Premium" : undefined}
+      disabled={disabled}
       onPress={toggleMode}
       style={styles.target}
     >

@@ -9,19 +9,43 @@ import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
 import Touchable from "../../ui/Touchable";
 
-type Props = { mediaId: string; onOpenRepeatOptions: () => void };
+type Props = {
+  mediaId: string;
+  onOpenRepeatOptions: () => void;
+  disabled?: boolean;
+};
 
-const StudySwitches = ({ mediaId, onOpenRepeatOptions }: Props): ReactNode => {
+const StudySwitches = ({
+  mediaId,
+  onOpenRepeatOptions,
+  disabled,
+}: Props): ReactNode => {
   const { repeatCount } = usePlayerPrefs(mediaId);
   const { isLocked } = usePremiumGate("autoRepeat");
   return (
     <View style={styles.row}>
-      <StudySwitch mediaId={mediaId} mode="autoPause" label="Auto pause" />
-      <StudySwitch mediaId={mediaId} mode="autoSkip" label="Auto skip" />
-      <StudySwitch mediaId={mediaId} mode="autoRepeat" label="Auto repeat" />
+      <StudySwitch
+        mediaId={mediaId}
+        mode="autoPause"
+        label="Auto pause"
+        disabled={disabled}
+      />
+      <StudySwitch
+        mediaId={mediaId}
+        mode="autoSkip"
+        label="Auto skip"
+        disabled={disabled}
+      />
+      <StudySwitch
+        mediaId={mediaId}
+        mode="autoRepeat"
+        label="Auto repeat"
+        disabled={disabled}
+      />
       {!isLocked && (
         <Touchable
           aria-label="Repeat options"
+          disabled={disabled}
           onPress={onOpenRepeatOptions}
           style={styles.repeatOptions}
         >

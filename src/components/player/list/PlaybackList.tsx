@@ -18,7 +18,7 @@ const shouldConceal = (
   visibility === "blurred" || (visibility === "whilePaused" && isPlaying);
 
 type Props = {
-  session: PlaybackSession;
+  session: Pick<PlaybackSession, "store" | "seekTo">;
   mediaId: string;
   track: LoadedTrack;
   pairedTrack: LoadedTrack | null;
