@@ -33,7 +33,7 @@ type Props = {
   wrapTextBox?: (textBox: ReactNode, slot: TrackSlot) => ReactNode;
 };
 
-/** Tracks A and B over a picture. It uses no app context, so the TV receiver renders it too. */
+/** Tracks A and B over a picture. It uses no app context. */
 const SubtitleOverlay = ({
   pictureSize,
   cues,
