@@ -4,10 +4,10 @@
  */
 export const NATIVE_COMPONENTS = [
   {
-    name: "FFmpeg with x264 (browser build)",
-    licence: "GPL-2.0",
+    name: "FFmpeg with x264 and x265 (browser build)",
+    licence: "GPL-2.0-or-later",
     copyrightHolder:
-      "the FFmpeg developers, the x264 project and the ffmpeg.wasm authors",
+      "the FFmpeg developers, the x264 and x265 projects and the ffmpeg.wasm authors",
     sourceUrl: "https://github.com/ffmpegwasm/ffmpeg.wasm",
   },
   {
@@ -21,7 +21,7 @@ export const NATIVE_COMPONENTS = [
     licence: "LGPL-3.0",
     copyrightHolder:
       "the FFmpeg developers, Taner Sener and the Free Software Foundation",
-    sourceUrl: "https://github.com/arthenica/ffmpeg-kit",
+    sourceUrl: "https://github.com/maitrungduc1410/ffmpeg-kit",
   },
   {
     name: "whisper.cpp",

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
 
@@ -36,6 +36,14 @@ export const readStandardText = (
 ): string =>
   `Copyright (c) ${copyrightHolder}\n\n${readFileSync(path.join(__dirname, "texts", `${spdxId}.txt`), "utf8")}`;
 
+/** Reads a file, or every file below a directory. */
+const readTextFiles = (entryPath: string): string[] =>
+  statSync(entryPath).isDirectory()
+    ? readdirSync(entryPath).flatMap((name) =>
+        readTextFiles(path.join(entryPath, name)),
+      )
+    : [readFileSync(entryPath, "utf8")];
+
 /** Converts the forms of package.json's `repository` field to a web address. */
 const normalizeRepositoryUrl = (repository: string): string =>
   repository
@@ -46,14 +54,12 @@ const normalizeRepositoryUrl = (repository: string): string =>
 
 /** Uses the package's own licence files, or the standard text of its licence when it publishes none. */
 export const readPackageLicence = (directory: string): ComponentLicence => {
-  const readPackageFile = (fileName: string): string =>
-    readFileSync(path.join(directory, fileName), "utf8");
   const { name, version, license, author, repository } = manifestSchema.parse(
-    JSON.parse(readPackageFile("package.json")),
+    JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8")),
   );
   const packageText = readdirSync(directory)
     .filter((fileName) => LICENCE_FILE_NAME.test(fileName))
-    .map(readPackageFile)
+    .flatMap((fileName) => readTextFiles(path.join(directory, fileName)))
     .join("\n\n");
   return {
     name,

@@ -26,7 +26,7 @@ const LibraryScreen = (): ReactNode => {
         <StatusView
           icon="video-library"
           title="No media yet"
-          message="Add films, series, podcasts or audiobooks. Pick their subtitle files too, and they are matched by name."
+          message="Add films, series, podcasts or audiobooks together with their subtitle files."
         >
           <Button
             label="Import"

@@ -18,7 +18,7 @@ const PRIVACY_TOPICS: {
     icon: "smartphone",
     title: "What stays on this device",
     paragraphs: [
-      "Your media, library, history, saved lines and dictionaries. Subtitles are generated on the device, so your audio is never uploaded for that.",
+      "Your media, library, history, saved lines and dictionaries. Generating subtitles uploads no audio.",
       "Cuewren has no account, no adverts and no analytics.",
     ],
   },
@@ -27,7 +27,7 @@ const PRIVACY_TOPICS: {
     title: "What our server receives",
     paragraphs: [
       "The lines you ask to translate, the Practice lessons and speech models you request, and your store receipt if you subscribe. We never see your payment details.",
-      "Requests carry your IP address and a random install number, which we use to limit abuse.",
+      "Requests carry your IP address and a random install number, which we use to limit abuse and to recognise your subscription.",
     ],
   },
   {

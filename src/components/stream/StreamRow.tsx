@@ -3,7 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { setStreamFavorite } from "@/src/actions/stream/streamHistory";
 import type { StreamEntry } from "@/src/data/streamEntry";
-import { describeLastPosition } from "@/src/domain/library/describeMediaItem";
+import {
+  describeLastPosition,
+  MIN_DISPLAYED_POSITION_MS,
+} from "@/src/domain/library/describeMediaItem";
 import { formatStreamUrl } from "@/src/domain/stream/streamAddress";
 import { useAction } from "@/src/hooks/useAction";
 import { useRecord } from "@/src/hooks/useRecords";
@@ -42,7 +45,7 @@ const StreamRow = ({ entry, onPlay, onOpenMenu }: Props): ReactNode => {
         <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
           {address}
         </AppText>
-        {item && item.lastPositionMs > 0 && (
+        {item && item.lastPositionMs >= MIN_DISPLAYED_POSITION_MS && (
           <AppText variant="time" color="textSecondary">
             {describeLastPosition(item)}
           </AppText>

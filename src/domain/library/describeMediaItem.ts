@@ -10,12 +10,16 @@ import { getPrimarySubtag } from "../text/languages";
 const MAX_BADGE_LANGUAGE_COUNT = 2;
 const END_TOLERANCE_MS = 500;
 
+/** An earlier position would be displayed as 0:00. */
+export const MIN_DISPLAYED_POSITION_MS = 1000;
+
 export const describeLastPosition = ({
   lastPositionMs,
   durationMs,
   lastPlayedAt,
 }: MediaItem): string => {
-  if (lastPositionMs === 0) return lastPlayedAt ? "Played" : "Not started";
+  if (lastPositionMs < MIN_DISPLAYED_POSITION_MS)
+    return lastPlayedAt ? "Played" : "Not started";
   if (durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS)
     return "Finished";
   return `Stopped at ${formatDuration(lastPositionMs)}`;
