@@ -1,3 +1,4 @@
+import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -32,3 +33,11 @@ test.each(FILM_SUBTITLE_NAMES)(
     expect(parseCueRows(text)).toHaveLength(text.match(/-->/g).length);
   },
 );
+
+test("Arabic in Windows-1256 is not read as Hebrew", () => {
+  const text = readFileSync(
+    getSamplePath("films/elephants-dream/elephants-dream.ar.vtt"),
+    "utf8",
+  ).trim();
+  expect(decodeText(createSinglebyteEncoder("windows-1256")(text))).toBe(text);
+});
