@@ -4,7 +4,7 @@ import type { AppContext } from "../appContext";
 import { runTask } from "../runTask";
 import { refreshMediaItem } from "./refreshMediaItem";
 
-export type MediaFileStatus = "playable" | "needsConversion" | "missing";
+type MediaFileStatus = "playable" | "needsConversion" | "missing";
 
 /** The key of the task that locates or converts the file of `mediaId`. */
 export const getRestoreTaskKey = (mediaId: string): string =>

@@ -9,7 +9,7 @@ import { parseSubtitleFileName } from "../subtitles/subtitleFileName";
 
 type NamedFile = { name: string };
 
-export type SubtitleMatch<File> = {
+type SubtitleMatch<File> = {
   subtitleFile: File;
   /** The picked media files that receive the subtitles. */
   mediaFiles: File[];
