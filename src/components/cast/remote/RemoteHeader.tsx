@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { stopCasting } from "@/src/actions/cast/stopCasting";
+import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
+import { useAction } from "@/src/hooks/useAction";
+import { useAppContext } from "@/src/hooks/useAppContext";
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import type { CastSession } from "@/src/storage/castStore";
+import type { PlaybackState } from "@/src/storage/playbackStore";
+import { RADII, SPACING } from "@/src/theme/metrics";
+import { TRANSLUCENT_CONTROL_COLOR } from "@/src/theme/playerColors";
+
+import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
+import AppIcon from "../../ui/AppIcon";
+import AppText from "../../ui/AppText";
+import IconButton from "../../ui/IconButton";
+import Touchable from "../../ui/Touchable";
+
+const describePlayback = (state: PlaybackState): string => {
+  if (state.hasEnded) return "Finished";
+  if (state.isBuffering) return "Loading…";
+  return state.isPlaying ? "Playing · keep this app open" : "Paused";
+};
+
+type Props = { session: CastSession; title: string };
+
+/** The top bar, and the TV's name and state. */
+const RemoteHeader = ({ session, title }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  const disconnect = useAction(stopCasting);
+  const playbackText = usePlaybackState(session, describePlayback);
+  const isAutoplayBlocked = useStore(useAppContext().cast, (state) => state.isAutoplayBlocked);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <View>
+      <View style={styles.topBar}>
+        <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+        <AppText role="heading" variant="title" numberOfLines={1} style={styles.fill}>
+          {title}
+        </AppText>
+        <IconButton icon="subtitles" label="Subtitles" onPress={() => setIsMenuOpen(true)} />
+      </View>
+      <View style={styles.device}>
+        <AppIcon name="cast-connected" />
+        <View style={styles.fill}>
+          <AppText variant="label" numberOfLines={1}>
+            {session.connection.deviceName}
+          </AppText>
+          <AppText variant="secondary">
+            {isAutoplayBlocked ? "Press OK on the TV's remote" : playbackText}
+          </AppText>
+        </View>
+        <Touchable onPress={() => disconnect()} style={styles.disconnect}>
+          <AppText variant="label" maxFontSizeMultiplier={1.3}>Disconnect</AppText>
+        </Touchable>
+      </View>
+      {isMenuOpen && (
+        <SubtitleMenuSheet
+          mediaId={session.mediaId}
+          limitations={session.limitations}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topBar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  device: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: TRANSLUCENT_CONTROL_COLOR,
+  },
+  disconnect: { justifyContent: "center" },
+});
+
+export default RemoteHeader;
