@@ -1,3 +1,5 @@
+import once from "lodash/once";
+
 import {
   createMessageChannel,
   type MessageChannel,
@@ -58,10 +60,10 @@ export const createPeerLink = (
 
   let resolveClosed: () => void;
   const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
-  const close = (): void => {
+  const close = once((): void => {
     peer.close();
     resolveClosed();
-  };
+  });
   const opened = new Promise((resolve) =>
     controlChannel.addEventListener("open", resolve),
   );

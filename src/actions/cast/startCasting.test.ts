@@ -1,10 +1,16 @@
 import { setImmediate as waitForNextTask } from "node:timers/promises";
 
-import { createFakeCaster, FAKE_TV_CODE } from "@/dev/stand-ins/createFakeCaster";
+import {
+  createFakeCaster,
+  FAKE_TV_CODE,
+} from "@/dev/stand-ins/createFakeCaster";
 import { STALL_TIMEOUT_MS } from "@/src/domain/cast/createStallDetector";
 import { SINGLETON_ID } from "@/src/storage/tables";
 import { seedMediaItem, seedTrack } from "@/test/support/createTestContext";
-import { createFreeContext, createPremiumContext } from "@/test/support/premiumContext";
+import {
+  createFreeContext,
+  createPremiumContext,
+} from "@/test/support/premiumContext";
 
 import { consumePausedHandoff } from "./consumePausedHandoff";
 import { replaceCastMedia, startCasting } from "./startCasting";
@@ -19,7 +25,10 @@ const setUpCast = async (createContext = createFreeContext) => {
   const context = await createContext();
   const caster = createFakeCaster();
   const allowSleep = jest.fn();
-  Object.assign(context.services, { caster, display: { keepScreenAwake: () => allowSleep } });
+  Object.assign(context.services, {
+    caster,
+    display: { keepScreenAwake: () => allowSleep },
+  });
   await seedMediaItem(context, { lastPositionMs: 7000 });
   const track = await seedTrack(context, [[1000, 2000, "Hallo"]]);
   await updatePlayerPrefs(context, MEDIA_ID, { autoRepeat: true });
@@ -27,27 +36,38 @@ const setUpCast = async (createContext = createFreeContext) => {
   return { context, tv: caster.tv, track, allowSleep };
 };
 
-const getStoredPositionMs = ({ database }) => database.getRecord("mediaItems", MEDIA_ID).lastPositionMs;
+const getStoredPositionMs = ({ database }) =>
+  database.getRecord("mediaItems", MEDIA_ID).lastPositionMs;
 
 const waitForCastEnd = ({ cast }) =>
-  new Promise<void>((resolve) => cast.subscribe(({ session }) => session || resolve()));
+  new Promise<void>((resolve) =>
+    cast.subscribe(({ session }) => session || resolve()),
+  );
 
 afterEach(() => jest.restoreAllMocks());
 
 test("starts at the phone's position with its tracks", async () => {
   const { tv } = await setUpCast();
-  expect(tv.request).toMatchObject({ startMs: 7000, presentation: { tracks: { a: { cues: [{ text: "Hallo" }] }, b: null } } });
+  expect(tv.request).toMatchObject({
+    startMs: 7000,
+    presentation: { tracks: { a: { cues: [{ text: "Hallo" }] }, b: null } },
+  });
 });
 
 test("sends no premium feature for a free learner", async () => {
   const { tv } = await setUpCast();
-  expect(tv.presentation.settings).toMatchObject({ autoRepeat: false, canStepLines: false });
+  expect(tv.presentation.settings).toMatchObject({
+    autoRepeat: false,
+    canStepLines: false,
+  });
 });
 
 test("turns premium features off on the TV when the entitlement ends", async () => {
   const { context, tv } = await setUpCast(createPremiumContext);
   expect(tv.presentation.settings.autoRepeat).toBe(true);
-  await context.database.runTransaction((transaction) => transaction.deleteRecord("entitlement", SINGLETON_ID));
+  await context.database.runTransaction((transaction) =>
+    transaction.deleteRecord("entitlement", SINGLETON_ID),
+  );
   await waitForNextTask();
   expect(tv.presentation.settings.autoRepeat).toBe(false);
 });
@@ -81,12 +101,15 @@ test("disconnects a TV whose position is frozen", async () => {
   expect(context.toasts.getState().toast.message).toMatch(/stopped playing/);
 });
 
-test.each([true, false])("hands over whether the TV was playing (%s)", async (isPlaying) => {
-  const { context, tv } = await setUpCast();
-  tv.reportStatus({ isPlaying });
-  await stopCasting(context);
-  expect(consumePausedHandoff(context, MEDIA_ID)).toBe(!isPlaying);
-});
+test.each([true, false])(
+  "hands over whether the TV was playing (%s)",
+  async (isPlaying) => {
+    const { context, tv } = await setUpCast();
+    tv.reportStatus({ isPlaying });
+    await stopCasting(context);
+    expect(consumePausedHandoff(context, MEDIA_ID)).toBe(!isPlaying);
+  },
+);
 
 test("lets the screen sleep when the cast ends", async () => {
   const { context, allowSleep } = await setUpCast();
@@ -98,7 +121,9 @@ test("lets the screen sleep when the cast ends", async () => {
 test("disconnects when the item is deleted", async () => {
   const { context, tv } = await setUpCast();
   const castEnd = waitForCastEnd(context);
-  await context.database.runTransaction((transaction) => transaction.deleteRecord("mediaItems", MEDIA_ID));
+  await context.database.runTransaction((transaction) =>
+    transaction.deleteRecord("mediaItems", MEDIA_ID),
+  );
   await castEnd;
   expect(tv.isConnected).toBe(false);
 });
@@ -116,19 +141,33 @@ test("keeps the position of the item that another one replaces", async () => {
 test("burns in subtitles from the TV's position", async () => {
   const { context, tv } = await setUpCast();
   tv.reportStatus({ positionMs: 9000 });
-  await replaceCastMedia(context, { mediaId: MEDIA_ID, shouldBurnSubtitles: true });
-  expect(tv.request).toMatchObject({ startMs: 9000, shouldBurnSubtitles: true });
+  await replaceCastMedia(context, {
+    mediaId: MEDIA_ID,
+    shouldBurnSubtitles: true,
+  });
+  expect(tv.request).toMatchObject({
+    startMs: 9000,
+    shouldBurnSubtitles: true,
+  });
 });
 
 test("ends the cast when the TV cannot load the new item", async () => {
   const { context, tv } = await setUpCast();
-  context.cast.getState().session.connection.loadMedia = () => Promise.reject(new Error("unsupported"));
-  await expect(replaceCastMedia(context, { mediaId: MEDIA_ID })).rejects.toThrow("unsupported");
-  expect([context.cast.getState().session, tv.isConnected]).toEqual([null, false]);
+  context.cast.getState().session.connection.loadMedia = () =>
+    Promise.reject(new Error("unsupported"));
+  await expect(
+    replaceCastMedia(context, { mediaId: MEDIA_ID }),
+  ).rejects.toThrow("unsupported");
+  expect([context.cast.getState().session, tv.isConnected]).toEqual([
+    null,
+    false,
+  ]);
 });
 
 test("keeps the current cast when another TV's code is wrong", async () => {
   const { context, tv } = await setUpCast();
-  await expect(startCasting(context, MEDIA_ID, { ...TARGET, code: "AAAAAA" })).rejects.toThrow(/code/);
+  await expect(
+    startCasting(context, MEDIA_ID, { ...TARGET, code: "AAAAAA" }),
+  ).rejects.toThrow(/code/);
   expect(tv.isConnected).toBe(true);
 });

@@ -22,7 +22,8 @@ const loadOnTv = async (
 ): Promise<void> => {
   const { database } = context;
   const item = database.getRecord("mediaItems", mediaId);
-  if (!item) throw new UserFacingError("This item is no longer in your library");
+  if (!item)
+    throw new UserFacingError("This item is no longer in your library");
 
   controls.setLabel(`Starting on ${connection.deviceName}`);
   const { audioTrackIndex } = getPlayerPrefs(database, mediaId);
@@ -32,7 +33,15 @@ const loadOnTv = async (
   const startMs = getResumePositionMs(item);
   const { title, hasVideo, durationMs } = item;
   const capabilities = await connection.loadMedia(
-    { uri, title, hasVideo, durationMs, startMs, presentation, shouldBurnSubtitles },
+    {
+      uri,
+      title,
+      hasVideo,
+      durationMs,
+      startMs,
+      presentation,
+      shouldBurnSubtitles,
+    },
     controls,
   );
 
@@ -49,7 +58,12 @@ const loadOnTv = async (
   context.cast.setState({ session });
 };
 
-const loadOrDisconnect: typeof loadOnTv = async (context, connection, options, controls) => {
+const loadOrDisconnect: typeof loadOnTv = async (
+  context,
+  connection,
+  options,
+  controls,
+) => {
   try {
     await context.cast.getState().session?.release();
     await loadOnTv(context, connection, options, controls);
@@ -66,12 +80,16 @@ export const startCasting = (
   mediaId: string,
   target: CastTarget,
 ): Promise<void> =>
-  runTask(context, { key: CAST_TASK_KEY, label: "Connecting" }, async (controls) => {
-    const { caster } = context.services;
-    const connection = await caster.connect(target, controls.signal);
-    context.cast.getState().session?.connection.disconnect();
-    await loadOrDisconnect(context, connection, { mediaId }, controls);
-  });
+  runTask(
+    context,
+    { key: CAST_TASK_KEY, label: "Connecting" },
+    async (controls) => {
+      const { caster } = context.services;
+      const connection = await caster.connect(target, controls.signal);
+      context.cast.getState().session?.connection.disconnect();
+      await loadOrDisconnect(context, connection, { mediaId }, controls);
+    },
+  );
 
 /** Plays another item, or the same one with burned-in subtitles, on the connected TV. */
 export const replaceCastMedia = async (
@@ -80,7 +98,10 @@ export const replaceCastMedia = async (
 ): Promise<void> => {
   const { session } = context.cast.getState();
   if (!session) throw new UserFacingError("No TV is connected");
-  await runTask(context, { key: CAST_TASK_KEY, label: "Starting" }, (controls) =>
-    loadOrDisconnect(context, session.connection, options, controls),
+  await runTask(
+    context,
+    { key: CAST_TASK_KEY, label: "Starting" },
+    (controls) =>
+      loadOrDisconnect(context, session.connection, options, controls),
   );
 };

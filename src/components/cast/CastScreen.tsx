@@ -37,7 +37,10 @@ const CastScreen = ({ route, navigation }: ScreenProps<"Cast">): ReactNode => {
   if (!item) {
     return (
       <ScreenLayout title="Cast">
-        <StatusView icon="search-off" title="This item is no longer in your library">
+        <StatusView
+          icon="search-off"
+          title="This item is no longer in your library"
+        >
           <Button
             label="Go to Library"
             onPress={() => navigation.popTo("Home", { screen: "Library" })}

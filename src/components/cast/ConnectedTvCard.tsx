@@ -20,7 +20,11 @@ type Props = {
 };
 
 /** Offers the connected TV for another item, without a new code. */
-const ConnectedTvCard = ({ session, item, onReplaceMedia }: Props): ReactNode => {
+const ConnectedTvCard = ({
+  session,
+  item,
+  onReplaceMedia,
+}: Props): ReactNode => {
   const navigation = useAppNavigation();
   const { mediaId, connection } = session;
   const castItem = useRecord("mediaItems", mediaId);
@@ -31,7 +35,11 @@ const ConnectedTvCard = ({ session, item, onReplaceMedia }: Props): ReactNode =>
           {castItem?.title}
         </AppText>
         {item.id !== mediaId && (
-          <Button label="Play this instead" icon="cast-connected" onPress={onReplaceMedia} />
+          <Button
+            label="Play this instead"
+            icon="cast-connected"
+            onPress={onReplaceMedia}
+          />
         )}
         <Button
           label="Open remote"

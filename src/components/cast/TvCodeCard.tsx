@@ -26,7 +26,14 @@ type Props = {
   onConnect: (code: string) => void;
 };
 
-const TvCodeCard = ({ inputRef, tvName, refusal, disabled, onEdit, onConnect }: Props): ReactNode => {
+const TvCodeCard = ({
+  inputRef,
+  tvName,
+  refusal,
+  disabled,
+  onEdit,
+  onConnect,
+}: Props): ReactNode => {
   const palette = usePalette();
   const { receiverUrl } = useAppContext().services.caster;
   const [code, setCode] = useState("");
@@ -49,10 +56,16 @@ const TvCodeCard = ({ inputRef, tvName, refusal, disabled, onEdit, onConnect }: 
     <TitledGroup title="Any TV with a browser">
       <Card isPadded style={styles.card}>
         <AppText>
-          Open this address on the TV to get both subtitle tracks and every line control.
+          Open this address on the TV to get both subtitle tracks and every line
+          control.
         </AppText>
         <View style={[styles.address, { backgroundColor: palette.brandMuted }]}>
-          <AppText selectable variant="title" color="brand" style={styles.centered}>
+          <AppText
+            selectable
+            variant="title"
+            color="brand"
+            style={styles.centered}
+          >
             {receiverUrl.replace(/^https:\/\//, "")}
           </AppText>
         </View>
@@ -74,7 +87,12 @@ const TvCodeCard = ({ inputRef, tvName, refusal, disabled, onEdit, onConnect }: 
           onSubmitEditing={submitCode}
           style={[styles.code, styles.centered]}
         />
-        <Button label="Connect" icon="cast" disabled={disabled} onPress={submitCode} />
+        <Button
+          label="Connect"
+          icon="cast"
+          disabled={disabled}
+          onPress={submitCode}
+        />
       </Card>
     </TitledGroup>
   );

@@ -4,7 +4,9 @@ const PLAYING = { isPlaying: true, isRepeatPending: false, positionMs: 5000 };
 
 test("reports a position that stays frozen for the timeout", () => {
   const isStalled = createStallDetector();
-  const results = [0, STALL_TIMEOUT_MS - 1, STALL_TIMEOUT_MS].map((nowMs) => isStalled(PLAYING, nowMs));
+  const results = [0, STALL_TIMEOUT_MS - 1, STALL_TIMEOUT_MS].map((nowMs) =>
+    isStalled(PLAYING, nowMs),
+  );
   expect(results).toEqual([false, false, true]);
 });
 

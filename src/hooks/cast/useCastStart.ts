@@ -1,6 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { replaceCastMedia, startCasting } from "@/src/actions/cast/startCasting";
+import {
+  replaceCastMedia,
+  startCasting,
+} from "@/src/actions/cast/startCasting";
 import { showError } from "@/src/actions/toasts";
 import { ApiRefusalError } from "@/src/domain/apiErrors";
 import type { CastTarget } from "@/src/services/caster";

@@ -31,17 +31,33 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const disconnect = useAction(stopCasting);
   const playbackText = usePlaybackState(session, describePlayback);
-  const isAutoplayBlocked = useStore(useAppContext().cast, (state) => state.isAutoplayBlocked);
+  const isAutoplayBlocked = useStore(
+    useAppContext().cast,
+    (state) => state.isAutoplayBlocked,
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <View>
       <View style={styles.topBar}>
-        <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-        <AppText role="heading" variant="title" numberOfLines={1} style={styles.fill}>
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          onPress={() => navigation.goBack()}
+        />
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          style={styles.fill}
+        >
           {title}
         </AppText>
-        <IconButton icon="subtitles" label="Subtitles" onPress={() => setIsMenuOpen(true)} />
+        <IconButton
+          icon="subtitles"
+          label="Subtitles"
+          onPress={() => setIsMenuOpen(true)}
+        />
       </View>
       <View style={styles.device}>
         <AppIcon name="cast-connected" />
@@ -54,7 +70,9 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
           </AppText>
         </View>
         <Touchable onPress={() => disconnect()} style={styles.disconnect}>
-          <AppText variant="label" maxFontSizeMultiplier={1.3}>Disconnect</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={1.3}>
+            Disconnect
+          </AppText>
         </Touchable>
       </View>
       {isMenuOpen && (

@@ -21,7 +21,12 @@ type Props = {
   isLandscape: boolean;
 };
 
-const RemotePanel = ({ session, title, hasLines, isLandscape }: Props): ReactNode => {
+const RemotePanel = ({
+  session,
+  title,
+  hasLines,
+  isLandscape,
+}: Props): ReactNode => {
   const { mediaId, limitations } = session;
   const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
   return (
@@ -30,7 +35,10 @@ const RemotePanel = ({ session, title, hasLines, isLandscape }: Props): ReactNod
         edges={["top", "left", isLandscape ? "bottom" : "right"]}
         style={[styles.panel, isLandscape && styles.fill]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <RemoteHeader session={session} title={title} />
           <View style={styles.controls}>
             <View style={styles.seekRow}>
@@ -47,7 +55,10 @@ const RemotePanel = ({ session, title, hasLines, isLandscape }: Props): ReactNod
         </ScrollView>
       </SafeAreaView>
       {isRepeatSheetOpen && (
-        <RepeatSheet mediaId={mediaId} onClose={() => setIsRepeatSheetOpen(false)} />
+        <RepeatSheet
+          mediaId={mediaId}
+          onClose={() => setIsRepeatSheetOpen(false)}
+        />
       )}
     </ThemeProvider>
   );
@@ -63,7 +74,11 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: SPACING.sm,
   },
-  controls: { flexGrow: 1, justifyContent: "center", paddingVertical: SPACING.sm },
+  controls: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingVertical: SPACING.sm,
+  },
   seekRow: { flexDirection: "row", paddingRight: SPACING.sm },
 });
 

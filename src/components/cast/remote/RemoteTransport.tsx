@@ -47,7 +47,11 @@ const RemoteTransport = ({ session, hasLines }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+  },
 });
 
 export default RemoteTransport;

@@ -30,7 +30,11 @@ const RemoteView = ({ session, title }: Props): ReactNode => {
   const isFocused = useIsFocused();
   const task = useTask(CAST_TASK_KEY);
   const tracks = useSelectedTracks(mediaId);
-  const { selection, openLine, dismissLine, clearSelection } = useLineSelection(session, mediaId, tracks);
+  const { selection, openLine, dismissLine, clearSelection } = useLineSelection(
+    session,
+    mediaId,
+    tracks,
+  );
 
   if (task) {
     return (
@@ -48,19 +52,35 @@ const RemoteView = ({ session, title }: Props): ReactNode => {
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
       {isFocused && <StatusBar style="light" />}
-      <RemotePanel session={session} title={title} hasLines={tracks.a !== null} isLandscape={isLandscape} />
+      <RemotePanel
+        session={session}
+        title={title}
+        hasLines={tracks.a !== null}
+        isLandscape={isLandscape}
+      />
       <SafeAreaView
         edges={isLandscape ? ["top", "right", "bottom"] : ["bottom"]}
         style={[styles.fill, { backgroundColor: palette.surface }]}
       >
         {tracks.a ? (
-          <PlaybackList session={session} mediaId={mediaId} track={tracks.a} pairedTrack={tracks.b} onOpenLine={openLine} />
+          <PlaybackList
+            session={session}
+            mediaId={mediaId}
+            track={tracks.a}
+            pairedTrack={tracks.b}
+            onOpenLine={openLine}
+          />
         ) : (
           <EmptyListView mediaId={mediaId} />
         )}
       </SafeAreaView>
       {selection && (
-        <LineSheet line={selection.line} positionMs={selection.positionMs} onClose={dismissLine} onNavigate={clearSelection} />
+        <LineSheet
+          line={selection.line}
+          positionMs={selection.positionMs}
+          onClose={dismissLine}
+          onNavigate={clearSelection}
+        />
       )}
     </View>
   );

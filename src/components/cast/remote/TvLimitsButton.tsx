@@ -36,7 +36,9 @@ const TvLimitsButton = ({ session }: Props): ReactNode => {
   const replaceMedia = useAction(replaceCastMedia);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const reasons = Object.entries({
-    ...(!isSeekable && { seek: "This stream can only be played straight through." }),
+    ...(!isSeekable && {
+      seek: "This stream can only be played straight through.",
+    }),
     ...limitations,
   }) as [Feature, string][];
   if (reasons.length === 0 && !canBurnSubtitles) return null;
@@ -52,7 +54,11 @@ const TvLimitsButton = ({ session }: Props): ReactNode => {
         </AppText>
       </Touchable>
       {isSheetOpen && (
-        <BottomSheet title="Limits on this TV" layout="form" onClose={() => setIsSheetOpen(false)}>
+        <BottomSheet
+          title="Limits on this TV"
+          layout="form"
+          onClose={() => setIsSheetOpen(false)}
+        >
           {reasons.map(([feature, reason]) => (
             <View key={feature}>
               <AppText variant="label">{FEATURE_NAMES[feature]}</AppText>
@@ -62,11 +68,14 @@ const TvLimitsButton = ({ session }: Props): ReactNode => {
           {canBurnSubtitles && (
             <>
               <AppText>
-                If the TV shows no subtitles, Cuewren can draw them into the picture. This takes a while and needs free storage.
+                If the TV shows no subtitles, Cuewren can draw them into the
+                picture. This takes a while and needs free storage.
               </AppText>
               <Button
                 label="Burn in subtitles"
-                onPress={() => replaceMedia({ mediaId, shouldBurnSubtitles: true })}
+                onPress={() =>
+                  replaceMedia({ mediaId, shouldBurnSubtitles: true })
+                }
               />
             </>
           )}
