@@ -4,6 +4,7 @@ import type { PlaybackCapabilities } from "@/src/domain/media/conversionPlan";
 import type { FileStore } from "@/src/services/fileStore";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
+import { createNodeCaptionPainter } from "./createNodeCaptionPainter";
 import { createNodeFfmpegRunner } from "./createNodeFfmpegRunner";
 
 /** The phones' toolkit on the system's FFmpeg. `files` comes from `createNodeFileStore`. */
@@ -14,5 +15,6 @@ export const createNodeMediaToolkit = (
   createFfmpegMediaToolkit({
     files,
     runner: createNodeFfmpegRunner(files),
+    painter: createNodeCaptionPainter(),
     getPlaybackCapabilities: async () => capabilities,
   });

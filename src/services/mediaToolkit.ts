@@ -1,4 +1,5 @@
 import type { TaskOptions } from "@/src/domain/cancellation";
+import type { ClipPlan } from "@/src/domain/clips/clipPlan";
 import type {
   ConversionPlan,
   PlaybackCapabilities,
@@ -27,6 +28,13 @@ export type ConversionRequest = {
   sourceUri: string;
   probe: MediaProbe;
   plan: ConversionPlan;
+  outputUri: string;
+};
+
+export type ClipRequest = {
+  sourceUri: string;
+  /** From `planClip`. */
+  plan: ClipPlan;
   outputUri: string;
 };
 
@@ -59,4 +67,6 @@ export type MediaToolkit = {
     request: AudioExtractRequest,
     options?: TaskOptions,
   ): Promise<void>;
+  /** Writes a range of any length as an upright H.264/AAC MP4 with subtitles burned in. */
+  renderClip(request: ClipRequest, options?: TaskOptions): Promise<void>;
 };

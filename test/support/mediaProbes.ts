@@ -11,6 +11,7 @@ export const buildProbe = (container, video, audioCodecs, overrides = {}) => ({
     pixelFormat: "8-bit",
     width: 1280,
     height: 720,
+    displaySize: { width: 1280, height: 720 },
     hasPresentationTimestamps: true,
     ...(typeof video === "string" ? { codec: video } : video),
   },

@@ -86,6 +86,13 @@ export const createBrowserMediaToolkit = ({
         ),
       ),
 
+    renderClip: (request, options = {}) =>
+      writeFromWorker(request.outputUri, options, (reportProgress) =>
+        runWithMediabunny(request.sourceUri, options.signal, (api, source) =>
+          api.renderClip(source, request, reportProgress),
+        ),
+      ),
+
     async captureFrame(request, signal) {
       const jpeg = await runWithMediabunny(
         request.sourceUri,

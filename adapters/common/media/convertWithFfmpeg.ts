@@ -1,9 +1,7 @@
-import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
-import { UserFacingError } from "@/src/domain/errors";
+import type { TaskOptions } from "@/src/domain/cancellation";
 import {
   getAacChannelCount,
   getVideoBitrate,
-  KEYFRAME_INTERVAL_SECONDS,
   MAXIMUM_FRAME_DIMENSION,
 } from "@/src/domain/media/encodingSettings";
 import type { ConversionRequest } from "@/src/services/mediaToolkit";
@@ -15,9 +13,7 @@ import {
 } from "./ffmpegArguments";
 import type { FfmpegArgument, FfmpegRunner } from "./ffmpegRunner";
 import { runFfmpeg } from "./runFfmpeg";
-
-/** Hardware encoders ignore forced keyframes, so the interval is given in frames at a typical rate. */
-const KEYFRAME_INTERVAL_FRAMES = KEYFRAME_INTERVAL_SECONDS * 25;
+import { buildRateControlOptions, tryVideoEncoders } from "./videoEncoding";
 
 const VIDEO_FILTERS = [
   "yadif=deint=interlaced",
@@ -39,17 +35,12 @@ const buildVideoOptions = (
         : [];
     return [...mapOptions, "-c:v", "copy", ...tagOptions];
   }
-  const bitrate = getVideoBitrate(videoTrack);
   return [
     ...mapOptions,
-    ...formatOptions({
-      vf: VIDEO_FILTERS,
+    ...formatOptions({ vf: VIDEO_FILTERS,
       fps_mode: "vfr",
-      g: KEYFRAME_INTERVAL_FRAMES,
-      "b:v": bitrate,
-      "maxrate:v": bitrate,
-      "bufsize:v": 2 * bitrate,
-    }),
+}),
+...buildRateControlOptions(getVideoBitrate(videoTrack)),
     ...encoderOptions,
   ];
 };
@@ -84,23 +75,6 @@ const buildConversionArguments = (
   { uri: request.outputUri, access: "write" },
 ];
 
-/** Calls `encodeVideo` with each encoder until one succeeds. Some Android encoders reject valid settings. */
-const tryVideoEncoders = async (
-  { videoEncoders }: FfmpegRunner,
-  encodeVideo: (encoderOptions: readonly string[]) => Promise<void>,
-  signal?: AbortSignal,
-): Promise<void> => {
-  for (const [index, encoderOptions] of videoEncoders.entries()) {
-    try {
-      return await encodeVideo(encoderOptions);
-    } catch (error) {
-      throwIfCancelled(signal);
-      const isLastEncoder = index === videoEncoders.length - 1;
-      if (isLastEncoder || error instanceof UserFacingError) throw error;
-    }
-  }
-};
-
 export const convertWithFfmpeg = (
   runner: FfmpegRunner,
   request: ConversionRequest,
@@ -112,6 +86,6 @@ export const convertWithFfmpeg = (
       durationMs: request.probe.durationMs,
     });
   return request.plan.videoAction === "transcode"
-    ? tryVideoEncoders(runner, runConversion, options.signal)
+    ? tryVideoEncoders(runner.videoEncoders, runConversion, options.signal)
     : runConversion([]);
 };

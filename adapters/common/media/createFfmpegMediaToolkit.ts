@@ -1,22 +1,26 @@
 import type { FileStore } from "@/src/services/fileStore";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
+import type { CaptionPainter } from "./captionPainter";
 import { captureFrameWithFfmpeg } from "./captureFrameWithFfmpeg";
 import { convertWithFfmpeg } from "./convertWithFfmpeg";
 import { decodeAudioWithFfmpeg, extractAudioWithFfmpeg } from "./ffmpegAudio";
 import type { FfmpegRunner } from "./ffmpegRunner";
 import { probeWithFfmpeg } from "./probeWithFfmpeg";
+import { renderClipWithFfmpeg } from "./renderClipWithFfmpeg";
 import { writeOutputFile } from "./writeOutputFile";
 
 type Dependencies = Pick<MediaToolkit, "getPlaybackCapabilities"> & {
   files: FileStore;
   runner: FfmpegRunner;
+  painter: CaptionPainter;
 };
 
 /** The toolkit of the phones, and of command-line tools and tests on the system's FFmpeg. */
 export const createFfmpegMediaToolkit = ({
   files,
   runner,
+  painter,
   getPlaybackCapabilities,
 }: Dependencies): MediaToolkit => ({
   getPlaybackCapabilities,
@@ -30,6 +34,10 @@ export const createFfmpegMediaToolkit = ({
   extractAudio: (request, options) =>
     writeOutputFile(files, request.outputUri, () =>
       extractAudioWithFfmpeg(runner, request, options),
+    ),
+  renderClip: (request, options) =>
+    writeOutputFile(files, request.outputUri, () =>
+      renderClipWithFfmpeg({ files, runner, painter }, request, options),
     ),
   captureFrame: (request, signal) =>
     writeOutputFile(files, request.outputUri, async () =>

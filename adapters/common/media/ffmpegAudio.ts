@@ -17,7 +17,16 @@ import { getSeekPositionMs } from "./getSeekPositionMs";
 import { runFfmpeg, streamFfmpegOutput } from "./runFfmpeg";
 
 /** Lossy decoders need preceding packets before their output is valid. */
-const PRE_ROLL_MS = 500;
+export const PRE_ROLL_MS = 500;
+
+/** Drops the first `skippedMs` exactly, and turns gaps into silence. */
+export const buildAudioTrimFilter = (skippedMs: number, sampleRate: number): string =>
+  [
+    // rematrix_maxval keeps a downmix of float samples within full scale.
+    `aresample=${sampleRate}:async=1:first_pts=0:rematrix_maxval=1`,
+    `atrim=start_sample=${Math.round((skippedMs * sampleRate) / 1000)}`,
+    "asetpts=PTS-STARTPTS",
+  ].join(",");
 
 /** Selects the audio track so that output sample 0 is at `startMs` and gaps become silence. */
 const buildAudioSourceArguments = async (
@@ -30,15 +39,9 @@ const buildAudioSourceArguments = async (
     sourceUri,
     Math.max(0, startMs - PRE_ROLL_MS),
   );
-  const filters = [
-    // rematrix_maxval keeps a downmix of float samples within full scale.
-    `aresample=${sampleRate}:async=1:first_pts=0:rematrix_maxval=1`,
-    `atrim=start_sample=${Math.round(((startMs - seekMs) * sampleRate) / 1000)}`,
-    "asetpts=PTS-STARTPTS",
-  ];
   return [
     ...buildInputArguments(sourceUri, seekMs),
-    ...formatOptions({ map: `0:a:${audioTrackIndex}`, af: filters.join(",") }),
+    ...formatOptions({ map: `0:a:${audioTrackIndex}`, af: buildAudioTrimFilter(startMs - seekMs, sampleRate) }),
   ];
 };
 

@@ -29,6 +29,8 @@ const streamSchema = z.object({
   pix_fmt: z.string().default(""),
   width: z.number().default(0),
   height: z.number().default(0),
+  sample_aspect_ratio: z.string().default(""),
+  side_data_list: z.array(z.object({ rotation: z.number().default(0) })).default([]),
   has_b_frames: z.number().default(0),
   channels: z.number().default(0),
   disposition: z.object({ attached_pic: z.number(), default: z.number() }),
@@ -68,6 +70,19 @@ const classifyPixelFormat = (name: string): PixelFormat => {
 const getCodec = ({ codec_name, codec_tag_string }: Stream): string =>
   codec_name ?? (/^\w+$/.test(codec_tag_string) ? codec_tag_string : "unknown");
 
+const getDisplaySize = (stream: Stream): VideoTrackProbe["displaySize"] => {
+  const [numerator, denominator] = stream.sample_aspect_ratio.split(":");
+  // An unknown ratio is omitted or given as "0:1".
+  const pixelAspectRatio = Number(numerator) / Number(denominator) || 1;
+  const width = Math.round(stream.width * pixelAspectRatio);
+  const isSideways = stream.side_data_list.some(
+    ({ rotation }) => Math.abs(rotation) % 180 === 90,
+  );
+  return isSideways
+    ? { width: stream.height, height: width }
+    : { width, height: stream.height };
+};
+
 const describeVideoStream = (
   stream: Stream,
   demuxer: string,
@@ -77,6 +92,7 @@ const describeVideoStream = (
   pixelFormat: classifyPixelFormat(stream.pix_fmt),
   width: stream.width,
   height: stream.height,
+  displaySize: getDisplaySize(stream),
   hasPresentationTimestamps: demuxer !== "avi" || stream.has_b_frames === 0,
 });
 

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 
 import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
 import { createFfmpegMediaToolkit } from "@/adapters/common/media/createFfmpegMediaToolkit";
+import { getCaptionPainterModule } from "@/modules/caption-painter/captionPainterModule";
 import { getFfmpegRunnerModule } from "@/modules/ffmpeg-runner/ffmpegRunnerModule";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
@@ -17,6 +18,10 @@ export const createPhoneMediaToolkit = ({
   createFfmpegMediaToolkit({
     files,
     runner: createPhoneFfmpegRunner(files.resolveUri),
+    painter: {
+      measureText: (text, font) => getCaptionPainterModule().measureText(text, font),
+      writePng: (drawing, size, fileUrl) => getCaptionPainterModule().writePng(drawing, size, fileUrl),
+    },
     getPlaybackCapabilities: async () =>
       Platform.OS === "ios"
         ? IOS_CAPABILITIES

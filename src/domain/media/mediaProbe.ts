@@ -15,6 +15,8 @@ export type VideoTrackProbe = {
   pixelFormat: PixelFormat;
   width: number;
   height: number;
+  /** The size after rotation and the pixel aspect ratio are applied. */
+  displaySize: { width: number; height: number };
   /** False for reordered frames in AVI, which stores the decoding order only. */
   hasPresentationTimestamps: boolean;
 };

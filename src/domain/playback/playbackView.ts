@@ -88,7 +88,7 @@ const findRetainedLine = (
 };
 
 /** Drops blank cues, and signs before speech when there are too many. Returns `previous` if it is equal. */
-const selectDisplayedCues = (
+export const selectDisplayedCues = (
   cues: readonly Cue[],
   previous: readonly Cue[],
 ): readonly Cue[] => {

@@ -13,10 +13,25 @@ const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
 /** Mediabunny reports progress for every packet; each report is a message to the main thread. */
 const PROGRESS_STEP = 0.005;
 
+type ProgressCallback = (fraction: number) => void;
+
+export type TrackWriter = (onProgress: ProgressCallback) => Promise<void>;
+
 type FileConversionOptions = Omit<ConversionOptions, "output"> & {
   format: OutputFormat;
   outputUri: string;
-  onProgress(fraction: number): void;
+  onProgress: ProgressCallback;
+  /** Adds a track that the input lacks. Its writer then reports the progress. */
+  addTrack?(output: Output): TrackWriter;
+};
+
+const throttleProgress = (onProgress: ProgressCallback): ProgressCallback => {
+  let reportedFraction = 0;
+  return (fraction) => {
+    if (fraction < reportedFraction + PROGRESS_STEP) return;
+    reportedFraction = fraction;
+    onProgress(fraction);
+  };
 };
 
 /** A conversion copies each track's disposition, and an MP4 track that is not the default is disabled. */
@@ -32,6 +47,7 @@ export const executeConversion = async ({
   format,
   outputUri,
   onProgress,
+  addTrack,
   ...options
 }: FileConversionOptions): Promise<void> => {
   const file = await openOutputFile(outputUri);
@@ -47,6 +63,7 @@ export const executeConversion = async ({
       output: new Output({ format, target }),
       tracks: "all",
       showWarnings: false,
+      composable: addTrack !== undefined,
     });
     // Mediabunny drops a track that it cannot convert, and still succeeds.
     const lostTrack = conversion.discardedTracks.find(
@@ -59,13 +76,16 @@ export const executeConversion = async ({
 
     setFirstAudioTrackAsDefault(conversion.output);
 
-    let reportedFraction = 0;
-    conversion.onProgress = (fraction) => {
-      if (fraction < reportedFraction + PROGRESS_STEP) return;
-      reportedFraction = fraction;
-      onProgress(fraction);
-    };
-    await conversion.execute();
+    const reportProgress = throttleProgress(onProgress);
+    if (addTrack) {
+      const writeTrack = addTrack(conversion.output);
+      await conversion.output.start();
+      await Promise.all([conversion.execute(), writeTrack(reportProgress)]);
+      await conversion.output.finalize();
+    } else {
+      conversion.onProgress = reportProgress;
+      await conversion.execute();
+    }
   } finally {
     file.closeFile();
   }

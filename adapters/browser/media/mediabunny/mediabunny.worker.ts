@@ -7,6 +7,7 @@ import { canConvertFile, convertFile, extractAudioRange } from "./convertInput";
 import { decodeAudioChunks } from "./decodeAudioChunks";
 import type { MediaSource } from "./openInput";
 import { probeInput } from "./probeInput";
+import { renderClip } from "./renderClip";
 
 const mediabunnyWorkerApi = {
   canConvertFile,
@@ -14,6 +15,7 @@ const mediabunnyWorkerApi = {
   convertFile,
   extractAudioRange,
   probeInput,
+  renderClip,
 
   /** Returns a function that decodes the next chunk on each call, and returns null after the last. */
   openAudioReader(source: MediaSource, request: AudioSource) {

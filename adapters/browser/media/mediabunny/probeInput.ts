@@ -66,6 +66,8 @@ const describeVideoTrack = async (
   pixelFormat: parsePixelFormat((await track.getCodecParameterString()) ?? ""),
   width: await track.getCodedWidth(),
   height: await track.getCodedHeight(),
+  displaySize: {
+ width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
   hasPresentationTimestamps: true,
 });
 

@@ -1,0 +1,106 @@
+import clamp from "lodash/clamp";
+import {
+  CanvasSource,
+  type ConversionVideoOptions,
+  type InputVideoTrack,
+  Mp4OutputFormat,
+  type Output,
+  Quality,
+} from "mediabunny";
+
+import { CLIP_FRAME_RATE } from "@/src/domain/clips/clipFormat";
+import type { ClipPlan } from "@/src/domain/clips/clipPlan";
+import { KEYFRAME_INTERVAL_SECONDS } from "@/src/domain/media/encodingSettings";
+import type { ClipRequest } from "@/src/services/mediaToolkit";
+
+import { prepareAacEncoding } from "./aacEncoding";
+import { createFrameComposer } from "./createFrameComposer";
+import { executeConversion, type TrackWriter } from "./executeConversion";
+import {
+  getTimestampSeconds,
+  type MediaSource,
+  openAudioTrack,
+  openInput,
+} from "./openInput";
+
+const FRAME_RATE_SAMPLE_PACKET_COUNT = 50;
+
+type EncoderSettings = {
+  codec: "avc";
+  quality: Quality;
+  keyFrameInterval: number;
+};
+
+const getEncoderSettings = ({ videoBitrate }: ClipPlan): EncoderSettings => ({
+  codec: "avc",
+  quality: new Quality({ bitrate: videoBitrate }),
+  keyFrameInterval: KEYFRAME_INTERVAL_SECONDS,
+});
+
+const buildVideoOptions = async (
+  track: InputVideoTrack,
+  plan: ClipPlan,
+): Promise<ConversionVideoOptions> => {
+  const composeFrame = createFrameComposer(plan);
+  const { averagePacketRate } = await track.computePacketStats(
+    FRAME_RATE_SAMPLE_PACKET_COUNT,
+  );
+  const { minimum, maximum } = CLIP_FRAME_RATE;
+  const frameRate = clamp(averagePacketRate, minimum, maximum);
+  return {
+    ...getEncoderSettings(plan),
+    ...(frameRate !== averagePacketRate && { frameRate }),
+    allowTransformationMetadata: false,
+    process: (sample) => composeFrame(sample.timestamp, sample),
+    processedWidth: plan.frameSize.width,
+    processedHeight: plan.frameSize.height,
+  };
+};
+
+const addCardTrack = (output: Output, plan: ClipPlan): TrackWriter => {
+  const frameRate = CLIP_FRAME_RATE.minimum;
+  const durationSeconds = (plan.range.endMs - plan.range.startMs) / 1000;
+  const frameCount = Math.round(durationSeconds * frameRate);
+  const composeFrame = createFrameComposer(plan);
+  const source = new CanvasSource(composeFrame(0), getEncoderSettings(plan));
+  output.addVideoTrack(source, { frameRate });
+
+  return async (onProgress) => {
+    for (let index = 0; index < frameCount; index++) {
+      composeFrame(index / frameRate);
+      await source.add(index / frameRate, 1 / frameRate);
+      onProgress(index / frameCount);
+    }
+    source.close();
+  };
+};
+
+export const renderClip = async (
+  source: MediaSource,
+  { plan, outputUri }: ClipRequest,
+  onProgress: (fraction: number) => void,
+): Promise<void> => {
+  const input = openInput(source);
+  const audioTrack =
+    plan.audioTrackIndex === null
+      ? null
+      : await openAudioTrack(input, plan.audioTrackIndex);
+  await executeConversion({
+    input,
+    format: new Mp4OutputFormat({ fastStart: "in-memory" }),
+    outputUri,
+    onProgress,
+    trim: {
+      start: await getTimestampSeconds(input, plan.range.startMs),
+      end: await getTimestampSeconds(input, plan.range.endMs),
+    },
+    video: (track) =>
+      track.number === 1 ? buildVideoOptions(track, plan) : { discard: true },
+    audio: (track) =>
+      track === audioTrack ? prepareAacEncoding(track) : { discard: true },
+    // A clip is shared, so it omits the source's tags. A conversion with an added track copies none.
+    ...(plan.cardColor
+      ? { addTrack: (output) => addCardTrack(output, plan) }
+      : { tags: {} }),
+  });
+};
