@@ -8,6 +8,10 @@ export const clipSchema = z.object({
   startMs: millisecondsSchema,
   endMs: millisecondsSchema,
   fileUri: z.string().min(1),
+  /** A frame of the clip. */
+  thumbnailUri: z.string().min(1).optional(),
+  /** The beginning of the clip's text. */
+  excerpt: z.string().optional(),
   createdAt: timestampSchema,
 });
 

@@ -37,10 +37,8 @@ const buildVideoOptions = (
   }
   return [
     ...mapOptions,
-    ...formatOptions({ vf: VIDEO_FILTERS,
-      fps_mode: "vfr",
-}),
-...buildRateControlOptions(getVideoBitrate(videoTrack)),
+    ...formatOptions({ vf: VIDEO_FILTERS, fps_mode: "vfr" }),
+    ...buildRateControlOptions(getVideoBitrate(videoTrack)),
     ...encoderOptions,
   ];
 };

@@ -20,7 +20,10 @@ import { runFfmpeg, streamFfmpegOutput } from "./runFfmpeg";
 export const PRE_ROLL_MS = 500;
 
 /** Drops the first `skippedMs` exactly, and turns gaps into silence. */
-export const buildAudioTrimFilter = (skippedMs: number, sampleRate: number): string =>
+export const buildAudioTrimFilter = (
+  skippedMs: number,
+  sampleRate: number,
+): string =>
   [
     // rematrix_maxval keeps a downmix of float samples within full scale.
     `aresample=${sampleRate}:async=1:first_pts=0:rematrix_maxval=1`,
@@ -41,7 +44,10 @@ const buildAudioSourceArguments = async (
   );
   return [
     ...buildInputArguments(sourceUri, seekMs),
-    ...formatOptions({ map: `0:a:${audioTrackIndex}`, af: buildAudioTrimFilter(startMs - seekMs, sampleRate) }),
+    ...formatOptions({
+      map: `0:a:${audioTrackIndex}`,
+      af: buildAudioTrimFilter(startMs - seekMs, sampleRate),
+    }),
   ];
 };
 

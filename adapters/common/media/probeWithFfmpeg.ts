@@ -30,7 +30,9 @@ const streamSchema = z.object({
   width: z.number().default(0),
   height: z.number().default(0),
   sample_aspect_ratio: z.string().default(""),
-  side_data_list: z.array(z.object({ rotation: z.number().default(0) })).default([]),
+  side_data_list: z
+    .array(z.object({ rotation: z.number().default(0) }))
+    .default([]),
   has_b_frames: z.number().default(0),
   channels: z.number().default(0),
   disposition: z.object({ attached_pic: z.number(), default: z.number() }),

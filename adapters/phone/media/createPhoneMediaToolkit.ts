@@ -19,8 +19,10 @@ export const createPhoneMediaToolkit = ({
     files,
     runner: createPhoneFfmpegRunner(files.resolveUri),
     painter: {
-      measureText: (text, font) => getCaptionPainterModule().measureText(text, font),
-      writePng: (drawing, size, fileUrl) => getCaptionPainterModule().writePng(drawing, size, fileUrl),
+      measureText: (text, font) =>
+        getCaptionPainterModule().measureText(text, font),
+      writePng: (drawing, size, fileUrl) =>
+        getCaptionPainterModule().writePng(drawing, size, fileUrl),
     },
     getPlaybackCapabilities: async () =>
       Platform.OS === "ios"

@@ -1,6 +1,6 @@
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { MediaRange } from "@/src/domain/playback/cueRange";
-import type { SelectedTracks } from "@/src/domain/playback/loadedTrack";
+import type { LoadedTrack } from "@/src/domain/playback/loadedTrack";
 import {
   createPlaybackDriver,
   type PlaybackDriver,
@@ -22,7 +22,8 @@ import { SYSTEM_CLOCK } from "./systemClock";
 export type RangePreview = {
   /** Read it with `usePlaybackState`. It holds no cues. */
   store: PlaybackStore;
-  playRange(range: MediaRange): void;
+  /** The position is also reported at both ends of each of `segments`, which are relative to `range`. */
+  playRange(range: MediaRange, segments?: readonly MediaRange[]): void;
   /** Pauses on the frame at `positionMs`. */
   showFrame(positionMs: number): void;
   pause(): void;
@@ -30,14 +31,20 @@ export type RangePreview = {
   closeMedia(): void;
 };
 
-/** Auto pause on a track with this one cue stops playback at the end of `range`. */
-const createRangeTracks = ({ startMs, endMs }: MediaRange): SelectedTracks => {
+const createTrack = (
+  ranges: readonly MediaRange[],
+  offsetMs: number,
+): LoadedTrack => {
   const id = "range";
-  const cue = { id, trackId: id, index: 0, text: id, startMs, endMs };
-  return {
-    a: { id, language: UNDETERMINED_LANGUAGE, offsetMs: 0, cues: [cue] },
-    b: null,
-  };
+  const cues = ranges.map(({ startMs, endMs }, index) => ({
+    id,
+    trackId: id,
+    index,
+    text: id,
+    startMs,
+    endMs,
+  }));
+  return { id, language: UNDETERMINED_LANGUAGE, offsetMs, cues };
 };
 
 /** Loads the media on the first command. Failures are shown as toasts. */
@@ -110,7 +117,7 @@ export const createRangePreview = (
   return {
     store,
     closeMedia,
-    playRange: (range) =>
+    playRange: (range, segments = []) =>
       runWhenReady((driver) => {
         if (!store.getState().isSeekable)
           return showToast(
@@ -118,7 +125,11 @@ export const createRangePreview = (
             "This stream can only be played from its start",
           );
         driver.updateOptions({
-          tracks: createRangeTracks(range),
+          // Auto pause stops at the end of track A's one cue.
+          tracks: {
+            a: createTrack([range], 0),
+            b: createTrack(segments, range.startMs),
+          },
           autoPause: true,
         });
         driver.seekTo(range.startMs);

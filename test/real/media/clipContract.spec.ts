@@ -111,7 +111,11 @@ for (const implementation of IMPLEMENTATIONS) {
       ["an MP4", "film.mp4", FILM],
       ["an MKV with 5.1 AC-3", "film.mkv", `${FILM} -c:a ac3 -ac 6`],
       ["a WebM", "film.webm", `${buildRedPicture()} ${TONE} -c:v libvpx`],
-      ["1 fps video", "film.mp4", `${buildRedPicture(1)} ${TONE} ${H264_OPTIONS}`],
+      [
+        "1 fps video",
+        "film.mp4",
+        `${buildRedPicture(1)} ${TONE} ${H264_OPTIONS}`,
+      ],
       ["silent video", "film.mp4", `${FILM} -an`, ["h264"]],
       ["an MP3", "podcast.mp3", TONE],
     ]) {

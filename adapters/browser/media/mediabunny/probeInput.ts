@@ -67,7 +67,9 @@ const describeVideoTrack = async (
   width: await track.getCodedWidth(),
   height: await track.getCodedHeight(),
   displaySize: {
- width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
+    width: await track.getDisplayWidth(),
+    height: await track.getDisplayHeight(),
+  },
   hasPresentationTimestamps: true,
 });
 
