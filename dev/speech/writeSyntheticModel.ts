@@ -19,6 +19,8 @@ const TEXT_CONTEXT_LENGTH = 448;
 const HEAD_WIDTH = 64;
 const MEL_COUNT = 80;
 const FFT_BIN_COUNT = 201;
+/** Gives the scripted token a probability of almost 1. */
+const NEXT_TOKEN_LOGIT = 32;
 
 type Shapes = Record<string, number[]>;
 
@@ -90,8 +92,8 @@ const createTensor = (
       );
       break;
     case "decoder.ln.weight":
-      // Scales the logits until the next token has a probability of almost 1.
-      values.fill(4);
+      // Layer normalization scales a unit vector by about the square root of the width.
+      values.fill(NEXT_TOKEN_LOGIT / Math.sqrt(values.length));
       break;
   }
   return { name, shape, values };
