@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { startGeneration } from "@/src/actions/generate/startGeneration";
+import { useAction } from "@/src/hooks/useAction";
 import type { GenerationJob } from "@/src/data/generationJob";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { SPEECH_MODELS } from "@/src/data/speechModel";
@@ -10,7 +12,7 @@ import { useIsModelStored } from "@/src/hooks/generate/useIsModelStored";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 
-import GenerateButton from "./GenerateButton";
+import StartJobButton from "./StartJobButton";
 import ModelRow from "./ModelRow";
 import SpokenLanguageRow from "./SpokenLanguageRow";
 import AppText from "../ui/AppText";
@@ -22,7 +24,8 @@ import TitledGroup from "../ui/TitledGroup";
 type Props = { item: MediaItem; previousJob: GenerationJob | undefined };
 
 const GenerateForm = ({ item, previousJob }: Props): ReactNode => {
-  const prefs = usePlayerPrefs(item.id);
+  const startJob = useAction(startGeneration);
+const prefs = usePlayerPrefs(item.id);
   const [model, setModel] = useState(previousJob?.model ?? "fast");
   const [language, setLanguage] = useState(previousJob?.language ?? "auto");
   const [audioTrackIndex, setAudioTrackIndex] = useState(prefs.audioTrackIndex);
@@ -66,10 +69,7 @@ const GenerateForm = ({ item, previousJob }: Props): ReactNode => {
       {!isOnline && isStored === false && (
         <OfflineBanner message="You're offline. Connect once to download this model." />
       )}
-      <GenerateButton
-        request={{ mediaId: item.id, model, language, audioTrackIndex }}
-        isPrimary={!hasOutcomeAction}
-      />
+      <StartJobButton label="Generate" icon="graphic-eq" variant={hasOutcomeAction ? "secondary" : "primary"} model={model} onStart={() => startJob({ mediaId: item.id, model, language, audioTrackIndex })} />
       <AppText variant="secondary" color="textSecondary" style={styles.note}>
         Your audio never leaves this device.
       </AppText>

@@ -14,6 +14,7 @@ import { useAction } from "@/src/hooks/useAction";
 import { useRecord } from "@/src/hooks/useRecords";
 
 import OutcomeCard from "./OutcomeCard";
+import StartJobButton from "./StartJobButton";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 
@@ -28,7 +29,7 @@ const describeResult = (job: GenerationJob, track: SubtitleTrack): string =>
 
 const describeFailure = ({ error, checkpointMs }: GenerationJob): string =>
   checkpointMs > 0
-    ? `${error} The lines up to ${formatDuration(checkpointMs)} are saved.`
+    ? `${error}\nThe lines up to ${formatDuration(checkpointMs)} are saved.`
     : `${error}`;
 
 /** The result of a job that is done, failed or cancelled. */
@@ -63,7 +64,7 @@ const JobOutcome = ({ job, onWatch }: Props): ReactNode => {
         title="Generation failed"
         message={describeFailure(job)}
       >
-        <Button label="Resume" onPress={() => resumeJob(job.id)} />
+        <StartJobButton label="Resume" model={job.model} onStart={() => resumeJob(job.id)} />
         <Button
           label="Discard"
           variant="text"
