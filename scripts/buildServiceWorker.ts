@@ -34,17 +34,22 @@ const buildServiceWorker = async (siteDirectory: string): Promise<void> => {
     mode: "production",
     globDirectory: siteDirectory,
     globPatterns: ["**/*"],
-    globIgnores: ["**/*.{wasm,map}", "metadata.json"],
+    globIgnores: [
+      "**/*.{wasm,map}",
+      "metadata.json",
+      "tv/**",
+      "workers/fonts/**",
+    ],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     navigateFallback: hasApp ? "/index.html" : null,
     navigateFallbackAllowlist: [createAppRoutePattern()],
     clientsClaim: true,
     // A release waits for the old one's tabs to close, so that an app never meets newer workers.
     skipWaiting: !hasApp,
-    // The large engines are cached when they are first used.
+    // The large engines and the PDF fonts are cached when they are first used.
     runtimeCaching: [
       {
-        urlPattern: /\/workers\/.+\.wasm$/,
+        urlPattern: /\/workers\/(.+\.wasm$|fonts\/)/,
         handler: "NetworkFirst",
         options: { cacheName: "engines", networkTimeoutSeconds: 5 },
       },

@@ -65,9 +65,9 @@ test("a model download resumes after a reload", async ({ page }) => {
   });
   await downloadAndGenerate(page);
   await expect.poll(() => requestedRanges).toHaveLength(2);
-await page.reload();
-await pressButton(page, "Resume");
-await pressButton(page, "Download");
+  await page.reload();
+  await pressButton(page, "Resume");
+  await pressButton(page, "Download");
   await expect(
     getGeneratedLines(page).first().or(getHeading(page, "Subtitles added")),
   ).toBeVisible();

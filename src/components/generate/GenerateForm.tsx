@@ -2,19 +2,19 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { startGeneration } from "@/src/actions/generate/startGeneration";
-import { useAction } from "@/src/hooks/useAction";
 import type { GenerationJob } from "@/src/data/generationJob";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { SPEECH_MODELS } from "@/src/data/speechModel";
 import { isJobResumable } from "@/src/domain/speech/jobState";
 import { describeLanguage } from "@/src/domain/text/languages";
 import { useIsModelStored } from "@/src/hooks/generate/useIsModelStored";
+import { useAction } from "@/src/hooks/useAction";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 
-import StartJobButton from "./StartJobButton";
 import ModelRow from "./ModelRow";
 import SpokenLanguageRow from "./SpokenLanguageRow";
+import StartJobButton from "./StartJobButton";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import OfflineBanner from "../ui/OfflineBanner";
@@ -25,7 +25,7 @@ type Props = { item: MediaItem; previousJob: GenerationJob | undefined };
 
 const GenerateForm = ({ item, previousJob }: Props): ReactNode => {
   const startJob = useAction(startGeneration);
-const prefs = usePlayerPrefs(item.id);
+  const prefs = usePlayerPrefs(item.id);
   const [model, setModel] = useState(previousJob?.model ?? "fast");
   const [language, setLanguage] = useState(previousJob?.language ?? "auto");
   const [audioTrackIndex, setAudioTrackIndex] = useState(prefs.audioTrackIndex);
@@ -69,7 +69,15 @@ const prefs = usePlayerPrefs(item.id);
       {!isOnline && isStored === false && (
         <OfflineBanner message="You're offline. Connect once to download this model." />
       )}
-      <StartJobButton label="Generate" icon="graphic-eq" variant={hasOutcomeAction ? "secondary" : "primary"} model={model} onStart={() => startJob({ mediaId: item.id, model, language, audioTrackIndex })} />
+      <StartJobButton
+        label="Generate"
+        icon="graphic-eq"
+        variant={hasOutcomeAction ? "secondary" : "primary"}
+        model={model}
+        onStart={() =>
+          startJob({ mediaId: item.id, model, language, audioTrackIndex })
+        }
+      />
       <AppText variant="secondary" color="textSecondary" style={styles.note}>
         Your audio never leaves this device.
       </AppText>

@@ -64,7 +64,11 @@ const JobOutcome = ({ job, onWatch }: Props): ReactNode => {
         title="Generation failed"
         message={describeFailure(job)}
       >
-        <StartJobButton label="Resume" model={job.model} onStart={() => resumeJob(job.id)} />
+        <StartJobButton
+          label="Resume"
+          model={job.model}
+          onStart={() => resumeJob(job.id)}
+        />
         <Button
           label="Discard"
           variant="text"

@@ -8,13 +8,20 @@ import { useAction } from "@/src/hooks/useAction";
 import Button from "../ui/Button";
 import ConfirmSheet from "../ui/ConfirmSheet";
 
-type Props = Pick<ComponentProps<typeof Button>, "label" | "icon" | "variant"> & {
+type Props = Pick<
+  ComponentProps<typeof Button>,
+  "label" | "icon" | "variant"
+> & {
   model: SpeechModel;
   onStart: () => Promise<void>;
 };
 
 /** Calls `onStart`, after a size prompt when `model` has to be downloaded. */
-const StartJobButton = ({ model, onStart, ...buttonProps }: Props): ReactNode => {
+const StartJobButton = ({
+  model,
+  onStart,
+  ...buttonProps
+}: Props): ReactNode => {
   const fetchDownloadSize = useAction(fetchModelDownloadSize);
   const [isBusy, setIsBusy] = useState(false);
   const [downloadBytes, setDownloadBytes] = useState<number>();
