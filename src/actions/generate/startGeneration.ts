@@ -18,7 +18,7 @@ import { failJob, getJobKey } from "./jobRecords";
 /** Held by the one job that may run. Queued jobs wait for it. */
 const ENGINE_LOCK = "speech-engine";
 
-export type GenerationRequest = Pick<
+type GenerationRequest = Pick<
   GenerationJob,
   "mediaId" | "model" | "language" | "audioTrackIndex"
 >;

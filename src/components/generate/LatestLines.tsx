@@ -1,10 +1,12 @@
 import formatDuration from "format-duration";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { getTextDirection } from "@/src/domain/text/textDirection";
+import { TYPOGRAPHY } from "@/src/theme/typography";
+import { usePalette } from "@/src/theme/usePalette";
 import { useCues } from "@/src/hooks/useCues";
 
+import CueText from "../subtitles/CueText";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import TitledGroup from "../ui/TitledGroup";
@@ -15,7 +17,8 @@ type Props = { jobId: string };
 
 /** Lets the learner notice a wrong language or audio track early. */
 const LatestLines = ({ jobId }: Props): ReactNode => {
-  const cues = useCues(jobId) ?? [];
+  const palette = usePalette();
+const cues = useCues(jobId) ?? [];
   return (
     <TitledGroup title="Latest lines">
       <Card isPadded>
@@ -27,19 +30,12 @@ const LatestLines = ({ jobId }: Props): ReactNode => {
             <AppText variant="time" color="textSecondary">
               {formatDuration(cue.startMs)}
             </AppText>
-            <AppText style={styles[getTextDirection(cue.text)]}>
-              {cue.text}
-            </AppText>
+            <CueText cue={cue} textStyle={{ ...TYPOGRAPHY.body, color: palette.textPrimary }} />
           </View>
         ))}
       </Card>
     </TitledGroup>
   );
 };
-
-const styles = StyleSheet.create({
-  ltr: { writingDirection: "ltr", textAlign: "left" },
-  rtl: { writingDirection: "rtl", textAlign: "right" },
-});
 
 export default LatestLines;
