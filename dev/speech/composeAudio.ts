@@ -12,8 +12,8 @@ import which from "which";
 
 import { decodeRecording, type Recording } from "./fleursRecordings";
 
-export type Utterance = TimeRange & { transcript: string };
-export type ComposedAudio = { samples: Float32Array; utterances: Utterance[] };
+type Utterance = TimeRange & { transcript: string };
+type ComposedAudio = { samples: Float32Array; utterances: Utterance[] };
 
 /** Speech is sound within 26 dB of the loudest frame that lasts 60 ms, which excludes clicks. */
 const SPEECH_LEVEL_RATIO = 0.05;

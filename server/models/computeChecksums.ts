@@ -6,7 +6,7 @@ import type { ReadyModelFile } from "@/src/data/speechModel";
 /** The unit in which the app downloads, verifies and resumes. */
 const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
 
-export type Checksums = Omit<ReadyModelFile, "id" | "status" | "sizeBytes">;
+type Checksums = Omit<ReadyModelFile, "id" | "status" | "sizeBytes">;
 
 export const computeChecksums = async (
   filePath: string,

@@ -65,7 +65,6 @@ describe("30 recordings joined with tone, noise and silence", () => {
         ),
       ),
     );
-    console.log("MATCHED", matchedEdges.length, cues.length);
     expect(
       matchedEdges.length / (2 * utterances.length),
     ).toBeGreaterThanOrEqual(0.9);

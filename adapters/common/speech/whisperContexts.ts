@@ -29,7 +29,7 @@ const DECODING_OPTIONS = { maxContext: 0, tokenTimestamps: false };
 
 type NativeRange = { t0: number; t1: number };
 
-export type VadContext = {
+type VadContext = {
   detectSpeechData(
     pcm: ArrayBuffer,
     options: typeof VAD_OPTIONS,
@@ -37,7 +37,7 @@ export type VadContext = {
   release(): Promise<void>;
 };
 
-export type WhisperContext = {
+type WhisperContext = {
   transcribeData(
     pcm: ArrayBuffer,
     options: typeof DECODING_OPTIONS & {

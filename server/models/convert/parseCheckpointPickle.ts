@@ -15,7 +15,7 @@ const tensorLayoutSchema = z.object({
 
 export type TensorLayout = z.infer<typeof tensorLayoutSchema>;
 
-export type CheckpointIndex = {
+type CheckpointIndex = {
   dimensions: WhisperDimensions;
   tensorLayouts: Map<string, TensorLayout>;
 };

@@ -2,9 +2,9 @@ import formatDuration from "format-duration";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useCues } from "@/src/hooks/useCues";
 import { TYPOGRAPHY } from "@/src/theme/typography";
 import { usePalette } from "@/src/theme/usePalette";
-import { useCues } from "@/src/hooks/useCues";
 
 import CueText from "../subtitles/CueText";
 import AppText from "../ui/AppText";
@@ -18,7 +18,7 @@ type Props = { jobId: string };
 /** Lets the learner notice a wrong language or audio track early. */
 const LatestLines = ({ jobId }: Props): ReactNode => {
   const palette = usePalette();
-const cues = useCues(jobId) ?? [];
+  const cues = useCues(jobId) ?? [];
   return (
     <TitledGroup title="Latest lines">
       <Card isPadded>
@@ -30,7 +30,10 @@ const cues = useCues(jobId) ?? [];
             <AppText variant="time" color="textSecondary">
               {formatDuration(cue.startMs)}
             </AppText>
-            <CueText cue={cue} textStyle={{ ...TYPOGRAPHY.body, color: palette.textPrimary }} />
+            <CueText
+              cue={cue}
+              textStyle={{ ...TYPOGRAPHY.body, color: palette.textPrimary }}
+            />
           </View>
         ))}
       </Card>
