@@ -1,9 +1,46 @@
 import type { ReactNode } from "react";
 
-import ScreenLayout from "../ui/ScreenLayout";
+import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useCues } from "@/src/hooks/useCues";
+import { useRecord } from "@/src/hooks/useRecords";
 
-const EditorScreen = (): ReactNode => (
-  <ScreenLayout title="Editor">{null}</ScreenLayout>
+import TrackEditor from "./TrackEditor";
+import PremiumGuard from "../premium/PremiumGuard";
+import Button from "../ui/Button";
+import LoadingView from "../ui/LoadingView";
+import ScreenLayout from "../ui/ScreenLayout";
+import StatusView from "../ui/StatusView";
+
+type Props = ScreenProps<"Editor">;
+
+const renderInLayout = (content: ReactNode): ReactNode => (
+  <ScreenLayout title="Editor">{content}</ScreenLayout>
 );
+
+const EditorScreen = ({ navigation, route }: Props): ReactNode => {
+  const track = useRecord("tracks", route.params.trackId);
+  const item = useRecord("mediaItems", track?.mediaId ?? null);
+  const cues = useCues(track?.id ?? null);
+
+  if (!track || !item) {
+    return renderInLayout(
+      <StatusView
+        icon="subtitles-off"
+        title="These subtitles are no longer in your library"
+      >
+        <Button label="Go back" onPress={() => navigation.goBack()} />
+      </StatusView>,
+    );
+  }
+  return (
+    <PremiumGuard feature="editing" renderLocked={renderInLayout}>
+      {cues ? (
+        <TrackEditor item={item} track={track} cues={cues} />
+      ) : (
+        renderInLayout(<LoadingView label="Loading subtitles" />)
+      )}
+    </PremiumGuard>
+  );
+};
 
 export default EditorScreen;

@@ -1,0 +1,28 @@
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useAppNavigation } from "../useAppNavigation";
+
+type LeaveRequest = { confirmLeave(): void; cancelLeave(): void };
+
+/** Intercepts navigation away from the screen while `isGuarded`. Returns the intercepted request, if any. */
+export const useLeaveGuard = (isGuarded: boolean): LeaveRequest | null => {
+  const navigation = useAppNavigation();
+  const [action, setAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isGuarded, ({ data }) => {
+    Keyboard.dismiss();
+    setAction(data.action);
+  });
+
+  return (
+    action && {
+      confirmLeave: () => navigation.dispatch(action),
+      cancelLeave: () => setAction(null),
+    }
+  );
+};
