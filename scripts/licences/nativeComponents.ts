@@ -60,6 +60,18 @@ export const NATIVE_COMPONENTS = [
     sourceUrl: "https://github.com/square/okhttp",
   },
   {
+    name: "Noto fonts (browser build)",
+    licence: "OFL-1.1",
+    copyrightHolder: "The Noto Project Authors, Google LLC and Adobe",
+    sourceUrl: "https://github.com/notofonts",
+  },
+  {
+    name: "Amiri font (browser build)",
+    licence: "OFL-1.1",
+    copyrightHolder: "The Amiri Project Authors",
+    sourceUrl: "https://github.com/aliftype/amiri",
+  },
+  {
     name: "Material Icons",
     licence: "Apache-2.0",
     copyrightHolder: "Google LLC",

@@ -1,2 +1,13 @@
-/** Renders the study sheet as PDF. */
-export type PdfRenderer = object;
+import type { TaskOptions } from "@/src/domain/cancellation";
+import type { StudySheet } from "@/src/domain/export/studySheet";
+
+export type PdfRenderer = {
+  /**
+   * Prints the HTML of `sheet` on numbered A4 pages and returns the PDF file. Rejects with a
+   * UserFacingError when the renderer has no font for a character.
+   */
+  renderStudySheet(
+    sheet: StudySheet,
+    options?: Pick<TaskOptions, "signal">,
+  ): Promise<Uint8Array>;
+};

@@ -1,9 +1,49 @@
 import type { ReactNode } from "react";
 
-import ScreenLayout from "../ui/ScreenLayout";
+import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
+import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useRecord } from "@/src/hooks/useRecords";
 
-const ExportScreen = (): ReactNode => (
-  <ScreenLayout title="Export">{null}</ScreenLayout>
-);
+import ExportForm from "./ExportForm";
+import PremiumGuard from "../premium/PremiumGuard";
+import Button from "../ui/Button";
+import ScreenLayout from "../ui/ScreenLayout";
+import StatusView from "../ui/StatusView";
+
+type Props = ScreenProps<"Export">;
+
+const ExportScreen = ({ navigation, route }: Props): ReactNode => {
+  const { mediaId } = route.params;
+  const item = useRecord("mediaItems", mediaId);
+  const { tracks, tracksBySlot } = useMediaTracks(mediaId);
+
+  return (
+    <ScreenLayout title="Export">
+      <PremiumGuard feature="export">
+        {item && tracks.length > 0 ? (
+          <ExportForm
+            title={item.title}
+            tracks={tracks}
+            displayedTracks={[tracksBySlot.a, tracksBySlot.b].filter(
+              (track) => track !== undefined,
+            )}
+          />
+        ) : (
+          <StatusView
+            icon="subtitles-off"
+            title="No subtitles to export"
+            message={
+              item
+                ? "Load a subtitle file in the Player, or generate subtitles from the audio."
+                : "This item is no longer in your library."
+            }
+          >
+            <Button label="Go back" onPress={() => navigation.goBack()} />
+          </StatusView>
+        )}
+      </PremiumGuard>
+    </ScreenLayout>
+  );
+};
 
 export default ExportScreen;

@@ -10,7 +10,7 @@ import { useTrackTranslation } from "@/src/hooks/translate/useTrackTranslation";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useTask } from "@/src/hooks/useTask";
 
-import SourceTrackField from "./SourceTrackField";
+import TrackField from "../subtitles/TrackField";
 import TargetLanguageField from "./TargetLanguageField";
 import TranslationProgress from "./TranslationProgress";
 import AppText from "../ui/AppText";
@@ -59,7 +59,7 @@ const TranslateForm = ({ tracks, defaultTrack }: Props): ReactNode => {
         />
       )}
       {!hasFailed && !isOnline && <OfflineBanner message={OFFLINE_MESSAGE} />}
-      <SourceTrackField
+      <TrackField title="Translate from"
         tracks={tracks}
         selectedTrack={sourceTrack}
         onSelect={setSourceTrackId}

@@ -23,6 +23,9 @@ const writeRun = (
   return isItalic ? `<i>${markup}</i>` : markup;
 };
 
+export const writeRuns = (runs: readonly TextRun[], escapeText: EscapeText): string =>
+  runs.map((run) => writeRun(run, escapeText)).join("");
+
 /**
  * Writes `cue` with `<i>` and `<ruby>` tags. A blank line would terminate the cue in SRT and
  * WebVTT, so it is written as a zero-width space.
@@ -34,9 +37,7 @@ export const writeCueMarkup = (
   const markup =
     cue.italics || cue.rubies
       ? splitCueParagraphs(cue)
-          .map(({ runs }) =>
-            runs.map((run) => writeRun(run, escapeText)).join(""),
-          )
+.map(({ runs }) => writeRuns(runs, escapeText))
           .join("\n")
       : escapeText(cue.text);
   return markup.includes("\n")

@@ -4,31 +4,21 @@ import { applyOffset } from "./applyOffset";
 import { formatTimestamp } from "./formatTimestamp";
 import { writeCueMarkup } from "./writeCueMarkup";
 import { parseArrowTimingLine } from "../subtitles/formats/timedBlocks";
-import { parseSrtMarkup } from "../subtitles/markup";
-
-const MARKUP_CHARACTER = /[&<{]/;
-
-const escapeIfMarkup = (token: string, firstCharacterEntity: string): string =>
-  parseSrtMarkup(token).text === token
-    ? token
-    : firstCharacterEntity + token.slice(1);
 
 /**
- * SRT has no escaping rule and many players display entities verbatim. Only a token that would
- * otherwise be parsed as an entity or a tag is therefore escaped.
+ * SRT has no escaping rule, and many players display entities verbatim. Text that would be parsed
+ * as syntax is therefore interrupted by an empty element, which players remove.
  */
+const EMPTY_ELEMENT = "<b></b>";
+
+/** Matches the first character of a possible tag, entity or override block. */
+const SYNTAX_START = /<(?=\/?[a-z]|[^<]*>)|&(?=#?\w+;)|\{(?=\\|\/?[ibu]\})/gi;
+
 const escapeSrtText = (text: string): string =>
-  MARKUP_CHARACTER.test(text)
-    ? text
-        .replace(/&#?\w+;/g, (token) => escapeIfMarkup(token, "&amp;"))
-        .replace(/<[^<>]*>/g, (token) => escapeIfMarkup(token, "&lt;"))
-        // These tags could extend to the closing delimiter in a later text run.
-        .replace(/<(?=\/?(?:font|span|v|lang)\b)/gi, "&lt;")
-        .replace(/\{(?=\\|\/?[ibu]\})/gi, "&#123;")
-    : text;
+  text.replace(SYNTAX_START, (character) => character + EMPTY_ELEMENT);
 
 const escapeTimingLine = (line: string): string =>
-  parseArrowTimingLine(line.trim()) ? line.replace(":", "&#58;") : line;
+  parseArrowTimingLine(line.trim()) ? EMPTY_ELEMENT + line : line;
 
 const writeSrtText = ({ text, italics }: CueContent): string => {
   const markup = writeCueMarkup({ text, italics }, escapeSrtText);

@@ -9,49 +9,64 @@ import ListRow from "../ui/ListRow";
 import RadioRow from "../ui/RadioRow";
 import TitledGroup from "../ui/TitledGroup";
 
-const TITLE = "Translate from";
+const NO_TRACK = { title: "None" };
 
 type Props = {
+  title: string;
   tracks: SubtitleTrack[];
-  selectedTrack: SubtitleTrack;
+  selectedTrack: SubtitleTrack | undefined;
   onSelect: (trackId: string) => void;
+  /** Adds the option "None". */
+  onClear?: () => void;
 };
 
-const SourceTrackField = ({
+/** A form row that opens a sheet to choose one of `tracks`. */
+const TrackField = ({
+  title,
   tracks,
   selectedTrack,
   onSelect,
+  onClear,
 }: Props): ReactNode => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
   const selectTrack = (trackId: string): void => {
     onSelect(trackId);
     setIsSheetOpen(false);
   };
-
+  const clearTrack = (): void => {
+    onClear?.();
+    setIsSheetOpen(false);
+  };
   return (
-    <TitledGroup title={TITLE}>
-      <Card role="group" aria-label={TITLE}>
+    <TitledGroup title={title}>
+      <Card role="group" aria-label={title}>
         <ListRow
-          {...describeTrack(selectedTrack)}
+          {...(selectedTrack ? describeTrack(selectedTrack) : NO_TRACK)}
           icon="expand-more"
           onPress={() => setIsSheetOpen(true)}
         />
       </Card>
       {isSheetOpen && (
-        <BottomSheet title={TITLE} onClose={() => setIsSheetOpen(false)}>
+        <BottomSheet title={title} onClose={() => setIsSheetOpen(false)}>
           {tracks.map((track) => (
             <RadioRow
               key={track.id}
               {...describeTrack(track)}
-              isSelected={track.id === selectedTrack.id}
+              isSelected={track.id === selectedTrack?.id}
               onPress={() => selectTrack(track.id)}
             />
           ))}
+          {onClear && (
+            <RadioRow
+              {...NO_TRACK}
+              isSelected={!selectedTrack}
+              onPress={clearTrack}
+            />
+          )}
         </BottomSheet>
       )}
     </TitledGroup>
   );
 };
 
-export default SourceTrackField;
+export default TrackField;

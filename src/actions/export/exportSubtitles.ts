@@ -1,0 +1,125 @@
+import sumBy from "lodash/sumBy";
+
+import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+import type { SubtitleTrack } from "@/src/data/subtitleTrack";
+import { throwIfCancelled } from "@/src/domain/cancellation";
+import { UserFacingError } from "@/src/domain/errors";
+import { createSafeFileName } from "@/src/domain/export/createSafeFileName";
+import {
+  canHoldTwoTracks,
+  EXPORT_MIME_TYPES,
+  type ExportFormat,
+} from "@/src/domain/export/exportFormats";
+import {
+  buildStudySheet,
+  type StudySheet,
+} from "@/src/domain/export/studySheet";
+import { writeSrt } from "@/src/domain/export/writeSrt";
+import { writeTxt } from "@/src/domain/export/writeTxt";
+import { writeVtt } from "@/src/domain/export/writeVtt";
+import { createAppUri } from "@/src/domain/files/appUri";
+import type { LoadedTrack } from "@/src/domain/playback/loadedTrack";
+
+import type { AppContext } from "../appContext";
+import { runTask } from "../runTask";
+
+export const EXPORT_TASK_KEY = "export";
+
+/** A PDF is laid out in memory as one document. */
+const MAX_PDF_ROW_COUNT = 20_000;
+const MAX_PDF_TEXT_LENGTH = 2_500_000;
+
+type ExportRequest = {
+  title: string;
+  format: ExportFormat;
+  track: SubtitleTrack;
+  /** Ignored for a format that holds one track. */
+  secondTrack?: SubtitleTrack;
+};
+
+const loadTracks = async (
+  { database }: AppContext,
+  { format, track, secondTrack }: ExportRequest,
+): Promise<LoadedTrack[]> => {
+  const records =
+    secondTrack && canHoldTwoTracks(format) ? [track, secondTrack] : [track];
+  const tracks = await Promise.all(
+    records.map(async (record) => ({
+      ...record,
+      cues: await database.loadCues(record.id),
+    })),
+  );
+  const hasContent = tracks.some(({ cues, offsetMs }) =>
+    cues.some((cue) => cue.text !== "" && cue.endMs + offsetMs > 0),
+  );
+  if (!hasContent) throw new UserFacingError("There are no lines to export");
+  return tracks;
+};
+
+const assertPrintableSize = ({ rows }: StudySheet): void => {
+  const textLength = sumBy(rows, (row) =>
+    sumBy(row.cells.flat(), (cue) => cue.text.length),
+  );
+  if (rows.length > MAX_PDF_ROW_COUNT || textLength > MAX_PDF_TEXT_LENGTH) {
+    throw new UserFacingError(
+      "These subtitles are too long for a PDF. Export them as TXT instead.",
+    );
+  }
+};
+
+const createFileBytes = async (
+  { services }: AppContext,
+  { title, format }: ExportRequest,
+  tracks: LoadedTrack[],
+  signal: AbortSignal,
+): Promise<Uint8Array> => {
+  const encoder = new TextEncoder();
+  const { cues, offsetMs } = tracks[0];
+  if (format === "srt") return encoder.encode(writeSrt(cues, offsetMs));
+  if (format === "vtt") return encoder.encode(writeVtt(cues, offsetMs));
+
+  const sheet = buildStudySheet(title, tracks);
+  if (format === "txt") return encoder.encode(writeTxt(sheet));
+  assertPrintableSize(sheet);
+  return services.pdfRenderer.renderStudySheet(sheet, { signal });
+};
+
+/** `Film.es.srt` is the form in which players, Cuewren included, match a subtitle file to its media. */
+const getFileName = (
+  { title, format }: ExportRequest,
+  tracks: LoadedTrack[],
+): string => {
+  const languages = tracks
+    .map((track) => track.language)
+    .filter((language) => language !== UNDETERMINED_LANGUAGE);
+  return createSafeFileName(title, [...languages, format].join("."));
+};
+
+/** Writes the requested file and opens the share sheet for it. */
+export const exportSubtitles = (
+  context: AppContext,
+  request: ExportRequest,
+): Promise<void> => {
+  const { files, sharing, system } = context.services;
+  const { format } = request;
+  const label = `Preparing the ${format.toUpperCase()} file`;
+  return runTask(context, { key: EXPORT_TASK_KEY, label }, async (task) => {
+    const tracks = await loadTracks(context, request);
+    const bytes = await createFileBytes(context, request, tracks, task.signal);
+    const uri = createAppUri("temporary", `${system.createId()}.${format}`);
+    try {
+      await files.writeFile(uri, bytes);
+      throwIfCancelled(task.signal);
+      await sharing.shareFile({
+        uri,
+        fileName: getFileName(request, tracks),
+        mimeType: EXPORT_MIME_TYPES[format],
+      });
+    } finally {
+      await files.deleteFile(uri);
+    }
+  });
+};
+
+export const cancelExport = ({ tasks }: AppContext): void =>
+  tasks.getState()[EXPORT_TASK_KEY]?.cancelTask();
