@@ -20,7 +20,8 @@ const getPackageDirectory = (family: FontFamily): string =>
       amiri: require.resolve("@fontsource/amiri"),
       "noto-emoji": require.resolve("@fontsource-variable/noto-emoji"),
       "noto-sans": require.resolve("@fontsource-variable/noto-sans"),
-      "noto-sans-hebrew": require.resolve("@fontsource-variable/noto-sans-hebrew"),
+      "noto-sans-hebrew":
+        require.resolve("@fontsource-variable/noto-sans-hebrew"),
       "noto-sans-jp": require.resolve("@fontsource-variable/noto-sans-jp"),
       "noto-sans-kr": require.resolve("@fontsource-variable/noto-sans-kr"),
       "noto-sans-sc": require.resolve("@fontsource-variable/noto-sans-sc"),
@@ -67,7 +68,9 @@ const copyPdfAssets: AssetBuilder = async (publicDirectory) => {
     path.join(publicDirectory, "workers", "takumi-pdf.wasm"),
   );
   const fontDirectory = path.join(publicDirectory, PDF_FONT_DIRECTORY);
-  const manifest = (await Promise.all(PDF_FONT_FAMILIES.map(listSubsets))).flat();
+  const manifest = (
+    await Promise.all(PDF_FONT_FAMILIES.map(listSubsets))
+  ).flat();
   await Promise.all(
     manifest.map(({ family, fileName }) =>
       cp(

@@ -72,10 +72,10 @@ test("a script without a font gets a message instead of a PDF", async ({
   await expect(page.getByText("Can't print “ሰ” in a PDF")).toBeVisible();
 });
 
-  test("a free learner who follows a link to Export sees the lock", async ({
-    page,
-  }) => {
-    await page.goto("/watch/media-1/export");
+test("a free learner who follows a link to Export sees the lock", async ({
+  page,
+}) => {
+  await page.goto("/watch/media-1/export");
 
-    await expect(page.getByText("This is part of Premium")).toBeVisible();
-  });
+  await expect(page.getByText("This is part of Premium")).toBeVisible();
+});

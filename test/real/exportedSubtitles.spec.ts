@@ -21,7 +21,7 @@ const EXPECTED_ASS_EVENTS = [
   "0:00:03.00,0:00:04.50,Default,,0,0,0,,a < b --> R&D",
   "0:00:05.00,0:00:06.00,Default,,0,0,0,,Ich {\\i1}bin\\Nnicht{\\i0} hier",
   "0:00:07.00,0:00:08.00,Default,,0,0,0,,1989",
-"0:00:09.00,0:00:10.00,Default,,0,0,0,,<John> <i> &amp;\\N00:00:01,000 --> 00:00:02,000",
+  "0:00:09.00,0:00:10.00,Default,,0,0,0,,<John> <i> &amp;\\N00:00:01,000 --> 00:00:02,000",
   "1:00:02.00,1:00:03.00,Default,,0,0,0,,مرحبا नमस्ते 漢字",
 ];
 
@@ -51,7 +51,10 @@ test("Chromium's WebVTT parser reads the times, text and ruby of generated cues"
   const cues = fc
     .sample(cuesArbitrary, { seed: 7, numRuns: 300 })
     .flat()
-    .sort((first, second) => first.startMs - second.startMs || second.endMs - first.endMs);
+    .sort(
+      (first, second) =>
+        first.startMs - second.startMs || second.endMs - first.endMs,
+    );
 
   const parsedCues = await page.evaluate(async (vttText) => {
     const element = document.createElement("track");

@@ -64,23 +64,33 @@ const listWords = (sheet: StudySheet) =>
 /** pdftotext reverses an Arabic letter and its vowel mark. */
 const ARABIC_VOWEL_MARK = /[\u064B-\u065F]/;
 
-for (const fileNames of [
-  ["elephants-dream.ar.vtt", "elephants-dream.ru.vtt"],
-  ["deadline.hi.vtt", "deadline.en.vtt"],
-  ["morevna-ep03.ko.srt", "morevna-ep03.pl.srt"],
-]) {
-  test(`the words of ${fileNames.join(" and ")} copy out intact`, async ({
+/** pdftotext infers a space from the wide kerning gap inside each of `kernedWords`. */
+const SPACED_SCRIPT_CASES = [
+  {
+    fileNames: ["elephants-dream.ar.vtt", "elephants-dream.ru.vtt"],
+    kernedWords: ["والطريقة", "رؤية"],
+  },
+  { fileNames: ["deadline.hi.vtt", "deadline.en.vtt"], kernedWords: ["क्रूर"] },
+  {
+    fileNames: ["morevna-ep03.ko.srt", "morevna-ep03.pl.srt"],
+    kernedWords: [],
+  },
+];
+
+for (const { fileNames, kernedWords } of SPACED_SCRIPT_CASES) {
+  test(`the words of ${fileNames.join(" and ")} copy out in logical order`, async ({
     page,
   }) => {
     const sheet = buildSampleSheet(...fileNames);
+    const listMissingWords = (text: string) =>
+      listWords(sheet).filter(
+        (word) => !ARABIC_VOWEL_MARK.test(word) && !text.includes(word),
+      );
 
     const text = extractText(await renderInBrowser(page, sheet));
 
-    expect(
-      listWords(sheet).filter(
-        (word) => !ARABIC_VOWEL_MARK.test(word) && !text.includes(word),
-      ),
-    ).toEqual([]);
+    expect(listMissingWords(text)).toEqual(kernedWords);
+    expect(listMissingWords(text.replaceAll(" ", ""))).toEqual([]);
   });
 }
 
@@ -117,7 +127,9 @@ test("Hebrew, Greek, symbols, ruby readings and markup characters copy out as te
 
   const text = extractText(await renderInBrowser(page, sheet));
 
-  expect(text.split("\n")).toEqual(expect.arrayContaining([...lines, "かんじ"]));
+  expect(text.split("\n")).toEqual(
+    expect.arrayContaining([...lines, "かんじ"]),
+  );
 });
 
 test("a Japanese sheet downloads no font of another script", async ({
@@ -131,7 +143,9 @@ test("a Japanese sheet downloads no font of another script", async ({
   await renderInBrowser(page, buildOneLineSheet("漢字を読む"));
 
   expect(fileNames.join()).toContain("noto-sans-jp");
-  expect(fileNames.filter((name) => !/noto-sans-(jp|latin)/.test(name))).toEqual([]);
+  expect(
+    fileNames.filter((name) => !/noto-sans-(jp|latin)/.test(name)),
+  ).toEqual([]);
 });
 
 for (const [platform, renderSheet] of Object.entries({

@@ -15,6 +15,10 @@ export const runEditorCommands = (rows, ...commands) =>
 
 export const typeText = (text) => ({ type: "typeText", text });
 
-export const typeStart = (input) => ({ type: "typeTime", field: "startMs", input });
+export const typeStart = (input) => ({
+  type: "typeTime",
+  field: "startMs",
+  input,
+});
 
 export const typeEnd = (input) => ({ type: "typeTime", field: "endMs", input });

@@ -20,7 +20,9 @@ const toUserFacingError = (error: Error): Error => {
 };
 
 /** A page cannot save its print output as a file, so a WebAssembly renderer prints the HTML. */
-export const createBrowserPdfRenderer = (_dependencies?: unknown): PdfRenderer => ({
+export const createBrowserPdfRenderer = (
+  _dependencies?: unknown,
+): PdfRenderer => ({
   async renderStudySheet(sheet, options) {
     const worker = startWorker<PdfWorkerApi>("pdf", options?.signal);
     try {

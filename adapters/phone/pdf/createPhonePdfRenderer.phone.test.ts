@@ -12,21 +12,29 @@ import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 import { createPhonePdfRenderer } from "./createPhonePdfRenderer";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
-jest.mock("expo-file-system", () => jest.requireActual("@/test/support/expoFileSystemMock"));
+jest.mock("expo-file-system", () =>
+  jest.requireActual("@/test/support/expoFileSystemMock"),
+);
 
-const SHEET = buildStudySheet("</title><img>", [buildLoadedTrack([[0, 1000, "<img>"]])]);
+const SHEET = buildStudySheet("</title><img>", [
+  buildLoadedTrack([[0, 1000, "<img>"]]),
+]);
 const printMock = jest.mocked(printToFileAsync);
 
 let printedPath;
 
-const renderSheet = (options) => createPhonePdfRenderer().renderStudySheet(SHEET, options);
+const renderSheet = (options) =>
+  createPhonePdfRenderer().renderStudySheet(SHEET, options);
 
 beforeEach(async () => {
   const document = await PDFDocument.create();
   document.addPage();
   printedPath = path.join(createTemporaryDirectory(), "printed.pdf");
   fs.writeFileSync(printedPath, await document.save());
-  printMock.mockResolvedValue({ uri: `file://${printedPath}`, numberOfPages: 1 });
+  printMock.mockResolvedValue({
+    uri: `file://${printedPath}`,
+    numberOfPages: 1,
+  });
 });
 
 test("returns the printed document", async () => {
@@ -44,7 +52,9 @@ test("deletes the file that expo-print wrote to the cache", async () => {
 test("uses an @page margin only on Android, which ignores the margins option", async () => {
   await renderSheet();
 
-  expect(printMock.mock.lastCall[0].html.includes("@page")).toBe(Platform.OS === "android");
+  expect(printMock.mock.lastCall[0].html.includes("@page")).toBe(
+    Platform.OS === "android",
+  );
 });
 
 test("escapes markup in the title and in cues", async () => {

@@ -1,5 +1,13 @@
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
-import { runEditorCommands, typeEnd, typeText } from "@/test/support/editorStates";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
+import {
+  runEditorCommands,
+  typeEnd,
+  typeText,
+} from "@/test/support/editorStates";
 import { buildCues } from "@/test/support/records";
 
 import { saveDraft } from "./saveDraft";
@@ -9,7 +17,8 @@ const ROWS = [[1000, 3000, "Hallo"]];
 let context;
 let track;
 
-const saveAfter = (command) => saveDraft(context, track, runEditorCommands(ROWS, command).draft);
+const saveAfter = (command) =>
+  saveDraft(context, track, runEditorCommands(ROWS, command).draft);
 
 beforeEach(async () => {
   context = await createTestContext();
@@ -21,7 +30,9 @@ test("the revision survives a restart", async () => {
   const revision = await saveAfter(typeText("Guten Tag"));
 
   const { database } = await createTestContext(context.services);
-  expect(await database.loadCues(revision.id)).toMatchObject(buildCues([[1000, 3000, "Guten Tag"]]));
+  expect(await database.loadCues(revision.id)).toMatchObject(
+    buildCues([[1000, 3000, "Guten Tag"]]),
+  );
 });
 
 test.each([

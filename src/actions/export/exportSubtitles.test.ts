@@ -1,5 +1,9 @@
 import { CancellationError } from "@/src/domain/cancellation";
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 
 import { cancelExport, exportSubtitles } from "./exportSubtitles";
 
@@ -32,7 +36,10 @@ test("SRT holds only the first track, with its offset", async () => {
   await exportRows("srt", [[0, 1000, "はい"]], { offsetMs: 2000 });
 
   expect(sharedFiles).toEqual([
-    { fileName: "千尋 Ep 1.ja.srt", text: "1\n00:00:02,000 --> 00:00:03,000\nはい\n\n" },
+    {
+      fileName: "千尋 Ep 1.ja.srt",
+      text: "1\n00:00:02,000 --> 00:00:03,000\nはい\n\n",
+    },
   ]);
 });
 
@@ -49,13 +56,16 @@ test("the temporary file is deleted after sharing", async () => {
 });
 
 test("a track that its offset moves before the start is refused", async () => {
-  await expect(exportRows("srt", [[0, 1000]], { offsetMs: -2000 })).rejects.toThrow(
-    "There are no lines to export",
-  );
+  await expect(
+    exportRows("srt", [[0, 1000]], { offsetMs: -2000 }),
+  ).rejects.toThrow("There are no lines to export");
 });
 
 test("a PDF of more than 20,000 rows is refused", async () => {
-  const rows = Array.from({ length: 20_001 }, (_, index) => [index * 1000, index * 1000 + 900]);
+  const rows = Array.from({ length: 20_001 }, (_, index) => [
+    index * 1000,
+    index * 1000 + 900,
+  ]);
 
   await expect(exportRows("pdf", rows)).rejects.toThrow("too long for a PDF");
 });
@@ -66,6 +76,8 @@ test("a cancelled export shares nothing", async () => {
     return new Uint8Array();
   });
 
-  await expect(exportRows("pdf", [[0, 1000]])).rejects.toThrow(CancellationError);
+  await expect(exportRows("pdf", [[0, 1000]])).rejects.toThrow(
+    CancellationError,
+  );
   expect(sharedFiles).toEqual([]);
 });

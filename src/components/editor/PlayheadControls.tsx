@@ -35,20 +35,23 @@ const PlayheadControls = ({ playhead, startMs, endMs }: Props): ReactNode => {
 
   return (
     <View style={styles.controls}>
-<View style={styles.row}>
-        <AppText testID="playhead-time" variant="label" style={styles.time}>{formatTimeInput(timeMs)}</AppText>
-<View style={styles.slider}>
-      <AccessibleSlider
-        label="Playhead"
-        value={clamp(timeMs, minimum, maximum)}
-        valueText={formatTimeInput(timeMs)}
-        range={{ minimum, maximum, step: SLIDER_STEP_MS }}
-        keyboardStep={NUDGE_MS}
-        disabled={disabled}
-        onDrag={playhead.seekTo}
-        onChange={playhead.seekTo}
-      />
-</View></View>
+      <View style={styles.row}>
+        <AppText testID="playhead-time" variant="label" style={styles.time}>
+          {formatTimeInput(timeMs)}
+        </AppText>
+        <View style={styles.slider}>
+          <AccessibleSlider
+            label="Playhead"
+            value={clamp(timeMs, minimum, maximum)}
+            valueText={formatTimeInput(timeMs)}
+            range={{ minimum, maximum, step: SLIDER_STEP_MS }}
+            keyboardStep={NUDGE_MS}
+            disabled={disabled}
+            onDrag={playhead.seekTo}
+            onChange={playhead.seekTo}
+          />
+        </View>
+      </View>
       <View style={styles.row}>
         <IconButton
           icon="replay-5"
@@ -88,7 +91,11 @@ const PlayheadControls = ({ playhead, startMs, endMs }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+  },
   slider: { flex: 1 },
   time: { paddingHorizontal: SPACING.md, fontVariant: ["tabular-nums"] },
 });

@@ -63,23 +63,27 @@ const ExportForm = ({ title, tracks, displayedTracks }: Props): ReactNode => {
   return (
     <>
       <ScrollContent>
-<View style={styles.fields}><View style={styles.field}>
-        <TrackField
-          title="Track"
-          tracks={tracks}
-          selectedTrack={track}
-          onSelect={selectTrack}
-        />
-</View>
-        {otherTracks.length > 0 && (<View style={styles.field}>
-          <TrackField
-            title="Second track, for TXT and PDF"
-            tracks={otherTracks}
-            selectedTrack={secondTrack}
-            onSelect={setSecondTrackId}
-            onClear={() => setSecondTrackId(undefined)}
-          /></View>
-        )}</View>
+        <View style={styles.fields}>
+          <View style={styles.field}>
+            <TrackField
+              title="Track"
+              tracks={tracks}
+              selectedTrack={track}
+              onSelect={selectTrack}
+            />
+          </View>
+          {otherTracks.length > 0 && (
+            <View style={styles.field}>
+              <TrackField
+                title="Second track, for TXT and PDF"
+                tracks={otherTracks}
+                selectedTrack={secondTrack}
+                onSelect={setSecondTrackId}
+                onClear={() => setSecondTrackId(undefined)}
+              />
+            </View>
+          )}
+        </View>
         <TitledGroup title="Share as">
           <View style={styles.tiles}>{EXPORT_FORMATS.map(renderTile)}</View>
         </TitledGroup>
@@ -100,7 +104,12 @@ const ExportForm = ({ title, tracks, displayedTracks }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.lg },
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    rowGap: SPACING.lg,
+  },
   field: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
 });

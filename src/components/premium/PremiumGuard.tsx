@@ -21,7 +21,11 @@ type Props = {
  * Wraps the content of a premium screen, which a free learner can reach by link. Content that was
  * unlocked stays mounted when the entitlement lapses, so that unsaved work is not lost.
  */
-const PremiumGuard = ({ feature, renderLocked, children }: Props): ReactNode => {
+const PremiumGuard = ({
+  feature,
+  renderLocked,
+  children,
+}: Props): ReactNode => {
   const navigation = useAppNavigation();
   const { isLocked } = usePremiumGate(feature);
   const [wasUnlocked, setWasUnlocked] = useState(!isLocked);

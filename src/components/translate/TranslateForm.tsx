@@ -10,9 +10,9 @@ import { useTrackTranslation } from "@/src/hooks/translate/useTrackTranslation";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useTask } from "@/src/hooks/useTask";
 
-import TrackField from "../subtitles/TrackField";
 import TargetLanguageField from "./TargetLanguageField";
 import TranslationProgress from "./TranslationProgress";
+import TrackField from "../subtitles/TrackField";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -59,7 +59,8 @@ const TranslateForm = ({ tracks, defaultTrack }: Props): ReactNode => {
         />
       )}
       {!hasFailed && !isOnline && <OfflineBanner message={OFFLINE_MESSAGE} />}
-      <TrackField title="Translate from"
+      <TrackField
+        title="Translate from"
         tracks={tracks}
         selectedTrack={sourceTrack}
         onSelect={setSourceTrackId}

@@ -1,6 +1,11 @@
 import fc from "fast-check";
 
-import { runEditorCommands, typeEnd, typeStart, typeText } from "@/test/support/editorStates";
+import {
+  runEditorCommands,
+  typeEnd,
+  typeStart,
+  typeText,
+} from "@/test/support/editorStates";
 import { buildCues, buildLoadedTrack } from "@/test/support/records";
 
 import { createDraft } from "./draft";
@@ -17,10 +22,19 @@ const REDO = { type: "redo" };
 const DELETE = { type: "delete" };
 const MERGE = { type: "mergeWithNext" };
 
-const splitAt = (cursorIndex, playheadMs = null) => ({ type: "split", cursorIndex, playheadMs });
+const splitAt = (cursorIndex, playheadMs = null) => ({
+  type: "split",
+  cursorIndex,
+  playheadMs,
+});
 const addAt = (playheadMs) => ({ type: "add", playheadMs });
 
-const buildStyledRow = (startMs, endMs, markup) => [startMs, endMs, "", parseVttMarkup(markup)];
+const buildStyledRow = (startMs, endMs, markup) => [
+  startMs,
+  endMs,
+  "",
+  parseVttMarkup(markup),
+];
 
 const getSavedCues = (rows, ...commands) =>
   getRevisionCues(runEditorCommands(rows, ...commands).draft.cues);
@@ -49,13 +63,19 @@ test.each([
 describe("split", () => {
   test("divides the time in proportion to the text", () => {
     expect(getSavedCues([[0, 1000, "ab cdefghi"]], splitAt(2))).toEqual(
-      buildCues([[0, 200, "ab"], [200, 1000, "cdefghi"]]),
+      buildCues([
+        [0, 200, "ab"],
+        [200, 1000, "cdefghi"],
+      ]),
     );
   });
 
   test("divides the time at a playhead inside the cue", () => {
     expect(getSavedCues([FIRST_ROW], splitAt(3, 2600))).toEqual(
-      buildCues([[1000, 2600, "one"], [2600, 3000, "two"]]),
+      buildCues([
+        [1000, 2600, "one"],
+        [2600, 3000, "two"],
+      ]),
     );
   });
 
@@ -70,24 +90,32 @@ describe("split", () => {
   });
 
   test("keeps italics on both halves", () => {
-    expect(getSavedCues([buildStyledRow(0, 1000, "a<i>bc</i>d")], splitAt(2))).toEqual(
-      buildCues([buildStyledRow(0, 500, "a<i>b</i>"), buildStyledRow(500, 1000, "<i>c</i>d")]),
+    expect(
+      getSavedCues([buildStyledRow(0, 1000, "a<i>bc</i>d")], splitAt(2)),
+    ).toEqual(
+      buildCues([
+        buildStyledRow(0, 500, "a<i>b</i>"),
+        buildStyledRow(500, 1000, "<i>c</i>d"),
+      ]),
     );
   });
 
   test("does not divide a ruby base", () => {
     const ruby = "<ruby>漢字<rt>かんじ</rt></ruby>";
-    expect(getSavedCues([buildStyledRow(0, 1000, `${ruby}です`)], splitAt(1))).toEqual(
-      buildCues([buildStyledRow(0, 500, ruby), [500, 1000, "です"]]),
-    );
+    expect(
+      getSavedCues([buildStyledRow(0, 1000, `${ruby}です`)], splitAt(1)),
+    ).toEqual(buildCues([buildStyledRow(0, 500, ruby), [500, 1000, "です"]]));
   });
 });
 
 describe("merge", () => {
   test("spans both cues and keeps their italics", () => {
-    expect(getSavedCues([FIRST_ROW, buildStyledRow(4000, 6000, "<i>three</i>")], MERGE)).toEqual(
-      buildCues([buildStyledRow(1000, 6000, "one two\n<i>three</i>")]),
-    );
+    expect(
+      getSavedCues(
+        [FIRST_ROW, buildStyledRow(4000, 6000, "<i>three</i>")],
+        MERGE,
+      ),
+    ).toEqual(buildCues([buildStyledRow(1000, 6000, "one two\n<i>three</i>")]));
   });
 
   test("does nothing on the last cue", () => {
@@ -109,17 +137,17 @@ describe("add", () => {
   });
 
   test("works after every cue was deleted", () => {
-    expect(getSavedCues(ROWS, DELETE, DELETE, addAt(null), typeText("new"))).toEqual(
-      buildCues([[0, 2000, "new"]]),
-    );
+    expect(
+      getSavedCues(ROWS, DELETE, DELETE, addAt(null), typeText("new")),
+    ).toEqual(buildCues([[0, 2000, "new"]]));
   });
 });
 
 describe("history", () => {
   test("consecutive keystrokes in a field are one step", () => {
-    expect(getSavedCues(ROWS, typeEnd("2"), typeText("a"), typeText("ab"), UNDO)).toEqual(
-      buildCues([[1000, 2000, "one two"], SECOND_ROW]),
-    );
+    expect(
+      getSavedCues(ROWS, typeEnd("2"), typeText("a"), typeText("ab"), UNDO),
+    ).toEqual(buildCues([[1000, 2000, "one two"], SECOND_ROW]));
   });
 
   test("undo selects the cue that it restores", () => {
@@ -129,27 +157,33 @@ describe("history", () => {
   });
 
   test("redo repeats an undone edit", () => {
-    expect(getSavedCues(ROWS, DELETE, UNDO, REDO)).toEqual(buildCues([SECOND_ROW]));
+    expect(getSavedCues(ROWS, DELETE, UNDO, REDO)).toEqual(
+      buildCues([SECOND_ROW]),
+    );
   });
 
   test("a new edit clears the redo steps", () => {
-    expect(runEditorCommands(ROWS, DELETE, UNDO, typeText("a")).redoSteps).toEqual([]);
+    expect(
+      runEditorCommands(ROWS, DELETE, UNDO, typeText("a")).redoSteps,
+    ).toEqual([]);
   });
 
   test("undoing any sequence of commands leaves no changes", () => {
     fc.assert(
       fc.property(commandsArbitrary, (commands) => {
         const undos = commands.map(() => UNDO);
-        expect(hasChanges(runEditorCommands(ROWS, ...commands, ...undos))).toBe(false);
+        expect(hasChanges(runEditorCommands(ROWS, ...commands, ...undos))).toBe(
+          false,
+        );
       }),
     );
   });
 });
 
 test("an edited sign stays a sign", () => {
-  expect(getSavedCues([[0, 1000, "EXIT", { isSign: true }]], typeText("OUT"))).toEqual(
-    buildCues([[0, 1000, "OUT", { isSign: true }]]),
-  );
+  expect(
+    getSavedCues([[0, 1000, "EXIT", { isSign: true }]], typeText("OUT")),
+  ).toEqual(buildCues([[0, 1000, "OUT", { isSign: true }]]));
 });
 
 test("any draft without errors is saved in time order without overlaps", () => {
@@ -157,8 +191,13 @@ test("any draft without errors is saved in time order without overlaps", () => {
     fc.property(commandsArbitrary, (commands) => {
       const { draft } = runEditorCommands(ROWS, ...commands);
       fc.pre(listErrorIndexes(draft.issues).length === 0);
-      const timesMs = getRevisionCues(draft.cues).flatMap((cue) => [cue.startMs, cue.endMs]);
-      expect(timesMs).toEqual(timesMs.toSorted((first, second) => first - second));
+      const timesMs = getRevisionCues(draft.cues).flatMap((cue) => [
+        cue.startMs,
+        cue.endMs,
+      ]);
+      expect(timesMs).toEqual(
+        timesMs.toSorted((first, second) => first - second),
+      );
     }),
     { numRuns: 1000 },
   );

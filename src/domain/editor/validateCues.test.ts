@@ -1,4 +1,8 @@
-import { runEditorCommands, typeEnd, typeStart } from "@/test/support/editorStates";
+import {
+  runEditorCommands,
+  typeEnd,
+  typeStart,
+} from "@/test/support/editorStates";
 
 import { listErrorIndexes } from "./validateCues";
 
@@ -15,7 +19,10 @@ const OVERLAPPING_ROWS = [
 
 const listErrors = (rows, ...commands) => {
   const { issues } = runEditorCommands(rows, ...commands).draft;
-  return listErrorIndexes(issues).map((index) => [index, issues.get(index).message]);
+  return listErrorIndexes(issues).map((index) => [
+    index,
+    issues.get(index).message,
+  ]);
 };
 
 test.each([
@@ -40,7 +47,12 @@ test("finds an overlap with a cue that is not adjacent in the list", () => {
 
 test("clears an overlap when the other cue makes room", () => {
   expect(
-    listErrors(ROWS, typeEnd("5"), { type: "select", index: 1 }, typeStart("5")),
+    listErrors(
+      ROWS,
+      typeEnd("5"),
+      { type: "select", index: 1 },
+      typeStart("5"),
+    ),
   ).toEqual([]);
 });
 
@@ -51,18 +63,23 @@ test("marks both cues of an overlap from the file with a warning", () => {
   ]);
 });
 
-test.each([typeEnd("5.5"), { type: "split", cursorIndex: 2, playheadMs: 4500 }])(
-  "an overlap from the file is no error after %j",
-  (command) => {
-    expect(listErrors(OVERLAPPING_ROWS, command)).toEqual([]);
-  },
-);
+test.each([
+  typeEnd("5.5"),
+  { type: "split", cursorIndex: 2, playheadMs: 4500 },
+])("an overlap from the file is no error after %j", (command) => {
+  expect(listErrors(OVERLAPPING_ROWS, command)).toEqual([]);
+});
 
 test("rejects a new overlap of a cue that already had another", () => {
-  expect(listErrors(OVERLAPPING_ROWS, typeEnd("8"))).toEqual([[0, "Overlaps line 3"]]);
+  expect(listErrors(OVERLAPPING_ROWS, typeEnd("8"))).toEqual([
+    [0, "Overlaps line 3"],
+  ]);
 });
 
 test("rejects an overlap between the halves of a split", () => {
   const split = { type: "split", cursorIndex: 2, playheadMs: 2000 };
-  expect(listErrors(ROWS, split, typeEnd("2.5"))).toEqual([[0, "Overlaps line 2"], [1, "Overlaps line 1"]]);
+  expect(listErrors(ROWS, split, typeEnd("2.5"))).toEqual([
+    [0, "Overlaps line 2"],
+    [1, "Overlaps line 1"],
+  ]);
 });

@@ -23,8 +23,10 @@ const writeRun = (
   return isItalic ? `<i>${markup}</i>` : markup;
 };
 
-export const writeRuns = (runs: readonly TextRun[], escapeText: EscapeText): string =>
-  runs.map((run) => writeRun(run, escapeText)).join("");
+export const writeRuns = (
+  runs: readonly TextRun[],
+  escapeText: EscapeText,
+): string => runs.map((run) => writeRun(run, escapeText)).join("");
 
 /**
  * Writes `cue` with `<i>` and `<ruby>` tags. A blank line would terminate the cue in SRT and
@@ -37,7 +39,7 @@ export const writeCueMarkup = (
   const markup =
     cue.italics || cue.rubies
       ? splitCueParagraphs(cue)
-.map(({ runs }) => writeRuns(runs, escapeText))
+          .map(({ runs }) => writeRuns(runs, escapeText))
           .join("\n")
       : escapeText(cue.text);
   return markup.includes("\n")

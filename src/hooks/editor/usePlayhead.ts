@@ -29,7 +29,10 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
     isReady,
     getTimeMs: () =>
       isReady
-        ? Math.max(0, Math.round(preview.getPositionMs() - offsetMs))
+        ? Math.max(
+            0,
+            Math.round(preview.store.getState().positionMs - offsetMs),
+          )
         : null,
     seekTo: (timeMs) => preview.showFrame(toMediaTime(timeMs)),
     playRange: ({ startMs, endMs }) =>
@@ -39,7 +42,7 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
       }),
     playToEnd: () =>
       preview.playRange({
-        startMs: preview.getPositionMs(),
+        startMs: preview.store.getState().positionMs,
         endMs: preview.store.getState().durationMs,
       }),
   };
