@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
+import RemoteView from "../cast/remote/RemoteView";
+import { useCastSession } from "@/src/hooks/cast/useCastSession";
 import PlayerView from "./PlayerView";
 import MediaFileGate from "../library/MediaFileGate";
 import Button from "../ui/Button";
@@ -14,7 +16,7 @@ const PlayerScreen = ({
   navigation,
 }: ScreenProps<"Player">): ReactNode => {
   const item = useRecord("mediaItems", route.params.mediaId);
-
+  const castSession = useCastSession();
   if (!item) {
     return (
       <ScreenLayout title="Player">
@@ -31,6 +33,7 @@ const PlayerScreen = ({
     );
   }
 
+  if (castSession?.mediaId === item.id) return <RemoteView session={castSession} title={item.title} />;
   // The fields are passed separately because `item` changes whenever its position is saved.
   return (
     <MediaFileGate key={item.id} item={item}>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import type { CastSession } from "@/src/storage/castStore";
@@ -13,6 +14,9 @@ import TvLimitsButton from "./TvLimitsButton";
 import SeekBar from "../../player/controls/SeekBar";
 import StudySwitches from "../../player/controls/StudySwitches";
 import RepeatSheet from "../../player/sheets/RepeatSheet";
+import AppIcon from "../../ui/AppIcon";
+
+const MIN_HEIGHT_FOR_ARTWORK = 600;
 
 type Props = {
   session: CastSession;
@@ -29,6 +33,9 @@ const RemotePanel = ({
 }: Props): ReactNode => {
   const { mediaId, limitations } = session;
   const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
+  const { height } = useWindowDimensions();
+  // In portrait, the list's search results need the space above the keyboard.
+  const isCollapsed = useKeyboardState((state) => state.isVisible) && !isLandscape;
   return (
     <ThemeProvider value="dark">
       <SafeAreaView
@@ -40,7 +47,8 @@ const RemotePanel = ({
           contentContainerStyle={styles.content}
         >
           <RemoteHeader session={session} title={title} />
-          <View style={styles.controls}>
+          <View style={[styles.controls, isCollapsed && styles.hidden]}>
+{isLandscape && height >= MIN_HEIGHT_FOR_ARTWORK && (<View style={styles.artwork}><AppIcon name="connected-tv" size={160} color="brand" /></View>)}
             <View style={styles.seekRow}>
               <SeekBar session={session} isCompact={false} />
             </View>
@@ -79,6 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: SPACING.sm,
   },
+  hidden: { display: "none" },
+  artwork: { alignItems: "center", marginBottom: SPACING.xxl },
   seekRow: { flexDirection: "row", paddingRight: SPACING.sm },
 });
 
