@@ -36,12 +36,11 @@ export const runReceiver = async (
     link.control.sendMessage(encodeMessage(message));
   const readBytes = createRangeReader(link.file, sendMessage);
 
-  const loadMedia = ({ loadId, title, startMs, source }: LoadMessage): void => {
+  const loadMedia = ({ loadId, source, ...media }: LoadMessage): void => {
     if (!presentation) return;
     playback?.close();
     playback = startPlayback({
-      title,
-      startMs,
+      ...media,
       presentation,
       loaders: listMediaLoaders(source, readBytes, fileWorker),
       onStatus: (status) => sendMessage({ type: "status", loadId, status }),

@@ -56,6 +56,7 @@ const loadMessageSchema = z.object({
   /** Reports repeat it, so that late ones about replaced media can be ignored. */
   loadId: countSchema,
   title: z.string(),
+  hasVideo: z.boolean(),
   startMs: millisecondsSchema,
   source: z.union([
     z.object({ url: z.string().check(z.regex(/^https?:\/\//i)) }),

@@ -14,6 +14,7 @@ const INFO_DURATION_MS = 3500;
 
 type PlaybackRequest = {
   title: string;
+  hasVideo: boolean;
   startMs: number;
   presentation: CastPresentation;
   /** Each is used when the one before it has failed to load. */
@@ -33,7 +34,7 @@ export type TvPlayback = {
 /** Plays one media item full screen. */
 export const startPlayback = (request: PlaybackRequest): TvPlayback => {
   const { loaders, startMs, onStop } = request;
-  const store = createTvStore(request.title, request.presentation);
+  const store = createTvStore(request);
 
   const openPlayer = (loaderIndex: number): TvPlayer =>
     openTvPlayer({

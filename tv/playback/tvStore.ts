@@ -11,6 +11,8 @@ import type { MediaInfo } from "@/src/services/player";
 
 export type TvState = {
   title: string;
+  /** Whether the phone found a picture in the media. */
+  hasVideo: boolean;
   presentation: CastPresentation;
   view: PlaybackView;
   /** Null until the media is ready. */
@@ -28,11 +30,10 @@ export type TvState = {
 export type TvStore = StoreApi<TvState>;
 
 export const createTvStore = (
-  title: string,
-  presentation: CastPresentation,
-): TvStore =>
+{ title, hasVideo, presentation }: Pick<TvState, "title" | "hasVideo" | "presentation">): TvStore =>
   createStore<TvState>(() => ({
     title,
+    hasVideo,
     presentation,
     view: INITIAL_PLAYBACK_VIEW,
     mediaInfo: null,

@@ -15,6 +15,12 @@ import type { TvState, TvStore } from "../playback/tvStore";
 const isAudioOnly = ({ mediaInfo }: TvState): boolean =>
   mediaInfo?.aspectRatio === null;
 
+/** A browser that lacks the video codec plays the sound and reports no error. */
+const getNotice = (state: TvState): string =>
+  state.hasVideo && isAudioOnly(state) && !state.notice
+    ? "This TV can't show this video's picture"
+    : state.notice;
+
 /** Applies the listen-first modes. */
 const getDisplayedTrack = (
   { view, presentation, revealedCue }: TvState,
@@ -52,7 +58,7 @@ export const showPlayerScreen = (store: TvStore): (() => void) => {
     if (!isEqual(frame, renderedFrame)) renderSubtitles(frame);
     renderedFrame = frame;
     renderInfoBar(state);
-    setText("notice", state.notice);
+    setText("notice", getNotice(state));
     getElement("picture").classList.toggle("backdrop", isAudioOnly(state));
     getElement("buffering").hidden = !!state.mediaInfo && !state.isBuffering;
     getElement("autoplay-prompt").hidden = !state.isAutoplayBlocked;

@@ -104,7 +104,7 @@ export const createReceiverConnection = (
     disconnect,
     setPresentation,
     sendCommand: sendMessage,
-    async loadMedia({ uri, title, startMs, presentation }, options) {
+    async loadMedia({ uri, title, hasVideo, startMs, presentation }, options) {
       const file = isRemoteUri(uri) ? null : await files.openReader(uri);
       if (isClosed) {
         file?.close();
@@ -114,7 +114,7 @@ export const createReceiverConnection = (
       setPresentation(presentation);
       loadId += 1;
       const source = file ? { sizeBytes: file.sizeBytes } : { url: uri };
-      sendMessage({ type: "load", loadId, title, startMs, source });
+      sendMessage({ type: "load", loadId, title, hasVideo, startMs, source });
       await waitForFirstStatus({ deviceName, addListener }, options?.signal);
       return { limitations: {}, canBurnSubtitles: false };
     },
