@@ -1,7 +1,13 @@
 import { castToTv, expectPaused, pauseTv, test } from "./support/cast";
 import { getButton, pressButton } from "./support/controls";
 import { expect } from "./support/fixtures";
-import { buildNumberedRows, getMediaPositionMs, getSheet, getSubtitleRow, openFilm } from "./support/player";
+import {
+  buildNumberedRows,
+  getMediaPositionMs,
+  getSheet,
+  getSubtitleRow,
+  openFilm,
+} from "./support/player";
 import { getPaywallHeading, subscribeToPremium } from "./support/premium";
 
 const TRACKS = {
@@ -20,16 +26,24 @@ test.describe("a premium learner on Cuewren for TV", () => {
     await expect.poll(() => getMediaPositionMs(tv)).toBe(2000);
   });
 
-  test("auto repeat plays a line three times, then continues", async ({ page, tv }) => {
+  test("auto repeat plays a line three times, then continues", async ({
+    page,
+    tv,
+  }) => {
     await page.getByRole("switch", { name: "Auto repeat" }).click();
     await expect(tv.getByText("Auto repeat ×2")).toBeVisible();
-    const observation = await tv.locator("video").evaluateHandle((video: HTMLVideoElement) => ({
-      playCount: new Promise((resolve) => {
-        let count = 0;
-        video.addEventListener("play", () => count++);
-        video.addEventListener("timeupdate", () => video.currentTime > 3 && resolve(count));
-      }),
-    }));
+    const observation = await tv
+      .locator("video")
+      .evaluateHandle((video: HTMLVideoElement) => ({
+        playCount: new Promise((resolve) => {
+          let count = 0;
+          video.addEventListener("play", () => count++);
+          video.addEventListener(
+            "timeupdate",
+            () => video.currentTime > 3 && resolve(count),
+          );
+        }),
+      }));
     await pressButton(page, "Play");
     expect(await observation.evaluate(({ playCount }) => playCount)).toBe(3);
   });
@@ -44,11 +58,17 @@ test.describe("a premium learner on Cuewren for TV", () => {
     await expect(tv.getByTestId("subtitle-b")).toHaveText("Line 3");
   });
 
-  test("line steps work from the phone and from the TV's remote", async ({ page, tv }) => {
+  test("line steps work from the phone and from the TV's remote", async ({
+    page,
+    tv,
+  }) => {
     await pressButton(page, "Next line");
     await expect(tv.getByTestId("subtitle-a")).toHaveText("Zeile 4");
     await tv.keyboard.press("ArrowRight");
-    await expect(page.getByRole("slider", { name: "Seek" })).toHaveAttribute("aria-valuenow", "4000");
+    await expect(page.getByRole("slider", { name: "Seek" })).toHaveAttribute(
+      "aria-valuenow",
+      "4000",
+    );
   });
 
   test("the speed reaches the TV", async ({ page, tv }) => {
@@ -76,9 +96,13 @@ test.describe("a TV with limitations", () => {
     await expect(getButton(page, "Disconnect")).toBeVisible();
   });
 
-  test("its unsupported controls are disabled with a reason", async ({ page }) => {
+  test("its unsupported controls are disabled with a reason", async ({
+    page,
+  }) => {
     await expect(getButton(page, "Speed")).toBeDisabled();
-    await expect(page.getByRole("switch", { name: "Auto pause" })).toBeDisabled();
+    await expect(
+      page.getByRole("switch", { name: "Auto pause" }),
+    ).toBeDisabled();
     await pressButton(page, "Missing subtitles or controls?");
     await expect(page.getByText("This TV plays at one speed.")).toBeVisible();
   });

@@ -25,7 +25,10 @@ const DURATION_SECONDS = 1800;
 const SEEK_TARGET_SECONDS = 1500;
 
 const generateLongMedia = (extension: string, encoding: string) => {
-  const loopPath = generateMedia(`${encoding} -t 8`, test.info().outputPath(`loop.${extension}`));
+  const loopPath = generateMedia(
+    `${encoding} -t 8`,
+    test.info().outputPath(`loop.${extension}`),
+  );
   return generateMedia(
     `-stream_loop -1 -i ${loopPath} -c copy -t ${DURATION_SECONDS}`,
     test.info().outputPath(`Long.${extension}`),
@@ -44,23 +47,39 @@ const countSentBytes = (phone: Page) =>
   });
 
 const seekAndPlay = async (tv: Page, targetSeconds: number) => {
-  await tv.locator("video").evaluate((video: HTMLVideoElement, seconds) => (video.currentTime = seconds), targetSeconds);
-  await expect.poll(() => getMediaPositionMs(tv)).toBeGreaterThan(targetSeconds * 1000 + 300);
+  await tv
+    .locator("video")
+    .evaluate(
+      (video: HTMLVideoElement, seconds) => (video.currentTime = seconds),
+      targetSeconds,
+    );
+  await expect
+    .poll(() => getMediaPositionMs(tv))
+    .toBeGreaterThan(targetSeconds * 1000 + 300);
 };
 
-for (const [tvServiceWorkers, expectedSource] of [["allow", /\/tv\/file\//], ["block", /^blob:/]] as const) {
+for (const [tvServiceWorkers, expectedSource] of [
+  ["allow", /\/tv\/file\//],
+  ["block", /^blob:/],
+] as const) {
   test.describe(`service workers: ${tvServiceWorkers}`, () => {
     test.use({ tvServiceWorkers });
 
     for (const [extension, encoding] of Object.entries(ENCODINGS)) {
-      test(`seeks in a long ${extension} file after a partial transfer`, async ({ page, tv }) => {
+      test(`seeks in a long ${extension} file after a partial transfer`, async ({
+        page,
+        tv,
+      }) => {
         const mediaPath = generateLongMedia(extension, encoding);
         await page.goto("/");
         await importFiles(page, [mediaPath]);
         await openItem(page, "Long");
         const counter = await countSentBytes(page);
         await castToTv(page, tv);
-        await expect(tv.locator("video")).toHaveAttribute("src", expectedSource);
+        await expect(tv.locator("video")).toHaveAttribute(
+          "src",
+          expectedSource,
+        );
 
         await seekAndPlay(tv, SEEK_TARGET_SECONDS);
         const { byteCount } = await counter.jsonValue();

@@ -29,8 +29,11 @@ export type TvState = {
 /** The state of one media item on the TV. */
 export type TvStore = StoreApi<TvState>;
 
-export const createTvStore = (
-{ title, hasVideo, presentation }: Pick<TvState, "title" | "hasVideo" | "presentation">): TvStore =>
+export const createTvStore = ({
+  title,
+  hasVideo,
+  presentation,
+}: Pick<TvState, "title" | "hasVideo" | "presentation">): TvStore =>
   createStore<TvState>(() => ({
     title,
     hasVideo,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { useCastSession } from "@/src/hooks/cast/useCastSession";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
-import RemoteView from "../cast/remote/RemoteView";
-import { useCastSession } from "@/src/hooks/cast/useCastSession";
 import PlayerView from "./PlayerView";
+import RemoteView from "../cast/remote/RemoteView";
 import MediaFileGate from "../library/MediaFileGate";
 import Button from "../ui/Button";
 import ScreenLayout from "../ui/ScreenLayout";
@@ -33,7 +33,8 @@ const PlayerScreen = ({
     );
   }
 
-  if (castSession?.mediaId === item.id) return <RemoteView session={castSession} title={item.title} />;
+  if (castSession?.mediaId === item.id)
+    return <RemoteView session={castSession} title={item.title} />;
   // The fields are passed separately because `item` changes whenever its position is saved.
   return (
     <MediaFileGate key={item.id} item={item}>

@@ -1,5 +1,10 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -35,7 +40,8 @@ const RemotePanel = ({
   const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
   const { height } = useWindowDimensions();
   // In portrait, the list's search results need the space above the keyboard.
-  const isCollapsed = useKeyboardState((state) => state.isVisible) && !isLandscape;
+  const isCollapsed =
+    useKeyboardState((state) => state.isVisible) && !isLandscape;
   return (
     <ThemeProvider value="dark">
       <SafeAreaView
@@ -48,7 +54,11 @@ const RemotePanel = ({
         >
           <RemoteHeader session={session} title={title} />
           <View style={[styles.controls, isCollapsed && styles.hidden]}>
-{isLandscape && height >= MIN_HEIGHT_FOR_ARTWORK && (<View style={styles.artwork}><AppIcon name="connected-tv" size={160} color="brand" /></View>)}
+            {isLandscape && height >= MIN_HEIGHT_FOR_ARTWORK && (
+              <View style={styles.artwork}>
+                <AppIcon name="connected-tv" size={160} color="brand" />
+              </View>
+            )}
             <View style={styles.seekRow}>
               <SeekBar session={session} isCompact={false} />
             </View>
