@@ -1,5 +1,10 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { TextDecoder } from "node:util";
+
+// Seeing Node's Buffer, @exodus/bytes expects Node's TextDecoder instead of Expo's UTF-8-only one.
+Object.assign(globalThis, { TextDecoder });
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );

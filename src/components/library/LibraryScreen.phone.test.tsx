@@ -9,10 +9,6 @@ import LibraryScreen from "./LibraryScreen";
 import SheetHost from "../ui/SheetHost";
 
 jest.mock("../ui/AppIcon", () => () => null);
-// Under Jest, Node's global Buffer makes this package mistake Expo's TextDecoder for a complete one.
-jest.mock("@exodus/bytes/encoding.js", () => ({
-  TextDecoder: globalThis.TextDecoder,
-}));
 
 test("denied storage permission leads to the system settings", async () => {
   const filePicker = {

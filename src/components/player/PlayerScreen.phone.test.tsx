@@ -21,8 +21,6 @@ import SheetHost from "../ui/SheetHost";
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: () => null }));
 jest.mock("expo-video", () => ({ VideoView: () => null }));
-// With Node's Buffer present, @exodus/bytes takes Expo's TextDecoder for a native one and throws on import.
-jest.mock("@/src/actions/subtitles/readSubtitleFile", () => ({}));
 jest.mock("expo-network", () => ({ useNetworkState: () => ({}) }));
 
 configure({ asyncUtilTimeout: 20_000 });
