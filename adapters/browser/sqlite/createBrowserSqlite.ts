@@ -1,0 +1,21 @@
+import type { Sqlite } from "@/src/services/sqlite";
+
+import type { SqliteWorkerApi } from "./sqlite.worker";
+import { startWorker } from "../media/startWorker";
+import { WorkerLoadError } from "../media/workerErrors";
+
+export const createBrowserSqlite = (): Sqlite => ({
+  async buildDatabase(script) {
+    const worker = startWorker<SqliteWorkerApi>("sqlite");
+    try {
+      await worker
+        .callWorker((api) => api.loadEngine())
+        .catch((cause: unknown) => {
+          throw new WorkerLoadError({ cause });
+        });
+      return await worker.callWorker((api) => api.buildDatabase(script));
+    } finally {
+      worker.terminateWorker();
+    }
+  },
+});
