@@ -11,7 +11,9 @@ import { createBrowserMediaToolkit } from "./media/createBrowserMediaToolkit";
 import { createBrowserPdfRenderer } from "./pdf/createBrowserPdfRenderer";
 import { createBrowserDisplay } from "./player/createBrowserDisplay";
 import { createBrowserPlayer } from "./player/createBrowserPlayer";
+import { createBrowserSoundPlayer } from "./player/createBrowserSoundPlayer";
 import { createBrowserTranscriber } from "./speech/createBrowserTranscriber";
+import { createBrowserSqlite } from "./sqlite/createBrowserSqlite";
 import { createSpeechModels } from "../common/speech/createSpeechModels";
 
 export const createBrowserServices = (backendUrl: string): Services => {
@@ -30,9 +32,11 @@ export const createBrowserServices = (backendUrl: string): Services => {
     filePicker: createBrowserFilePicker(),
     instanceCoordinator: createTabCoordinator(),
     media,
-    pdfRenderer: createBrowserPdfRenderer(dependencies),
+    pdfRenderer: createBrowserPdfRenderer(),
     sharing: createBrowserSharing(),
+    soundPlayer: createBrowserSoundPlayer(),
     speechModels,
+    sqlite: createBrowserSqlite(),
     transcriber: createBrowserTranscriber({
       ...dependencies,
       media,

@@ -11,7 +11,9 @@ import { createPhoneMediaToolkit } from "./media/createPhoneMediaToolkit";
 import { createPhonePdfRenderer } from "./pdf/createPhonePdfRenderer";
 import { createPhoneDisplay } from "./player/createPhoneDisplay";
 import { createPhonePlayer } from "./player/createPhonePlayer";
+import { createPhoneSoundPlayer } from "./player/createPhoneSoundPlayer";
 import { createPhoneTranscriber } from "./speech/createPhoneTranscriber";
+import { createPhoneSqlite } from "./sqlite/createPhoneSqlite";
 import { createSpeechModels } from "../common/speech/createSpeechModels";
 
 export const createPhoneServices = (backendUrl: string): Services => {
@@ -30,9 +32,11 @@ export const createPhoneServices = (backendUrl: string): Services => {
     filePicker: createPhoneFilePicker(),
     instanceCoordinator: createSingleInstanceCoordinator(),
     media,
-    pdfRenderer: createPhonePdfRenderer(dependencies),
+    pdfRenderer: createPhonePdfRenderer(),
     sharing: createPhoneSharing(),
+    soundPlayer: createPhoneSoundPlayer(),
     speechModels,
+    sqlite: createPhoneSqlite(),
     transcriber: createPhoneTranscriber({
       ...dependencies,
       media,

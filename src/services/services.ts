@@ -10,7 +10,9 @@ import type { MediaToolkit } from "./mediaToolkit";
 import type { PdfRenderer } from "./pdfRenderer";
 import type { Player } from "./player";
 import type { Sharing } from "./sharing";
+import type { SoundPlayer } from "./soundPlayer";
 import type { SpeechModels } from "./speechModels";
+import type { Sqlite } from "./sqlite";
 import type { System } from "./system";
 import type { Transcriber } from "./transcriber";
 
@@ -28,7 +30,9 @@ export type Services = {
   media: MediaToolkit;
   pdfRenderer: PdfRenderer;
   sharing: Sharing;
+  soundPlayer: SoundPlayer;
   speechModels: SpeechModels;
+  sqlite: Sqlite;
   system: System;
   transcriber: Transcriber;
 };
