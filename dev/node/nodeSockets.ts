@@ -1,0 +1,10 @@
+import { createSocket } from "node:dgram";
+import { connect, createServer } from "node:net";
+
+import type { Sockets } from "@/adapters/common/dlna/sockets";
+
+export const NODE_SOCKETS: Sockets = {
+  connectTcp: (endpoint) => connect(endpoint),
+  createTcpServer: (onConnection) => createServer(onConnection),
+  createUdpSocket: () => createSocket("udp4"),
+};
