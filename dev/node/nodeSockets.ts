@@ -1,7 +1,6 @@
+import type { Sockets } from "@/adapters/common/dlna/sockets";
 import { createSocket } from "node:dgram";
 import { connect, createServer } from "node:net";
-
-import type { Sockets } from "@/adapters/common/dlna/sockets";
 
 export const NODE_SOCKETS: Sockets = {
   connectTcp: (endpoint) => connect(endpoint),

@@ -19,15 +19,19 @@ const planBurnIn = async (
 ): Promise<ClipPlan> => {
   const probe = await media.probeMedia(uri, signal);
   if (probe.durationMs === 0)
-    throw new UserFacingError("Subtitles can't be added to the picture of a live stream.");
+    throw new UserFacingError(
+      "Subtitles can't be added to the picture of a live stream.",
+    );
   const plan = planClip({
     probe,
     range: { startMs: 0, endMs: probe.durationMs },
-    audioTrackIndex: Math.max(0, probe.audioTracks.findIndex(({ isDefault }) => isDefault)),
+    // The caller passes a copy whose first audio track is the chosen one.
+    audioTrackIndex: 0,
     tracks: presentation.tracks,
     trackStyles: presentation.settings.trackStyles,
   });
-  const missingBytes = FREE_SPACE_FACTOR * estimateClipBytes(plan) - (await files.getFreeBytes());
+  const missingBytes =
+    FREE_SPACE_FACTOR * estimateClipBytes(plan) - (await files.getFreeBytes());
   if (missingBytes > 0)
     throw new UserFacingError(
       `Not enough storage to add subtitles to the picture. Free up ${prettyBytes(missingBytes)}, or cast with subtitles off.`,
@@ -43,15 +47,24 @@ export const burnSubtitles = async (
 ): Promise<string> => {
   options.setLabel?.("Adding subtitles to the picture");
   const plan = await planBurnIn(dependencies, request, options.signal);
-  const outputUri = createAppUri("temporary", `cast-${dependencies.createId()}.mp4`);
+  const outputUri = createAppUri(
+    "temporary",
+    `cast-${dependencies.createId()}.mp4`,
+  );
   const allowScreenSleep = dependencies.keepScreenAwake();
   try {
-    await dependencies.media.renderClip({ sourceUri: request.uri, plan, outputUri }, options);
+    await dependencies.media.renderClip(
+      { sourceUri: request.uri, plan, outputUri },
+      options,
+    );
     return outputUri;
   } catch (cause) {
     throwIfCancelled(options.signal);
     if (cause instanceof UserFacingError) throw cause;
-    throw new UserFacingError("This device couldn't add the subtitles to the picture.", { cause });
+    throw new UserFacingError(
+      "This device couldn't add the subtitles to the picture.",
+      { cause },
+    );
   } finally {
     allowScreenSleep();
   }

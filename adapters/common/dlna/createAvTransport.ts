@@ -1,6 +1,10 @@
 import type { UpnpService } from "@/src/domain/dlna/deviceDescription";
 import { ignoreSoapFault, type SoapArguments } from "@/src/domain/dlna/soap";
-import { formatUpnpTime, parseTransportReport, type TransportReport } from "@/src/domain/dlna/transportReport";
+import {
+  formatUpnpTime,
+  parseTransportReport,
+  type TransportReport,
+} from "@/src/domain/dlna/transportReport";
 import type { XmlNode } from "@/src/domain/dlna/xml";
 
 import { invokeAction } from "./invokeAction";
@@ -30,7 +34,11 @@ export const createAvTransport = (
   service: UpnpService,
   signal?: AbortSignal,
 ): AvTransport => {
-  const sendAction = (action: string, values: SoapArguments = {}, timeoutMs?: number): Promise<XmlNode> =>
+  const sendAction = (
+    action: string,
+    values: SoapArguments = {},
+    timeoutMs?: number,
+  ): Promise<XmlNode> =>
     invokeAction(
       sockets,
       { service, action, actionArguments: { InstanceID: 0, ...values } },
@@ -39,14 +47,28 @@ export const createAvTransport = (
 
   return {
     setSource: ({ url, metadata }) =>
-      sendAction("SetAVTransportURI", { CurrentURI: url, CurrentURIMetaData: metadata }, BUFFERING_TIMEOUT_MS),
-    play: () => sendAction("Play", { Speed: 1 }, BUFFERING_TIMEOUT_MS).catch(ignoreSoapFault),
+      sendAction(
+        "SetAVTransportURI",
+        { CurrentURI: url, CurrentURIMetaData: metadata },
+        BUFFERING_TIMEOUT_MS,
+      ),
+    play: () =>
+      sendAction("Play", { Speed: 1 }, BUFFERING_TIMEOUT_MS).catch(
+        ignoreSoapFault,
+      ),
     pause: () => sendAction("Pause").catch(ignoreSoapFault),
     seekTo: (positionMs) =>
-      sendAction("Seek", { Unit: "REL_TIME", Target: formatUpnpTime(positionMs) }, BUFFERING_TIMEOUT_MS).catch(ignoreSoapFault),
+      sendAction(
+        "Seek",
+        { Unit: "REL_TIME", Target: formatUpnpTime(positionMs) },
+        BUFFERING_TIMEOUT_MS,
+      ).catch(ignoreSoapFault),
     stop: () => sendAction("Stop").catch(ignoreSoapFault),
     // The state is read last, so the position 0 of a renderer that has just stopped is never taken as playing.
     fetchReport: async () =>
-      parseTransportReport(await sendAction("GetPositionInfo"), await sendAction("GetTransportInfo")),
+      parseTransportReport(
+        await sendAction("GetPositionInfo"),
+        await sendAction("GetTransportInfo"),
+      ),
   };
 };

@@ -8,33 +8,55 @@ import { getCastStatus } from "@/src/domain/dlna/rendererPlayback";
 import { writeMergedSrt } from "@/src/domain/dlna/writeMergedSrt";
 import { UserFacingError } from "@/src/domain/errors";
 import { buildLines, type Line } from "@/src/domain/playback/lines";
-import type { CastConnection, CastEndReason, CastEvent, CastLoadOptions, CastRequest } from "@/src/services/caster";
+import type {
+  CastConnection,
+  CastEndReason,
+  CastEvent,
+  CastLoadOptions,
+  CastRequest,
+} from "@/src/services/caster";
 
 import { burnSubtitles } from "./burnSubtitles";
 import { createAvTransport } from "./createAvTransport";
-import { createRendererPlayer, type RendererPlayer } from "./createRendererPlayer";
+import {
+  createRendererPlayer,
+  type RendererPlayer,
+} from "./createRendererPlayer";
 import type { DlnaDependencies } from "./dlnaDependencies";
 import { executeCommand } from "./executeCommand";
 import { getDlnaCapabilities } from "./getDlnaCapabilities";
 import type { DlnaMedia } from "./publishMedia";
-import { checkNeedsBurnIn, describeBurnedCopy, describeOriginalMedia } from "./subtitleDelivery";
+import {
+  checkNeedsBurnIn,
+  describeBurnedCopy,
+  describeOriginalMedia,
+} from "./subtitleDelivery";
 
 /** Consecutive taps on an offset stepper cause one reload. */
 const RELOAD_DEBOUNCE_MS = 1000;
 
 /** A failed or cancelled `loadMedia` closes the connection. */
-export const createDlnaConnection = (dependencies: DlnaDependencies, renderer: Renderer): CastConnection => {
+export const createDlnaConnection = (
+  dependencies: DlnaDependencies,
+  renderer: Renderer,
+): CastConnection => {
   const listeners = new Set<(event: CastEvent) => void>();
   const controller = new AbortController();
   const { signal } = controller;
-  const { stop: stopRenderer } = createAvTransport(dependencies.sockets, renderer.avTransport);
+  const { stop: stopRenderer } = createAvTransport(
+    dependencies.sockets,
+    renderer.avTransport,
+  );
   let player: RendererPlayer | undefined;
   let burnedCopyUri: string | undefined;
   let lines: Line[] = [];
 
-  const emitEvent = (event: CastEvent): void => listeners.forEach((listener) => listener(event));
+  const emitEvent = (event: CastEvent): void =>
+    listeners.forEach((listener) => listener(event));
 
-  const updateLines = ({ tracks }: CastPresentation): void => { lines = buildLines(tracks.a, 0); };
+  const updateLines = ({ tracks }: CastPresentation): void => {
+    lines = buildLines(tracks.a, 0);
+  };
 
   const scheduleSubtitleUpdate = debounce(({ tracks }: CastPresentation) => {
     if (!burnedCopyUri) player?.setSubtitles(writeMergedSrt(tracks));
@@ -68,13 +90,17 @@ export const createDlnaConnection = (dependencies: DlnaDependencies, renderer: R
     emitEvent({ type: "closed", reason });
   };
 
-  const playMedia = async (media: DlnaMedia, startMs: number): Promise<RendererPlayer> => {
+  const playMedia = async (
+    media: DlnaMedia,
+    startMs: number,
+  ): Promise<RendererPlayer> => {
     throwIfCancelled(signal);
     const newPlayer = createRendererPlayer(dependencies, {
       renderer,
       media,
       startMs,
-      onChange: (playback) => emitEvent({ type: "status", status: getCastStatus(playback, lines) }),
+      onChange: (playback) =>
+        emitEvent({ type: "status", status: getCastStatus(playback, lines) }),
       onEnd: endConnection,
     });
     player = newPlayer;
@@ -82,19 +108,34 @@ export const createDlnaConnection = (dependencies: DlnaDependencies, renderer: R
     return newPlayer;
   };
 
-  const replaceMedia = async (request: CastRequest, options: CastLoadOptions): Promise<void> => {
+  const replaceMedia = async (
+    request: CastRequest,
+    options: CastLoadOptions,
+  ): Promise<void> => {
     throwIfCancelled(options.signal);
     await stopMedia();
     updateLines(request.presentation);
-    const original = await describeOriginalMedia(dependencies, renderer, request, signal);
+    const original = await describeOriginalMedia(
+      dependencies,
+      renderer,
+      request,
+      signal,
+    );
     if (!request.shouldBurnSubtitles || original.srt === "") {
       const originalPlayer = await playMedia(original, request.startMs);
-      if (!(await checkNeedsBurnIn(renderer, original, originalPlayer, signal))) return;
+      if (!(await checkNeedsBurnIn(renderer, original, originalPlayer, signal)))
+        return;
       await stopMedia();
     }
-    burnedCopyUri = await burnSubtitles(dependencies, request, { ...options, signal });
+    burnedCopyUri = await burnSubtitles(dependencies, request, {
+      ...options,
+      signal,
+    });
     options.setLabel?.(`Starting on ${renderer.name}`);
-    await playMedia(describeBurnedCopy(original, burnedCopyUri), request.startMs);
+    await playMedia(
+      describeBurnedCopy(original, burnedCopyUri),
+      request.startMs,
+    );
   };
 
   return {
@@ -115,7 +156,11 @@ export const createDlnaConnection = (dependencies: DlnaDependencies, renderer: R
       options.signal?.addEventListener("abort", disconnect);
       try {
         await replaceMedia(request, options);
-        return getDlnaCapabilities(renderer, request, burnedCopyUri !== undefined);
+        return getDlnaCapabilities(
+          renderer,
+          request,
+          burnedCopyUri !== undefined,
+        );
       } catch (cause) {
         disconnect();
         throwIfCancelled(options.signal);

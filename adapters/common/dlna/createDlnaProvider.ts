@@ -10,7 +10,10 @@ import { fetchRenderer } from "./fetchRenderer";
 import { searchLocations } from "./searchLocations";
 import type { Sockets } from "./sockets";
 
-const discoverDevices = async (sockets: Sockets, signal?: AbortSignal): Promise<CastDevice[]> => {
+const discoverDevices = async (
+  sockets: Sockets,
+  signal?: AbortSignal,
+): Promise<CastDevice[]> => {
   const locations = await searchLocations(sockets, signal);
   const results = await Promise.allSettled(
     locations.map(async (location): Promise<CastDevice> => {
@@ -20,12 +23,16 @@ const discoverDevices = async (sockets: Sockets, signal?: AbortSignal): Promise<
   );
   throwIfCancelled(signal);
   // A device with a slow or invalid description does not hide the others.
-  const devices = results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
+  const devices = results.flatMap((result) =>
+    result.status === "fulfilled" ? result.value : [],
+  );
   return sortBy(devices, "name", "id");
 };
 
 /** A device's id is the URL of its description. Unlike a UDN, another host cannot claim it. */
-export const createDlnaProvider = (dependencies: DlnaDependencies): DlnaProvider => ({
+export const createDlnaProvider = (
+  dependencies: DlnaDependencies,
+): DlnaProvider => ({
   async discover(signal) {
     try {
       return await discoverDevices(dependencies.sockets, signal);
@@ -39,11 +46,18 @@ export const createDlnaProvider = (dependencies: DlnaDependencies): DlnaProvider
   },
   async connect({ deviceId }, signal) {
     try {
-      const renderer = await fetchRenderer(dependencies.sockets, deviceId, signal);
+      const renderer = await fetchRenderer(
+        dependencies.sockets,
+        deviceId,
+        signal,
+      );
       return createDlnaConnection(dependencies, renderer);
     } catch (cause) {
       throwIfCancelled(signal);
-      throw new UserFacingError("Can't reach this TV. Check that it's on and on the same Wi-Fi.", { cause });
+      throw new UserFacingError(
+        "Can't reach this TV. Check that it's on and on the same Wi-Fi.",
+        { cause },
+      );
     }
   },
 });

@@ -1,11 +1,17 @@
-import { createHttpParser, type HttpMessage } from "@/src/domain/dlna/httpMessage";
+import {
+  createHttpParser,
+  type HttpMessage,
+} from "@/src/domain/dlna/httpMessage";
 
 import type { TcpSocket } from "./sockets";
 
 /** Carries one request and its response. Pending operations reject when the socket closes. */
 export type HttpConnection = {
   waitUntilConnected(): Promise<void>;
-  readMessage(type: "REQUEST" | "RESPONSE", maximumBytes: number): Promise<HttpMessage>;
+  readMessage(
+    type: "REQUEST" | "RESPONSE",
+    maximumBytes: number,
+  ): Promise<HttpMessage>;
   /** Resolves when the operating system has accepted `bytes`, which provides back-pressure. */
   writeBytes(bytes: Uint8Array): Promise<void>;
   close(): void;
@@ -27,7 +33,9 @@ export const createHttpConnection = (socket: TcpSocket): HttpConnection => {
   socket.on("end", () => close());
 
   // react-native-tcp-socket drops the callbacks that are pending when a socket closes.
-  const runOperation = (start: (callback: (error?: Error | null) => void) => void): Promise<void> =>
+  const runOperation = (
+    start: (callback: (error?: Error | null) => void) => void,
+  ): Promise<void> =>
     new Promise((resolve, reject) => {
       const handleClose = (): void => reject(closeError);
       if (closeError) return handleClose();
@@ -41,23 +49,27 @@ export const createHttpConnection = (socket: TcpSocket): HttpConnection => {
 
   return {
     close,
-    waitUntilConnected: () => runOperation((callback) => socket.on("connect", callback)),
-    writeBytes: (bytes) => runOperation((callback) => socket.write(bytes, undefined, callback)),
+    waitUntilConnected: () =>
+      runOperation((callback) => socket.on("connect", callback)),
+    writeBytes: (bytes) =>
+      runOperation((callback) => socket.write(bytes, undefined, callback)),
     async readMessage(type, maximumBytes) {
       const parser = createHttpParser(type, maximumBytes);
-      const message = await new Promise<HttpMessage | null>((resolve, reject) => {
-        closeListeners.add(() => resolve(null));
-        socket.on("data", (data) => {
-          try {
-            // No encoding is set on the socket, so `data` is binary.
-            const completeMessage = parser.pushBytes(data as Uint8Array);
-            if (completeMessage) resolve(completeMessage);
-          } catch (error) {
-            reject(error);
-            close();
-          }
-        });
-      });
+      const message = await new Promise<HttpMessage | null>(
+        (resolve, reject) => {
+          closeListeners.add(() => resolve(null));
+          socket.on("data", (data) => {
+            try {
+              // No encoding is set on the socket, so `data` is binary.
+              const completeMessage = parser.pushBytes(data as Uint8Array);
+              if (completeMessage) resolve(completeMessage);
+            } catch (error) {
+              reject(error);
+              close();
+            }
+          });
+        },
+      );
       return message ?? parser.finishInput();
     },
   };

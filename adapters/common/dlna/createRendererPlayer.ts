@@ -2,7 +2,10 @@ import PQueue from "p-queue";
 
 import { throwIfCancelled } from "@/src/domain/cancellation";
 import type { Renderer } from "@/src/domain/dlna/renderer";
-import { applyReport, type RendererPlayback } from "@/src/domain/dlna/rendererPlayback";
+import {
+  applyReport,
+  type RendererPlayback,
+} from "@/src/domain/dlna/rendererPlayback";
 import type { CastEndReason } from "@/src/services/caster";
 
 import { createAvTransport } from "./createAvTransport";
@@ -42,7 +45,11 @@ export const createRendererPlayer = (
 ): RendererPlayer => {
   const controller = new AbortController();
   const { signal } = controller;
-  const transport = createAvTransport(dependencies.sockets, renderer.avTransport, signal);
+  const transport = createAvTransport(
+    dependencies.sockets,
+    renderer.avTransport,
+    signal,
+  );
   const requests = new PQueue({ concurrency: 1 });
   let { srt } = media;
   let publication: Publication | undefined;
@@ -67,10 +74,13 @@ export const createRendererPlayer = (
 
   const enqueueRequest = (sendRequest: () => Promise<unknown>): void =>
     void requests.add(sendRequest).then(
-      () => { failureCount = 0; },
+      () => {
+        failureCount = 0;
+      },
       () => {
         failureCount += 1;
-        if (!signal.aborted && failureCount >= MAXIMUM_FAILURE_COUNT) onEnd("lost");
+        if (!signal.aborted && failureCount >= MAXIMUM_FAILURE_COUNT)
+          onEnd("lost");
       },
     );
 
@@ -79,7 +89,10 @@ export const createRendererPlayer = (
     const targetMs = playback.durationMs > 0 ? playback.positionMs : 0;
     updatePlayback({ isBuffering: true });
     try {
-      publication = await publishMedia(dependencies, renderer, { ...media, srt });
+      publication = await publishMedia(dependencies, renderer, {
+        ...media,
+        srt,
+      });
       await startPlayback(transport, publication, targetMs);
     } finally {
       previousPublication?.close();
@@ -98,7 +111,8 @@ export const createRendererPlayer = (
   const pollRenderer = async (): Promise<void> => {
     const report = await transport.fetchReport();
     // The report predates any command that is waiting in the queue.
-    if (requests.size === 0) updatePlayback(applyReport(playback, report, performance.now()));
+    if (requests.size === 0)
+      updatePlayback(applyReport(playback, report, performance.now()));
   };
 
   const restartAt = (positionMs: number): void => {
@@ -132,7 +146,9 @@ export const createRendererPlayer = (
       updatePlayback({ positionMs: targetMs, lastSeek: seek });
       enqueueRequest(async () => {
         if (playback.lastSeek !== seek) return;
-        await transport.seekTo(targetMs).finally(() => { seek.acknowledgedAtMs = performance.now(); });
+        await transport.seekTo(targetMs).finally(() => {
+          seek.acknowledgedAtMs = performance.now();
+        });
       });
     },
     setSubtitles(newSrt) {

@@ -12,12 +12,20 @@ export const fetchRenderer = async (
   location: string,
   signal?: AbortSignal,
 ): Promise<Renderer> => {
-  const { body, localAddress } = await sendHttpRequest(sockets, { method: "GET", url: location }, { signal });
+  const { body, localAddress } = await sendHttpRequest(
+    sockets,
+    { method: "GET", url: location },
+    { signal },
+  );
   const description = parseDeviceDescription(body, location);
   const service = description.connectionManager;
   const protocolInfo =
     service &&
-    (await invokeAction(sockets, { service, action: "GetProtocolInfo" }, { signal }).catch(ignoreSoapFault));
+    (await invokeAction(
+      sockets,
+      { service, action: "GetProtocolInfo" },
+      { signal },
+    ).catch(ignoreSoapFault));
   return {
     ...description,
     localAddress,

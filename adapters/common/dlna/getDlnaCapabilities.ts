@@ -1,5 +1,9 @@
 import { canShowVideo, type Renderer } from "@/src/domain/dlna/renderer";
-import type { CastCapabilities, CastLimitations, CastRequest } from "@/src/services/caster";
+import type {
+  CastCapabilities,
+  CastLimitations,
+  CastRequest,
+} from "@/src/services/caster";
 
 const PROTOCOL_LIMITATIONS: CastLimitations = {
   speed: "This TV's own player only plays at normal speed.",
@@ -22,7 +26,9 @@ export const getDlnaCapabilities = (
 ): CastCapabilities => {
   if (isBurnedIn)
     return {
-      limitations: disableSubtitleFeatures("The subtitles are part of the picture. Stop casting to change them."),
+      limitations: disableSubtitleFeatures(
+        "The subtitles are part of the picture. Stop casting to change them.",
+      ),
       canBurnSubtitles: false,
     };
   if (!canShowVideo(renderer))
@@ -30,5 +36,8 @@ export const getDlnaCapabilities = (
       limitations: disableSubtitleFeatures("This device plays sound only."),
       canBurnSubtitles: false,
     };
-  return { limitations: PROTOCOL_LIMITATIONS, canBurnSubtitles: durationMs > 0 };
+  return {
+    limitations: PROTOCOL_LIMITATIONS,
+    canBurnSubtitles: durationMs > 0,
+  };
 };

@@ -1,11 +1,19 @@
 import type { UpnpService } from "@/src/domain/dlna/deviceDescription";
-import { parseSoapResponse, type SoapArguments, writeSoapRequest } from "@/src/domain/dlna/soap";
+import {
+  parseSoapResponse,
+  type SoapArguments,
+  writeSoapRequest,
+} from "@/src/domain/dlna/soap";
 import type { XmlNode } from "@/src/domain/dlna/xml";
 
 import { type RequestOptions, sendHttpRequest } from "./sendHttpRequest";
 import type { Sockets } from "./sockets";
 
-type ActionCall = { service: UpnpService; action: string; actionArguments?: SoapArguments };
+type ActionCall = {
+  service: UpnpService;
+  action: string;
+  actionArguments?: SoapArguments;
+};
 
 /** Rejects with SoapFaultError when the device refuses `action`. */
 export const invokeAction = async (

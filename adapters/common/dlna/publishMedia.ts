@@ -1,7 +1,11 @@
 import { Buffer } from "buffer";
 import once from "lodash/once";
 
-import { CONTENT_FEATURES, SUBTITLE_MIME_TYPE, writeDidlLite } from "@/src/domain/dlna/didlLite";
+import {
+  CONTENT_FEATURES,
+  SUBTITLE_MIME_TYPE,
+  writeDidlLite,
+} from "@/src/domain/dlna/didlLite";
 import type { MediaFormat, Renderer } from "@/src/domain/dlna/renderer";
 import type { ByteReader } from "@/src/domain/files/byteReader";
 import { isRemoteUri } from "@/src/domain/media/remoteUri";
@@ -14,7 +18,10 @@ import { type ServedFile, startFileServer } from "./startFileServer";
 /** Without it, a TV decodes subtitles in the legacy code page of its region. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-export type DlnaMedia = Pick<CastRequest, "uri" | "title" | "hasVideo" | "durationMs"> &
+export type DlnaMedia = Pick<
+  CastRequest,
+  "uri" | "title" | "hasVideo" | "durationMs"
+> &
   MediaFormat & {
     /** Empty when no subtitle file is sent. */
     srt: string;
@@ -38,7 +45,11 @@ const createSubtitleFile = (srt: string, onRead: () => void): ServedFile => {
   };
 };
 
-const createMediaFile = (reader: ByteReader, mimeType: string, subtitleUrl: string | undefined): ServedFile => ({
+const createMediaFile = (
+  reader: ByteReader,
+  mimeType: string,
+  subtitleUrl: string | undefined,
+): ServedFile => ({
   ...reader,
   headers: {
     "Content-Type": mimeType,
@@ -54,9 +65,14 @@ export const publishMedia = async (
   { localAddress, avTransport }: Renderer,
   media: DlnaMedia,
 ): Promise<Publication> => {
-  const reader = isRemoteUri(media.uri) ? undefined : await files.openReader(media.uri);
+  const reader = isRemoteUri(media.uri)
+    ? undefined
+    : await files.openReader(media.uri);
   const clientAddress = new URL(avTransport.controlUrl).hostname;
-  const server = await startFileServer(sockets, { localAddress, clientAddress }).catch((error: unknown) => {
+  const server = await startFileServer(sockets, {
+    localAddress,
+    clientAddress,
+  }).catch((error: unknown) => {
     reader?.close();
     throw error;
   });
@@ -68,13 +84,27 @@ export const publishMedia = async (
   const mediaUrl = reader ? server.origin + mediaPath : media.uri;
   const subtitleUrl = media.srt ? server.origin + subtitlePath : undefined;
   let hasServedSubtitles = false;
-  if (reader) server.addFile(mediaPath, createMediaFile(reader, media.mimeType, subtitleUrl));
+  if (reader)
+    server.addFile(
+      mediaPath,
+      createMediaFile(reader, media.mimeType, subtitleUrl),
+    );
   if (subtitleUrl)
-    server.addFile(subtitlePath, createSubtitleFile(media.srt, () => { hasServedSubtitles = true; }));
+    server.addFile(
+      subtitlePath,
+      createSubtitleFile(media.srt, () => {
+        hasServedSubtitles = true;
+      }),
+    );
 
   return {
     url: mediaUrl,
-    metadata: writeDidlLite({ ...media, mediaUrl, subtitleUrl, sizeBytes: reader?.sizeBytes }),
+    metadata: writeDidlLite({
+      ...media,
+      mediaUrl,
+      subtitleUrl,
+      sizeBytes: reader?.sizeBytes,
+    }),
     hasServedSubtitles: () => hasServedSubtitles,
     close: once(() => {
       server.close();

@@ -1,4 +1,9 @@
-import { encodeSearchRequest, MAXIMUM_REPLY_DELAY_MS, parseSearchResponse, SSDP_ENDPOINT } from "@/src/domain/dlna/ssdp";
+import {
+  encodeSearchRequest,
+  MAXIMUM_REPLY_DELAY_MS,
+  parseSearchResponse,
+  SSDP_ENDPOINT,
+} from "@/src/domain/dlna/ssdp";
 
 import type { Sockets, UdpSocket } from "./sockets";
 import { waitForDelay } from "../speech/waitForDelay";
@@ -14,11 +19,16 @@ const sendSearchRequest = (socket: UdpSocket): Promise<void> =>
   new Promise((resolve, reject) => {
     const request = encodeSearchRequest();
     const { host, port } = SSDP_ENDPOINT;
-    socket.send(request, 0, request.length, port, host, (error) => (error ? reject(error) : resolve()));
+    socket.send(request, 0, request.length, port, host, (error) =>
+      error ? reject(error) : resolve(),
+    );
   });
 
 /** Returns the description URLs of the renderers that reply. Replies are unicast, so no group is joined. */
-export const searchLocations = async (sockets: Sockets, signal?: AbortSignal): Promise<string[]> => {
+export const searchLocations = async (
+  sockets: Sockets,
+  signal?: AbortSignal,
+): Promise<string[]> => {
   const locationsByHost = new Map<string, Set<string>>();
   const socket = sockets.createUdpSocket();
   socket.on("message", (datagram, { address }) => {

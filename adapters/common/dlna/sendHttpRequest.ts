@@ -2,7 +2,11 @@ import { Buffer } from "buffer";
 import pTimeout from "p-timeout";
 
 import { throwIfCancelled } from "@/src/domain/cancellation";
-import { encodeHttpMessage, type HttpHeaders, type HttpMessage } from "@/src/domain/dlna/httpMessage";
+import {
+  encodeHttpMessage,
+  type HttpHeaders,
+  type HttpMessage,
+} from "@/src/domain/dlna/httpMessage";
 import { rejectOnAbort } from "@/src/domain/rejectOnAbort";
 
 import { createHttpConnection } from "./createHttpConnection";
@@ -11,7 +15,12 @@ import type { Sockets } from "./sockets";
 const MAXIMUM_RESPONSE_BYTES = 256 * 1024;
 const DEFAULT_TIMEOUT_MS = 3000;
 
-type HttpRequest = { method: "GET" | "POST"; url: string; headers?: HttpHeaders; body?: string };
+type HttpRequest = {
+  method: "GET" | "POST";
+  url: string;
+  headers?: HttpHeaders;
+  body?: string;
+};
 
 /** `timeoutMs` covers the whole exchange. */
 export type RequestOptions = { timeoutMs?: number; signal?: AbortSignal };
@@ -37,7 +46,10 @@ export const sendHttpRequest = async (
     },
     body,
   );
-  const socket = sockets.connectTcp({ host: hostname, port: Number(port || 80) });
+  const socket = sockets.connectTcp({
+    host: hostname,
+    port: Number(port || 80),
+  });
   const connection = createHttpConnection(socket);
 
   const exchangeMessages = async (): Promise<HttpResponse> => {
@@ -52,7 +64,9 @@ export const sendHttpRequest = async (
   };
 
   try {
-    return await pTimeout(rejectOnAbort(exchangeMessages(), signal), { milliseconds: timeoutMs });
+    return await pTimeout(rejectOnAbort(exchangeMessages(), signal), {
+      milliseconds: timeoutMs,
+    });
   } finally {
     connection.close();
   }

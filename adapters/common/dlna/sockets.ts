@@ -8,7 +8,11 @@ export type TcpSocket = {
   on(event: "data", listener: (data: Uint8Array | string) => void): unknown;
   on(event: "connect" | "end" | "close", listener: () => void): unknown;
   on(event: "error", listener: (error: Error) => void): unknown;
-  write(bytes: Uint8Array, encoding: undefined, callback: ErrorCallback): unknown;
+  write(
+    bytes: Uint8Array,
+    encoding: undefined,
+    callback: ErrorCallback,
+  ): unknown;
   destroy(): unknown;
 };
 

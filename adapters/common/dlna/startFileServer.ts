@@ -2,11 +2,17 @@ import noop from "lodash/noop";
 import once from "lodash/once";
 import pTimeout from "p-timeout";
 
-import { encodeHttpMessage, type HttpHeaders } from "@/src/domain/dlna/httpMessage";
+import {
+  encodeHttpMessage,
+  type HttpHeaders,
+} from "@/src/domain/dlna/httpMessage";
 import { planFileResponse } from "@/src/domain/dlna/planFileResponse";
 import type { ByteReader } from "@/src/domain/files/byteReader";
 
-import { createHttpConnection, type HttpConnection } from "./createHttpConnection";
+import {
+  createHttpConnection,
+  type HttpConnection,
+} from "./createHttpConnection";
 import type { Sockets } from "./sockets";
 
 const MAXIMUM_REQUEST_BYTES = 8192;
@@ -26,19 +32,34 @@ export type FileServer = {
   close(): void;
 };
 
-const serveRequest = async (connection: HttpConnection, files: Map<string, ServedFile>): Promise<void> => {
-  const request = await pTimeout(connection.readMessage("REQUEST", MAXIMUM_REQUEST_BYTES), {
-    milliseconds: REQUEST_TIMEOUT_MS,
-  });
+const serveRequest = async (
+  connection: HttpConnection,
+  files: Map<string, ServedFile>,
+): Promise<void> => {
+  const request = await pTimeout(
+    connection.readMessage("REQUEST", MAXIMUM_REQUEST_BYTES),
+    {
+      milliseconds: REQUEST_TIMEOUT_MS,
+    },
+  );
   const file = files.get(request.target ?? "");
-  const { status, headers, startOffset, endOffset } = planFileResponse(request, file);
-  await connection.writeBytes(encodeHttpMessage(`HTTP/1.1 ${status}`, { ...headers, Connection: "close" }));
+  const { status, headers, startOffset, endOffset } = planFileResponse(
+    request,
+    file,
+  );
+  await connection.writeBytes(
+    encodeHttpMessage(`HTTP/1.1 ${status}`, {
+      ...headers,
+      Connection: "close",
+    }),
+  );
   if (!file) return;
 
   for (let offset = startOffset; offset < endOffset; offset += CHUNK_BYTES) {
     const length = Math.min(CHUNK_BYTES, endOffset - offset);
     const bytes = await file.readBytes(offset, length);
-    if (bytes.length < length) throw new Error(`File ends before offset ${offset + length}`);
+    if (bytes.length < length)
+      throw new Error(`File ends before offset ${offset + length}`);
     await connection.writeBytes(bytes);
   }
 };
@@ -46,14 +67,20 @@ const serveRequest = async (connection: HttpConnection, files: Map<string, Serve
 /** Listens on a free port of `localAddress` and accepts connections from `clientAddress` only. */
 export const startFileServer = async (
   sockets: Sockets,
-  { localAddress, clientAddress }: { localAddress: string; clientAddress: string },
+  {
+    localAddress,
+    clientAddress,
+  }: { localAddress: string; clientAddress: string },
 ): Promise<FileServer> => {
   const files = new Map<string, ServedFile>();
   const connections = new Set<HttpConnection>();
 
   const server = sockets.createTcpServer((socket) => {
     const connection = createHttpConnection(socket);
-    if (socket.remoteAddress !== clientAddress || connections.size >= MAXIMUM_CONNECTION_COUNT)
+    if (
+      socket.remoteAddress !== clientAddress ||
+      connections.size >= MAXIMUM_CONNECTION_COUNT
+    )
       return connection.close();
     connections.add(connection);
     void serveRequest(connection, files)

@@ -11,7 +11,10 @@ const POSITION_RESOLUTION_MS = 1000;
 const KEYFRAME_TOLERANCE_MS = 10_000;
 
 /** PLAYING alone proves nothing: it is also reported, with the previous media's times, for a dead URL. */
-const isDecoding = (report: TransportReport, baseline: TransportReport): boolean =>
+const isDecoding = (
+  report: TransportReport,
+  baseline: TransportReport,
+): boolean =>
   report.state === "playing" &&
   (report.positionMs === null ||
     report.positionMs !== baseline.positionMs ||
@@ -26,20 +29,36 @@ const startDecoding = async (transport: AvTransport): Promise<void> => {
     if (report.state === "stopped") await transport.play();
     return isDecoding(report, baseline);
   }, START_TIMEOUT_MS);
-  if (!hasStarted) throw new Error(`Renderer did not start within ${START_TIMEOUT_MS} ms`);
+  if (!hasStarted)
+    throw new Error(`Renderer did not start within ${START_TIMEOUT_MS} ms`);
 };
 
-const seekToStart = async (transport: AvTransport, startMs: number): Promise<void> => {
-  const minimumMs = Math.max(POSITION_RESOLUTION_MS, startMs - KEYFRAME_TOLERANCE_MS);
-  const fetchPositionMs = async (): Promise<number> => (await transport.fetchReport()).positionMs ?? startMs;
+const seekToStart = async (
+  transport: AvTransport,
+  startMs: number,
+): Promise<void> => {
+  const minimumMs = Math.max(
+    POSITION_RESOLUTION_MS,
+    startMs - KEYFRAME_TOLERANCE_MS,
+  );
+  const fetchPositionMs = async (): Promise<number> =>
+    (await transport.fetchReport()).positionMs ?? startMs;
 
   for (let index = 0; index < SEEK_ATTEMPT_COUNT; index++) {
     await transport.seekTo(startMs);
-    if (await pollUntil(async () => (await fetchPositionMs()) >= minimumMs, SEEK_TIMEOUT_MS)) return;
+    if (
+      await pollUntil(
+        async () => (await fetchPositionMs()) >= minimumMs,
+        SEEK_TIMEOUT_MS,
+      )
+    )
+      return;
   }
   // A renderer that cannot seek plays from the beginning.
   if ((await fetchPositionMs()) === 0)
-    throw new Error(`Renderer remains at position 0 after seeking to startMs ${startMs}`);
+    throw new Error(
+      `Renderer remains at position 0 after seeking to startMs ${startMs}`,
+    );
 };
 
 /** Resolves once the renderer plays `source`. The seek comes last, since an earlier one is ignored. */

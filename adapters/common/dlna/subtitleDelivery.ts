@@ -1,4 +1,9 @@
-import { canShowVideo, chooseMediaFormat, isKnownToShowSubtitles, type Renderer } from "@/src/domain/dlna/renderer";
+import {
+  canShowVideo,
+  chooseMediaFormat,
+  isKnownToShowSubtitles,
+  type Renderer,
+} from "@/src/domain/dlna/renderer";
 import { writeMergedSrt } from "@/src/domain/dlna/writeMergedSrt";
 import { isRemoteUri } from "@/src/domain/media/remoteUri";
 import type { CastRequest } from "@/src/services/caster";
@@ -18,7 +23,9 @@ export const describeOriginalMedia = async (
   signal: AbortSignal,
 ): Promise<DlnaMedia> => {
   // An Android document URI has no extension, so local files are probed.
-  const container = isRemoteUri(uri) ? "other" : (await media.probeMedia(uri, signal)).container;
+  const container = isRemoteUri(uri)
+    ? "other"
+    : (await media.probeMedia(uri, signal)).container;
   return {
     uri,
     title,
@@ -29,7 +36,10 @@ export const describeOriginalMedia = async (
   };
 };
 
-export const describeBurnedCopy = (original: DlnaMedia, uri: string): DlnaMedia => ({
+export const describeBurnedCopy = (
+  original: DlnaMedia,
+  uri: string,
+): DlnaMedia => ({
   ...original,
   uri,
   hasVideo: true,
@@ -45,7 +55,12 @@ export const checkNeedsBurnIn = async (
   player: RendererPlayer,
   signal: AbortSignal,
 ): Promise<boolean> => {
-  const canBurnIn = srt !== "" && hasVideo && durationMs > 0 && canShowVideo(renderer);
+  const canBurnIn =
+    srt !== "" && hasVideo && durationMs > 0 && canShowVideo(renderer);
   if (!canBurnIn || isKnownToShowSubtitles(renderer)) return false;
-  return !(await pollUntil(player.hasServedSubtitles, SUBTITLE_REQUEST_TIMEOUT_MS, signal));
+  return !(await pollUntil(
+    player.hasServedSubtitles,
+    SUBTITLE_REQUEST_TIMEOUT_MS,
+    signal,
+  ));
 };

@@ -10,4 +10,10 @@ export const createPhoneDlnaProvider = ({
   media,
   system,
 }: Pick<Services, "files" | "media" | "system">): DlnaProvider =>
-  createDlnaProvider({ sockets: PHONE_SOCKETS, files, media, createId: system.createId, keepScreenAwake });
+  createDlnaProvider({
+    sockets: PHONE_SOCKETS,
+    files,
+    media,
+    createId: system.createId,
+    keepScreenAwake,
+  });

@@ -8,7 +8,10 @@ const CONNECT_TIMEOUT_MS = 3000;
 
 export const PHONE_SOCKETS: Sockets = {
   connectTcp: (endpoint) =>
-    new TcpSockets.Socket().connect({ ...endpoint, connectTimeout: CONNECT_TIMEOUT_MS }),
+    new TcpSockets.Socket().connect({
+      ...endpoint,
+      connectTimeout: CONNECT_TIMEOUT_MS,
+    }),
   createTcpServer: (onConnection) => TcpSockets.createServer(onConnection),
   createUdpSocket: () => UdpSockets.createSocket({ type: "udp4" }),
 };

@@ -24,13 +24,17 @@ const findService = (
   baseUrl: string,
 ): UpnpService | null => {
   // The type is sent back in a header, so only this exact form is accepted.
-  const typePattern = new RegExp(`^urn:schemas-upnp-org:service:${serviceName}:\\d$`);
+  const typePattern = new RegExp(
+    `^urn:schemas-upnp-org:service:${serviceName}:\\d$`,
+  );
   const service = findElements(root, "service")
     .slice(0, MAXIMUM_SERVICE_COUNT)
     .find((element) => typePattern.test(findText(element, "serviceType")));
   if (!service) return null;
   const controlUrl = resolveDeviceUrl(findText(service, "controlURL"), baseUrl);
-  return controlUrl ? { type: findText(service, "serviceType"), controlUrl } : null;
+  return controlUrl
+    ? { type: findText(service, "serviceType"), controlUrl }
+    : null;
 };
 
 /** Throws unless the device has an AVTransport service on the host of `location`. */
@@ -39,12 +43,17 @@ export const parseDeviceDescription = (
   location: string,
 ): DeviceDescription => {
   const root = parseXml(xml);
-  const baseUrl = resolveDeviceUrl(findText(root, "URLBase"), location) ?? location;
+  const baseUrl =
+    resolveDeviceUrl(findText(root, "URLBase"), location) ?? location;
   const avTransport = findService(root, "AVTransport", baseUrl);
   if (!avTransport)
-    throw new Error(`location ${location} describes no usable AVTransport service`);
+    throw new Error(
+      `location ${location} describes no usable AVTransport service`,
+    );
 
-  const name = findText(root, "friendlyName").replace(SPACE_OR_CONTROL, " ").trim();
+  const name = findText(root, "friendlyName")
+    .replace(SPACE_OR_CONTROL, " ")
+    .trim();
   return {
     name: truncate(name, { length: MAXIMUM_NAME_LENGTH }) || "TV",
     manufacturer: findText(root, "manufacturer"),

@@ -22,7 +22,9 @@ type DidlItem = {
 const writeSubtitleElements = (subtitleUrl: string): string[] => {
   const url = escapeXml(subtitleUrl);
   return [
-    writeElement("res", url, { protocolInfo: `http-get:*:${SUBTITLE_MIME_TYPE}:*` }),
+    writeElement("res", url, {
+      protocolInfo: `http-get:*:${SUBTITLE_MIME_TYPE}:*`,
+    }),
     writeElement("sec:CaptionInfoEx", url, { "sec:type": "srt" }),
     writeElement("sec:CaptionInfo", url, { "sec:type": "srt" }),
   ];
@@ -35,7 +37,9 @@ export const writeDidlLite = (item: DidlItem): string => {
     writeElement("dc:title", escapeXml(item.title)),
     writeElement(
       "upnp:class",
-      item.hasVideo ? "object.item.videoItem" : "object.item.audioItem.musicTrack",
+      item.hasVideo
+        ? "object.item.videoItem"
+        : "object.item.audioItem.musicTrack",
     ),
     writeElement("res", escapeXml(item.mediaUrl), {
       protocolInfo: `http-get:*:${item.mimeType}:${CONTENT_FEATURES}`,
@@ -46,7 +50,11 @@ export const writeDidlLite = (item: DidlItem): string => {
   ];
   return writeElement(
     "DIDL-Lite",
-    writeElement("item", properties.join(""), { id: 1, parentID: 0, restricted: 1 }),
+    writeElement("item", properties.join(""), {
+      id: 1,
+      parentID: 0,
+      restricted: 1,
+    }),
     {
       xmlns: "urn:schemas-upnp-org:metadata-1-0/DIDL-Lite/",
       "xmlns:dc": "http://purl.org/dc/elements/1.1/",

@@ -39,7 +39,10 @@ export const createHttpParser = (
       target: info.url,
       statusCode: info.statusCode,
       headers: new Map(
-        chunk(info.headers, 2).map(([name, value]) => [name.toLowerCase(), value]),
+        chunk(info.headers, 2).map(([name, value]) => [
+          name.toLowerCase(),
+          value,
+        ]),
       ),
     };
   };

@@ -10,7 +10,10 @@ type FileResponse = {
   endOffset: number;
 };
 
-const planRefusal = (status: string, headers: HttpHeaders = {}): FileResponse => ({
+const planRefusal = (
+  status: string,
+  headers: HttpHeaders = {},
+): FileResponse => ({
   status,
   headers: { ...headers, "Content-Length": 0 },
   startOffset: 0,
@@ -30,18 +33,25 @@ export const planFileResponse = (
   const ranges = parseRange(sizeBytes, headers.get("range") ?? "");
   const isUnsatisfiable = ranges === -1;
   if (isUnsatisfiable)
-    return planRefusal("416 Range Not Satisfiable", { "Content-Range": `bytes */${sizeBytes}` });
+    return planRefusal("416 Range Not Satisfiable", {
+      "Content-Range": `bytes */${sizeBytes}`,
+    });
 
   // HTTP allows a server to answer a malformed or multiple range with the whole file.
-  const isPartial = Array.isArray(ranges) && ranges.type === "bytes" && ranges.length === 1;
-  const { start, end } = isPartial ? ranges[0] : { start: 0, end: sizeBytes - 1 };
+  const isPartial =
+    Array.isArray(ranges) && ranges.type === "bytes" && ranges.length === 1;
+  const { start, end } = isPartial
+    ? ranges[0]
+    : { start: 0, end: sizeBytes - 1 };
   return {
     status: isPartial ? "206 Partial Content" : "200 OK",
     headers: {
       ...file.headers,
       "Accept-Ranges": "bytes",
       "Content-Length": end + 1 - start,
-      ...(isPartial && { "Content-Range": `bytes ${start}-${end}/${sizeBytes}` }),
+      ...(isPartial && {
+        "Content-Range": `bytes ${start}-${end}/${sizeBytes}`,
+      }),
     },
     startOffset: start,
     endOffset: method === "HEAD" ? start : end + 1,

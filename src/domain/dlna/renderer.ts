@@ -19,7 +19,9 @@ const SUBTITLE_MANUFACTURER = /\b(samsung|lg|xbmc|kodi)\b/i;
 const SRT_MIME_TYPE = /\/(x-)?(srt|subrip)$/;
 const SAMSUNG_MATROSKA_TYPE = "video/x-mkv";
 
-const CONTAINER_EXTENSIONS: Partial<Record<Container, { video?: string; audio: string }>> = {
+const CONTAINER_EXTENSIONS: Partial<
+  Record<Container, { video?: string; audio: string }>
+> = {
   mp4: { video: ".mp4", audio: ".m4a" },
   matroska: { video: ".mkv", audio: ".mka" },
   ogg: { video: ".ogv", audio: ".ogg" },
@@ -37,7 +39,8 @@ export const parseSinkMimeTypes = (protocolInfo: XmlNode): string[] =>
 
 /** False for a speaker. */
 export const canShowVideo = ({ mimeTypes }: Renderer): boolean =>
-  mimeTypes.length === 0 || mimeTypes.some((type) => /^(video\/|\*)/.test(type));
+  mimeTypes.length === 0 ||
+  mimeTypes.some((type) => /^(video\/|\*)/.test(type));
 
 export const isKnownToShowSubtitles = (renderer: Renderer): boolean =>
   SUBTITLE_MANUFACTURER.test(renderer.manufacturer) ||
@@ -46,11 +49,16 @@ export const isKnownToShowSubtitles = (renderer: Renderer): boolean =>
 /** Uses `container`, then the extension in `uri`, and otherwise assumes MP4. */
 export const chooseMediaFormat = (
   { mimeTypes }: Renderer,
-  { uri, container, hasVideo }: { uri: string; container: Container; hasVideo: boolean },
+  {
+    uri,
+    container,
+    hasVideo,
+  }: { uri: string; container: Container; hasVideo: boolean },
 ): MediaFormat => {
   const kind = hasVideo ? "video" : "audio";
   const extension =
-    CONTAINER_EXTENSIONS[container]?.[kind] ?? getFileExtension(uri.split(/[?#]/)[0]);
+    CONTAINER_EXTENSIONS[container]?.[kind] ??
+    getFileExtension(uri.split(/[?#]/)[0]);
   if (extension === ".mkv" && mimeTypes.includes(SAMSUNG_MATROSKA_TYPE))
     return { extension, mimeType: SAMSUNG_MATROSKA_TYPE };
   const mimeType = mime.getType(extension) ?? "";

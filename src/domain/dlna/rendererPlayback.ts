@@ -36,7 +36,8 @@ const estimatePositionMs = (
   const elapsedMs = nowMs - acknowledgedAtMs;
   // A step to a line at 10.6 s is reported as 10 s, which still counts as that line.
   const isRoundedTarget = reportedMs === Math.floor(targetMs / 1000) * 1000;
-  const isReachable = reportedMs >= targetMs && reportedMs <= targetMs + elapsedMs;
+  const isReachable =
+    reportedMs >= targetMs && reportedMs <= targetMs + elapsedMs;
   const isStale = !isReachable && elapsedMs < SEEK_TIMEOUT_MS;
   return isRoundedTarget || isStale ? targetMs : reportedMs;
 };
@@ -50,12 +51,20 @@ export const applyReport = (
   const updated = { ...playback, updatedAtMs: nowMs, isBuffering: false };
   if (trackUri && report.trackUri && report.trackUri !== trackUri)
     return { ...updated, phase: "stopped" };
-  if (report.state === "transitioning") return { ...updated, isBuffering: true };
+  if (report.state === "transitioning")
+    return { ...updated, isBuffering: true };
   // A stopped renderer reports position 0, which must not replace the learner's position.
   if (report.state === "stopped")
     return durationMs > 0 && durationMs - positionMs <= END_TOLERANCE_MS
       ? { ...updated, phase: "ended", positionMs: durationMs }
       : { ...updated, phase: "stopped" };
+  // A paused renderer may not report the result of a seek until it plays again.
+  if (report.state === "paused" && positionMs === playback.lastSeek?.targetMs)
+    return {
+      ...updated,
+      phase: "paused",
+      lastSeek: { targetMs: positionMs, acknowledgedAtMs: nowMs },
+    };
   return {
     ...updated,
     phase: report.state,
@@ -68,7 +77,8 @@ export const getCastStatus = (
   { phase, isBuffering, positionMs, durationMs }: RendererPlayback,
   lines: readonly Line[],
 ): CastStatus => {
-  const line = lines[findCurrentLineIndex(lines, { positionMs, isHoldingLine: false })];
+  const line =
+    lines[findCurrentLineIndex(lines, { positionMs, isHoldingLine: false })];
   return {
     isPlaying: phase === "playing",
     hasEnded: phase === "ended",

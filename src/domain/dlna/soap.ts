@@ -1,5 +1,11 @@
 import type { HttpMessage } from "./httpMessage";
-import { escapeXml, findText, parseXml, writeElement, type XmlNode } from "./xml";
+import {
+  escapeXml,
+  findText,
+  parseXml,
+  writeElement,
+  type XmlNode,
+} from "./xml";
 
 /** UPnP requires the order of the service's specification. */
 export type SoapArguments = Record<string, string | number>;
@@ -17,7 +23,9 @@ export const writeSoapRequest = (
   const argumentMarkup = Object.entries(actionArguments)
     .map(([name, value]) => writeElement(name, escapeXml(`${value}`)))
     .join("");
-  const call = writeElement(`u:${action}`, argumentMarkup, { "xmlns:u": serviceType });
+  const call = writeElement(`u:${action}`, argumentMarkup, {
+    "xmlns:u": serviceType,
+  });
   const envelope = writeElement("s:Envelope", writeElement("s:Body", call), {
     "xmlns:s": "http://schemas.xmlsoap.org/soap/envelope/",
     "s:encodingStyle": "http://schemas.xmlsoap.org/soap/encoding/",

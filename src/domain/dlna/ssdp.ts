@@ -8,7 +8,7 @@ export const MAXIMUM_REPLY_DELAY_MS = 1000;
 
 const MAXIMUM_DATAGRAM_BYTES = 4096;
 
-/** Searches for AVTransport's device type. Devices of later versions also answer to version 1. */
+/** Renderers of later versions also answer to version 1. */
 export const encodeSearchRequest = (): Uint8Array =>
   encodeHttpMessage("M-SEARCH * HTTP/1.1", {
     HOST: `${SSDP_ENDPOINT.host}:${SSDP_ENDPOINT.port}`,
@@ -27,7 +27,10 @@ export const parseSearchResponse = (
     const { statusCode, headers } =
       parser.pushBytes(datagram) ?? parser.finishInput();
     return statusCode === 200
-      ? resolveDeviceUrl(headers.get("location") ?? "", `http://${senderAddress}`)
+      ? resolveDeviceUrl(
+          headers.get("location") ?? "",
+          `http://${senderAddress}`,
+        )
       : null;
   } catch {
     return null;

@@ -2,7 +2,11 @@ import sortBy from "lodash/sortBy";
 
 import type { CueContent } from "@/src/data/cue";
 
-import { buildCaptions, type Caption, isEmptyCaption } from "../captions/captionTimeline";
+import {
+  buildCaptions,
+  type Caption,
+  isEmptyCaption,
+} from "../captions/captionTimeline";
 import { applyOffset } from "../export/applyOffset";
 import { writeSrt } from "../export/writeSrt";
 import { countLeading } from "../playback/countLeading";
@@ -21,10 +25,15 @@ const alignTime = (timeMs: number, boundariesMs: number[]): number => {
   const earlierMs = boundariesMs[index - 1] ?? -Infinity;
   const laterMs = boundariesMs[index] ?? Infinity;
   const nearestMs = timeMs - earlierMs < laterMs - timeMs ? earlierMs : laterMs;
-  return Math.abs(nearestMs - timeMs) <= ALIGNMENT_TOLERANCE_MS ? nearestMs : timeMs;
+  return Math.abs(nearestMs - timeMs) <= ALIGNMENT_TOLERANCE_MS
+    ? nearestMs
+    : timeMs;
 };
 
-const alignTrack = (track: LoadedTrack, boundariesMs: number[]): LoadedTrack => {
+const alignTrack = (
+  track: LoadedTrack,
+  boundariesMs: number[],
+): LoadedTrack => {
   const cues = applyOffset(track.cues, track.offsetMs).map((cue) => {
     const startMs = alignTime(cue.startMs, boundariesMs);
     const endMs = alignTime(cue.endMs, boundariesMs);
