@@ -11,7 +11,6 @@ import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 
-import LineText from "./LineText";
 import ShareAudioRow from "../clip/ShareAudioRow";
 import WordLookup from "../dictionary/WordLookup";
 import SaveLineRow from "../saved/SaveLineRow";
@@ -58,12 +57,12 @@ const LineSheet = ({
       title={`Line at ${formatDuration(Math.max(0, line.startMs))}`}
       onClose={onClose}
     >
-      <LineText
+      <WordLookup
         line={line}
         isSelectable={!selectionGate.isLocked}
         onSelectText={setSelectedText}
+        onChooseWord={setChosenWord}
       />
-      <WordLookup line={line} onChooseWord={setChosenWord} />
       <SaveLineRow line={line} word={chosenWord} />
       <ListRow
         title="Copy"
