@@ -45,14 +45,13 @@ const LessonTile = ({ lesson, isOpening, onPress }: Props): ReactNode => {
         onPress={() => setIsSheetOpen(true)}
         style={styles.creditButton}
       >
-        <View style={styles.credit}>
-          <AppText variant="caption" numberOfLines={1} style={textStyle}>
-            {lesson.credit}
-          </AppText>
-          <AppText variant="caption" numberOfLines={1} style={textStyle}>
-            {lesson.licence}
-          </AppText>
-        </View>
+        <AppText
+          variant="caption"
+          numberOfLines={2}
+          style={[styles.credit, textStyle]}
+        >
+          {lesson.credit}
+        </AppText>
         <AppIcon name="info-outline" size={16} color="textSecondary" />
       </Touchable>
       {isSheetOpen && (
