@@ -2,13 +2,14 @@ import { readFileSync } from "node:fs";
 
 import { generateMedia } from "@/dev/fixtures/generateMedia";
 import { DEFAULT_TRACK_STYLES } from "@/src/data/subtitleStyle";
-import { planClip } from "@/src/domain/clips/clipPlan";
 import { expect } from "@/test/browser/support/fixtures";
 import { startStreamServer } from "@/test/browser/support/streamServer";
+import { buildClipPlan } from "@/test/support/clipPlans";
 import { buildLoadedTrack } from "@/test/support/records";
 
 import {
   findBounds,
+  getDiagonalPixel,
   isWhite,
   isYellow,
   readFrames,
@@ -30,6 +31,8 @@ const buildRedPicture = (frameRate = 25) =>
   `-f lavfi -i color=red:size=160x90:rate=${frameRate}:duration=5`;
 const TONE = buildSoundInput(buildTone(440), 5);
 const FILM = `${buildRedPicture()} ${TONE} ${H264_OPTIONS}`;
+/** The browser draws on the planes of video that needs no scaling, and on a canvas otherwise. */
+const UNSCALED_FILM = `${FILM} -s 640x360 -colorspace smpte170m -color_primaries smpte170m -color_trc smpte170m`;
 const RANGE = { startMs: 2200, endMs: 4200 };
 const TRACK = buildLoadedTrack([[2650, 3650, "Hello"]]);
 const TRACE = ".....##########.....";
@@ -39,12 +42,10 @@ const isBlue = ([red, , blue]) => blue > 200 && red < 60;
 const buildRequest = async (toolkit, sourceUri, content = {}) => ({
   sourceUri,
   outputUri: getTestUri("clip.mp4"),
-  plan: planClip({
+  plan: buildClipPlan({
     probe: await toolkit.callToolkit("probeMedia", sourceUri),
     range: RANGE,
-    audioTrackIndex: 0,
     tracks: { a: TRACK, b: null },
-    trackStyles: DEFAULT_TRACK_STYLES,
     ...content,
   }),
 });
@@ -72,6 +73,9 @@ const renderText = async (toolkit, text, style = {}) => {
   });
   return readFrames(clipPath)[0];
 };
+
+const assertColor = (pixel, expected) =>
+  expect(pixel).toEqual(expected.map((component) => expect.closeTo(component, -1)));
 
 const assertClipFormat = (clipPath, codecs = ["h264", "aac"]) => {
   const streams = listStreams(clipPath);
@@ -109,6 +113,7 @@ for (const implementation of IMPLEMENTATIONS) {
 
     for (const [description, fileName, ffmpegOptions, codecs] of [
       ["an MP4", "film.mp4", FILM],
+      ["unscaled video", "film.mp4", UNSCALED_FILM],
       ["an MKV with 5.1 AC-3", "film.mkv", `${FILM} -c:a ac3 -ac 6`],
       ["a WebM", "film.webm", `${buildRedPicture()} ${TONE} -c:v libvpx`],
       [
@@ -221,9 +226,21 @@ for (const implementation of IMPLEMENTATIONS) {
         "song.m4a",
         `${TONE} -f lavfi -i color=blue:size=64x64:rate=1:duration=1 -map 0 -map 1 -c:v png -disposition:v attached_pic`,
       );
-      expect([...readFrames(clipPath)[0].subarray(0, 3)]).toEqual(
-        [0x7a, 0x30, 0x14].map((component) => expect.closeTo(component, -1)),
-      );
+      const [frame] = readFrames(clipPath);
+      assertColor(getDiagonalPixel(frame, 0), [0x7a, 0x30, 0x14]);
+    });
+
+    test("unscaled video keeps its colours beside those of the text", async ({ toolkit }) => {
+      const clipPath = await renderSource(toolkit, "film.mp4", UNSCALED_FILM, {
+        range: { startMs: 0, endMs: 200 },
+        tracks: { a: buildLoadedTrack([[0, 200, "■"]]), b: null },
+        trackStyles: {
+          a: { ...DEFAULT_TRACK_STYLES.a, color: "#40C080", sizePct: 300, verticalPos: 0.5 },
+        },
+      });
+      const [frame] = readFrames(clipPath);
+      assertColor(getDiagonalPixel(frame, 0), [0xff, 0, 0]);
+      assertColor(getDiagonalPixel(frame, 0.5), [0x40, 0xc0, 0x80]);
     });
 
     test("text has the learner's colour and position", async ({ toolkit }) => {

@@ -23,6 +23,12 @@ export const readFrames = (filePath, frameRate = 10) => {
   );
 };
 
+/** `fraction` is 0 for the top left pixel and 0.5 for the centre. */
+export const getDiagonalPixel = (frame, fraction) => {
+  const offset = Math.floor(fraction * SAMPLE_SIZE) * (SAMPLE_SIZE + 1) * 3;
+  return [...frame.subarray(offset, offset + 3)];
+};
+
 /** Returns the bounds of the matching pixels as fractions of the frame, or null when none matches. */
 export const findBounds = (frame, matchesColor) => {
   const columns = [];

@@ -14,7 +14,8 @@ import { KEYFRAME_INTERVAL_SECONDS } from "@/src/domain/media/encodingSettings";
 import type { ClipRequest } from "@/src/services/mediaToolkit";
 
 import { prepareAacEncoding } from "./aacEncoding";
-import { createFrameComposer } from "./createFrameComposer";
+import { createCanvasComposer } from "./createCanvasComposer";
+import { canComposeInYuv, createYuvComposer } from "./createYuvComposer";
 import { executeConversion, type TrackWriter } from "./executeConversion";
 import {
   getTimestampSeconds,
@@ -41,7 +42,8 @@ const buildVideoOptions = async (
   track: InputVideoTrack,
   plan: ClipPlan,
 ): Promise<ConversionVideoOptions> => {
-  const composeFrame = createFrameComposer(plan);
+  const composeOnCanvas = createCanvasComposer(plan);
+  const composeInYuv = createYuvComposer(plan);
   const { averagePacketRate } = await track.computePacketStats(
     FRAME_RATE_SAMPLE_PACKET_COUNT,
   );
@@ -51,7 +53,7 @@ const buildVideoOptions = async (
     ...getEncoderSettings(plan),
     ...(frameRate !== averagePacketRate && { frameRate }),
     allowTransformationMetadata: false,
-    process: (sample) => composeFrame(sample.timestamp, sample),
+    process: (sample) => canComposeInYuv(sample, plan) ? composeInYuv(sample) : composeOnCanvas(sample.timestamp, sample),
     processedWidth: plan.frameSize.width,
     processedHeight: plan.frameSize.height,
   };
@@ -61,13 +63,13 @@ const addCardTrack = (output: Output, plan: ClipPlan): TrackWriter => {
   const frameRate = CLIP_FRAME_RATE.minimum;
   const durationSeconds = (plan.range.endMs - plan.range.startMs) / 1000;
   const frameCount = Math.round(durationSeconds * frameRate);
-  const composeFrame = createFrameComposer(plan);
-  const source = new CanvasSource(composeFrame(0), getEncoderSettings(plan));
+  const composeOnCanvas = createCanvasComposer(plan);
+  const source = new CanvasSource(composeOnCanvas(0), getEncoderSettings(plan));
   output.addVideoTrack(source, { frameRate });
 
   return async (onProgress) => {
     for (let index = 0; index < frameCount; index++) {
-      composeFrame(index / frameRate);
+      composeOnCanvas(index / frameRate);
       await source.add(index / frameRate, 1 / frameRate);
       onProgress(index / frameCount);
     }

@@ -13,12 +13,12 @@ import { layOutCaption } from "@/src/domain/captions/layOutCaption";
 import type { ClipPlan } from "@/src/domain/clips/clipPlan";
 
 /** Returns a canvas that is valid until the next call. Without `picture` it shows the card. */
-export type FrameComposer = (
+type CanvasComposer = (
   timeSeconds: number,
   picture?: VideoSample,
 ) => OffscreenCanvas;
 
-export const createFrameComposer = (plan: ClipPlan): FrameComposer => {
+export const createCanvasComposer = (plan: ClipPlan): CanvasComposer => {
   const { width, height } = plan.frameSize;
   const frame = new OffscreenCanvas(width, height).getContext("2d", {
     alpha: false,
