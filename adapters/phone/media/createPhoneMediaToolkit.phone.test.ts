@@ -1,12 +1,15 @@
 import { Platform } from "react-native";
 
+import { getCaptionPainterModule } from "@/modules/caption-painter/captionPainterModule";
 import { getFfmpegRunnerModule } from "@/modules/ffmpeg-runner/ffmpegRunnerModule";
 import { CancellationError } from "@/src/domain/cancellation";
 import { StorageFullError } from "@/src/domain/errors";
+import { buildClipPlan } from "@/test/support/clipPlans";
 import { buildProbe } from "@/test/support/mediaProbes";
 
 import { createPhoneMediaToolkit } from "./createPhoneMediaToolkit";
 
+jest.mock("@/modules/caption-painter/captionPainterModule");
 jest.mock("@/modules/ffmpeg-runner/ffmpegRunnerModule");
 
 const SESSION_ID = 7;
@@ -40,6 +43,7 @@ const setUpToolkit = (outputChunks = []) => {
   jest.mocked(getFfmpegRunnerModule).mockReturnValue(nativeModule);
   const files = {
     resolveUri: async (uri) => uri.replace("app://", "file:///documents/"),
+    writeFile: async () => undefined,
     deleteFile: async () => undefined,
   };
   return { nativeModule, toolkit: createPhoneMediaToolkit({ files }) };
@@ -141,4 +145,34 @@ test("Android's capabilities follow the device's decoders, and iOS has fixed one
       },
     }),
   );
+});
+
+describe("renderClip", () => {
+  const CLIP_REQUEST = {
+    sourceUri: "content://documents/1",
+    outputUri: "app://clips/clip.mp4",
+    plan: buildClipPlan(),
+  };
+
+  beforeEach(() => {
+    jest
+      .mocked(getCaptionPainterModule)
+      .mockReturnValue({ measureText: () => 100, writePng: jest.fn() });
+  });
+
+  test("captions are drawn natively, to file URLs", async () => {
+    await setUpToolkit().toolkit.renderClip(CLIP_REQUEST);
+    expect(getCaptionPainterModule().writePng.mock.calls[0]).toMatchObject([
+      { spans: [{ text: expect.stringContaining("Hello") }] },
+      { width: 1280, height: 720 },
+      "file:///documents/temporary/clip.mp4-0.png",
+    ]);
+  });
+
+  test("only H.264 encoders are tried", async () => {
+    const { nativeModule, toolkit } = setUpToolkit();
+    nativeModule.closeSession.mockResolvedValue({ exitCode: 1, log: "" });
+    await expect(toolkit.renderClip(CLIP_REQUEST)).rejects.toThrow("code 1");
+    expect(getCommandLine(nativeModule)).toContain("-c:v h264_");
+  });
 });

@@ -1,3 +1,4 @@
+import { listClipFileUris } from "@/src/domain/clips/describeClip";
 import { listItemFileUris } from "@/src/domain/library/itemFileUris";
 
 import type { AppContext } from "../appContext";
@@ -29,7 +30,7 @@ export const deleteMediaItem = async (
     }
     const clips = database.listRecords("clips").filter(belongsToItem);
     for (const clip of clips) transaction.deleteRecord("clips", clip.id);
-    return clips.map((clip) => clip.fileUri);
+    return clips.flatMap(listClipFileUris);
   });
 
   await deletePrivateFiles(context, [...listItemFileUris(item), ...clipUris]);

@@ -1,3 +1,4 @@
+import { listClipFileUris } from "@/src/domain/clips/describeClip";
 import { UserFacingError } from "@/src/domain/errors";
 import { listConvertedUris } from "@/src/domain/library/itemFileUris";
 
@@ -39,5 +40,6 @@ export const deleteItemClips = async (
   await database.runTransaction((transaction) => {
     for (const clip of clips) transaction.deleteRecord("clips", clip.id);
   });
-  for (const clip of clips) await services.files.deleteFile(clip.fileUri);
+  for (const uri of clips.flatMap(listClipFileUris))
+    await services.files.deleteFile(uri);
 };

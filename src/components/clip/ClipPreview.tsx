@@ -58,14 +58,14 @@ const ClipPreview = ({ mediaId, plan, posterMs }: Props): ReactNode => {
             />
           )}
         </View>
+        {captions.length > 0 && (
+          <PreviewControls
+            progress={isPlaying ? elapsedMs / getDurationMs(range) : null}
+            onPlay={() => preview.playRange(range, captions)}
+            onStop={preview.pause}
+          />
+        )}
       </View>
-      {captions.length > 0 && (
-        <PreviewControls
-          progress={isPlaying ? elapsedMs / getDurationMs(range) : null}
-          onPlay={() => preview.playRange(range, captions)}
-          onStop={preview.pause}
-        />
-      )}
     </View>
   );
 };

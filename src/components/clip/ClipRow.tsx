@@ -30,6 +30,7 @@ const ClipRow = ({ clip, onDelete }: Props): ReactNode => {
         {clip.thumbnailUri && (
           <StoredImage
             uri={clip.thumbnailUri}
+            contentFit="contain"
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -78,8 +79,9 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
   },
   thumbnail: {
-    width: 104,
-    height: 88,
+    width: 120,
+    height: 68,
+    alignSelf: "center",
     borderRadius: RADII.small,
     overflow: "hidden",
     backgroundColor: MEDIA_COLORS.videoBackdrop,

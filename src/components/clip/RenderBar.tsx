@@ -81,7 +81,7 @@ const RenderBar = ({ source, draft: { plan, excerpt } }: Props): ReactNode => {
           <AppText variant="secondary" color="textSecondary">
             {savedClip
               ? "Find it again in Clips"
-              : `About ${prettyBytes(estimateClipBytes(plan), { maximumFractionDigits: 1 })}`}
+              : `About ${prettyBytes(estimateClipBytes(plan), { maximumFractionDigits: 0 })}`}
           </AppText>
         </View>
         {savedClip ? (

@@ -8,14 +8,13 @@ import {
   getTextBoxColor,
   TEXT_BOX_EM,
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import { TRACK_FONT_WEIGHTS } from "@/src/domain/subtitle-layout/trackFontWeights";
 import {
   SUBTITLE_FONT_FAMILIES,
   SUBTITLE_TEXT_SHADOW,
 } from "@/src/theme/subtitleText";
 
 import CueText from "./CueText";
-
-const FONT_WEIGHTS = { a: "600", b: "500" } as const;
 
 type Props = {
   slot: TrackSlot;
@@ -57,7 +56,7 @@ const TrackTextBox = ({
           color: style.color,
           fontFamily: SUBTITLE_FONT_FAMILIES[style.font],
           fontSize,
-          fontWeight: FONT_WEIGHTS[slot],
+          fontWeight: TRACK_FONT_WEIGHTS[slot],
           lineHeight: fontSize * TEXT_BOX_EM.lineHeight,
         }}
       />

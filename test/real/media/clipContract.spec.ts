@@ -75,7 +75,9 @@ const renderText = async (toolkit, text, style = {}) => {
 };
 
 const assertColor = (pixel, expected) =>
-  expect(pixel).toEqual(expected.map((component) => expect.closeTo(component, -1)));
+  expect(pixel).toEqual(
+    expected.map((component) => expect.closeTo(component, -1)),
+  );
 
 const assertClipFormat = (clipPath, codecs = ["h264", "aac"]) => {
   const streams = listStreams(clipPath);
@@ -230,12 +232,19 @@ for (const implementation of IMPLEMENTATIONS) {
       assertColor(getDiagonalPixel(frame, 0), [0x7a, 0x30, 0x14]);
     });
 
-    test("unscaled video keeps its colours beside those of the text", async ({ toolkit }) => {
+    test("unscaled video keeps its colours beside those of the text", async ({
+      toolkit,
+    }) => {
       const clipPath = await renderSource(toolkit, "film.mp4", UNSCALED_FILM, {
         range: { startMs: 0, endMs: 200 },
         tracks: { a: buildLoadedTrack([[0, 200, "■"]]), b: null },
         trackStyles: {
-          a: { ...DEFAULT_TRACK_STYLES.a, color: "#40C080", sizePct: 300, verticalPos: 0.5 },
+          a: {
+            ...DEFAULT_TRACK_STYLES.a,
+            color: "#40C080",
+            sizePct: 300,
+            verticalPos: 0.5,
+          },
         },
       });
       const [frame] = readFrames(clipPath);

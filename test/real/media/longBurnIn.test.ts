@@ -19,7 +19,11 @@ test("the last of 2,000 cues are on time in FFmpeg's output", async () => {
     "-f lavfi -i color=red:size=64x36:rate=1:duration=400",
     path.join(directory, "film.mp4"),
   );
-  const rows = Array.from({ length: CUE_COUNT }, (_, index) => [index * 200 + 67, index * 200 + 150, "HI"]);
+  const rows = Array.from({ length: CUE_COUNT }, (_, index) => [
+    index * 200 + 67,
+    index * 200 + 150,
+    "HI",
+  ]);
   const plan = buildClipPlan({
     probe: await media.probeMedia(sourceUri),
     range: { startMs: 0, endMs: 400_000 },

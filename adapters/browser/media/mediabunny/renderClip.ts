@@ -53,7 +53,10 @@ const buildVideoOptions = async (
     ...getEncoderSettings(plan),
     ...(frameRate !== averagePacketRate && { frameRate }),
     allowTransformationMetadata: false,
-    process: (sample) => canComposeInYuv(sample, plan) ? composeInYuv(sample) : composeOnCanvas(sample.timestamp, sample),
+    process: (sample) =>
+      canComposeInYuv(sample, plan)
+        ? composeInYuv(sample)
+        : composeOnCanvas(sample.timestamp, sample),
     processedWidth: plan.frameSize.width,
     processedHeight: plan.frameSize.height,
   };

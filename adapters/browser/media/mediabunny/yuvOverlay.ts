@@ -44,7 +44,10 @@ export const createYuvOverlay = (
 
   const overlay: YuvOverlay = [];
   let planeOffset = 0;
-  const addPlane = (rgba: Uint8ClampedArray, convertPixel: ConvertPixel): void => {
+  const addPlane = (
+    rgba: Uint8ClampedArray,
+    convertPixel: ConvertPixel,
+  ): void => {
     for (let index = 0; index < rgba.length; index += 4) {
       if (rgba[index + 3] === 0) continue;
       overlay.push({
@@ -58,9 +61,16 @@ export const createYuvOverlay = (
 
   const fullSizePixels = rasterizeDrawing(drawing, frameSize, 1);
   const halfSizePixels = rasterizeDrawing(drawing, frameSize, 0.5);
-  addPlane(fullSizePixels, (red, green, blue) => black + lumaScale * getLuma(red, green, blue));
-  addPlane(halfSizePixels, (red, green, blue) => getChroma(blue - getLuma(red, green, blue), weights.blue));
-  addPlane(halfSizePixels, (red, green, blue) => getChroma(red - getLuma(red, green, blue), weights.red));
+  addPlane(
+    fullSizePixels,
+    (red, green, blue) => black + lumaScale * getLuma(red, green, blue),
+  );
+  addPlane(halfSizePixels, (red, green, blue) =>
+    getChroma(blue - getLuma(red, green, blue), weights.blue),
+  );
+  addPlane(halfSizePixels, (red, green, blue) =>
+    getChroma(red - getLuma(red, green, blue), weights.red),
+  );
   return overlay;
 };
 
