@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // DLNA discovery sends multicast. Apple grants this entitlement on request.
+    entitlements: { "com.apple.developer.networking.multicast": true },
     infoPlist: {
       NSLocalNetworkUsageDescription:
         "Cuewren finds your TV and sends videos straight to it.",
@@ -27,10 +29,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    // WebRTC monitors the network while casting.
+    // WebRTC monitors the network while casting, and DLNA discovery uses multicast.
     permissions: [
       "android.permission.ACCESS_NETWORK_STATE",
       "android.permission.CHANGE_NETWORK_STATE",
+      "android.permission.CHANGE_WIFI_MULTICAST_STATE",
     ],
     adaptiveIcon: {
       backgroundColor: "#A8431C",

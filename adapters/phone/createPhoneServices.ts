@@ -5,6 +5,7 @@ import { createPhoneBilling } from "./billing/createPhoneBilling";
 import { createPhoneCaster } from "./cast/createPhoneCaster";
 import { createPhoneSharing } from "./createPhoneSharing";
 import { createSingleInstanceCoordinator } from "./createSingleInstanceCoordinator";
+import { createPhoneDlnaProvider } from "./dlna/createPhoneDlnaProvider";
 import { createPhoneFilePicker } from "./files/createPhoneFilePicker";
 import { createPhoneFileStore } from "./files/createPhoneFileStore";
 import { createPhoneMediaToolkit } from "./media/createPhoneMediaToolkit";
@@ -26,7 +27,10 @@ export const createPhoneServices = (backendUrl: string): Services => {
   return {
     ...services,
     billing: createPhoneBilling(),
-    caster: createPhoneCaster(dependencies),
+    caster: createPhoneCaster(
+      dependencies,
+      createPhoneDlnaProvider({ ...services, media }),
+    ),
     createPlayer: createPhonePlayer,
     display: createPhoneDisplay(),
     filePicker: createPhoneFilePicker(),
