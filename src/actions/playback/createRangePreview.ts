@@ -27,6 +27,8 @@ export type RangePreview = {
   /** Pauses on the frame at `positionMs`. */
   showFrame(positionMs: number): void;
   pause(): void;
+  /** During playback this is more recent than the position in `store`. */
+  getPositionMs(): number;
   /** Frees the player. The next command loads the media again. */
   closeMedia(): void;
 };
@@ -117,6 +119,7 @@ export const createRangePreview = (
   return {
     store,
     closeMedia,
+    getPositionMs: () => playback?.driver.getPositionMs() ?? 0,
     playRange: (range, segments = []) =>
       runWhenReady((driver) => {
         if (!store.getState().isSeekable)
