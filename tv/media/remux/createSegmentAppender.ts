@@ -8,6 +8,8 @@ const BUFFER_CHECK_INTERVAL_MS = 250;
 
 export type SegmentAppender = {
   appendSegment(bytes: Uint8Array): Promise<void>;
+  /** Sets the timestamp of the first segment, for formats whose frames carry none. */
+  setStartTime(seconds: number): void;
   /** Resolves when playback is close enough to `timestampSeconds` for it to be buffered. */
   waitForPlayhead(timestampSeconds: number): Promise<void>;
 };
@@ -20,7 +22,7 @@ export const waitUntilIdle = async (buffer: SourceBuffer): Promise<void> => {
   }
 };
 
-/** Its methods reject with CancellationError once `signal` is aborted. */
+/** Its methods fail with CancellationError once `signal` is aborted. */
 export const createSegmentAppender = (
   buffer: SourceBuffer,
   element: HTMLMediaElement,
@@ -49,6 +51,10 @@ export const createSegmentAppender = (
 
   return {
     appendSegment,
+    setStartTime(seconds) {
+      throwIfCancelled(signal);
+      buffer.timestampOffset = seconds;
+    },
     async waitForPlayhead(timestampSeconds) {
       throwIfCancelled(signal);
       while (

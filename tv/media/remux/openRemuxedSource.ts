@@ -1,47 +1,32 @@
-import { AppendOnlyStreamTarget, Output, type OutputFormat } from "mediabunny";
-
 import { throwIfCancelled } from "@/src/domain/cancellation";
 import type { ByteReader } from "@/src/domain/files/byteReader";
 
 import type { MediaLoaderContext } from "../mediaLoader";
-import { chooseContainer } from "./chooseContainer";
-import { copyPackets, type MediaTrack, openTrackCursors } from "./copyPackets";
+import { chooseSegmentSource, type SegmentSource } from "./chooseSegmentSource";
 import { createSegmentAppender, waitUntilIdle } from "./createSegmentAppender";
 import { openRemoteInput } from "./openRemoteInput";
 
 type Remux = MediaLoaderContext & {
-  tracks: MediaTrack[];
-  format: OutputFormat;
+  segmentSource: SegmentSource;
   mediaSource: MediaSource;
   buffer: SourceBuffer;
 };
 
 /** Replaces the buffered media with that from the element's position onwards. */
 const fillBuffer = async (
-  { element, tracks, format, mediaSource, buffer }: Remux,
+  { element, segmentSource, mediaSource, buffer }: Remux,
   signal: AbortSignal,
 ): Promise<void> => {
   await waitUntilIdle(buffer);
   throwIfCancelled(signal);
   buffer.remove(0, Infinity);
-
-  const appender = createSegmentAppender(buffer, element, signal);
-  const target = new AppendOnlyStreamTarget(
-    new WritableStream({ write: appender.appendSegment }),
-  );
-  const output = new Output({ format, target });
-  const cursors = await openTrackCursors(output, tracks, element.currentTime);
   await waitUntilIdle(buffer);
   throwIfCancelled(signal);
   // Discards a segment of which the previous run appended only a part.
   buffer.abort();
-  // MP3 frames carry no timestamps.
-  if (buffer.mode === "sequence")
-    buffer.timestampOffset = Math.max(0, cursors[0].packet?.timestamp ?? 0);
 
-  await output.start();
-  await copyPackets(cursors, appender.waitForPlayhead);
-  await output.finalize();
+  const appender = createSegmentAppender(buffer, element, signal);
+  await segmentSource.writeSegments(element.currentTime, appender);
   await waitUntilIdle(buffer);
   throwIfCancelled(signal);
   mediaSource.endOfStream();
@@ -85,15 +70,15 @@ export const openRemuxedSource = async (
   const [audioTrack] = await input.getAudioTracks();
   const videoTrack = await input.getPrimaryVideoTrack();
   const tracks = [videoTrack, audioTrack].filter((track) => !!track);
-  const { format, mimeType } = await chooseContainer(tracks);
+  const segmentSource = await chooseSegmentSource(file, tracks);
   const durationSeconds =
     (await input.getDurationFromMetadata()) ?? (await input.computeDuration());
 
   const mediaSource = new MediaSource();
   const handleSourceOpen = (): void => {
     mediaSource.duration = durationSeconds;
-    const buffer = mediaSource.addSourceBuffer(mimeType);
-    followSeeks({ ...context, tracks, format, mediaSource, buffer });
+    const buffer = mediaSource.addSourceBuffer(segmentSource.mimeType);
+    followSeeks({ ...context, segmentSource, mediaSource, buffer });
   };
   mediaSource.addEventListener("sourceopen", handleSourceOpen, { once: true });
   const url = URL.createObjectURL(mediaSource);
