@@ -1,0 +1,24 @@
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+
+import { createNodeSqlite } from "@/dev/node/createNodeSqlite";
+import { exportToAnki } from "@/src/actions/saved/exportToAnki";
+
+import { createTemporaryDirectory } from "./temporaryDirectory";
+
+/** Exports all saved lines of `context` and returns the path of a copy of the shared file. */
+export const exportPackage = async (context) => {
+  const packagePath = path.join(createTemporaryDirectory(), "export.apkg");
+  const shareFile = async ({ uri }) =>
+    writeFileSync(packagePath, await context.services.files.readFile(uri));
+  const services = {
+    ...context.services,
+    sqlite: createNodeSqlite(),
+    sharing: { shareFile },
+  };
+  await exportToAnki(
+    { ...context, services },
+    context.database.listRecords("savedLines"),
+  );
+  return packagePath;
+};
