@@ -5,10 +5,14 @@ import path from "node:path";
 export const runAnkiScript = (fileName: string, args: string[]): string => {
   const interpreter = process.env.PYTHON ?? "python3";
   try {
-    return execFileSync(interpreter, [path.join(__dirname, fileName), ...args], {
-      encoding: "utf8",
-      maxBuffer: Infinity,
-    });
+    return execFileSync(
+      interpreter,
+      [path.join(__dirname, fileName), ...args],
+      {
+        encoding: "utf8",
+        maxBuffer: Infinity,
+      },
+    );
   } catch (cause) {
     throw new Error(
       `${fileName} failed. It needs the PyPI packages anki and genanki in PYTHON (${interpreter})`,

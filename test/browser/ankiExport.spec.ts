@@ -19,8 +19,12 @@ test.beforeEach(async ({ page }) => {
   await pressButton(page, "Export to Anki");
 });
 
-test("a free learner exports without sound and is told so", async ({ page }) => {
-  await expect(getSheet(page)).toContainText("Sound is included only with Premium.");
+test("a free learner exports without sound and is told so", async ({
+  page,
+}) => {
+  await expect(getSheet(page)).toContainText(
+    "Sound is included only with Premium.",
+  );
   expect(await listExportedExtensions(page)).toEqual([".jpg"]);
 });
 

@@ -6,7 +6,12 @@ import { importDictionary, lookUpWord } from "./support/dictionary";
 import { expect, test } from "./support/fixtures";
 import { chooseItemOption, listStoredFiles } from "./support/library";
 import { closeAllSheets, getSheet } from "./support/player";
-import { FIRST_LINE, openTwoLineFilm, saveLines, SECOND_LINE } from "./support/savedLines";
+import {
+  FIRST_LINE,
+  openTwoLineFilm,
+  saveLines,
+  SECOND_LINE,
+} from "./support/savedLines";
 
 const getSavedLines = (page: Page) => page.getByTestId("saved-line");
 const getReviewCard = (page: Page) => page.getByTestId("review-card");
@@ -31,14 +36,21 @@ const measurePlayedSound = async (page: Page, buttonName: string) => {
   await pressButton(page, buttonName);
   return observation.evaluate(async ({ endedUrl }) => {
     const bytes = await (await fetch(await endedUrl)).arrayBuffer();
-    const sound = await new OfflineAudioContext(1, 1, 8000).decodeAudioData(bytes);
-    return { durationSeconds: sound.duration, peak: Math.max(...sound.getChannelData(0)) };
+    const sound = await new OfflineAudioContext(1, 1, 8000).decodeAudioData(
+      bytes,
+    );
+    return {
+      durationSeconds: sound.duration,
+      peak: Math.max(...sound.getChannelData(0)),
+    };
   });
 };
 
 test.use({ entry: "release" });
 
-test("a line saved with a word is reviewed with its sound after the film is deleted", async ({ page }) => {
+test("a line saved with a word is reviewed with its sound after the film is deleted", async ({
+  page,
+}) => {
   await importDictionary(page);
   await openTwoLineFilm(page);
   await page.getByTestId("subtitle-a").click();
@@ -49,7 +61,10 @@ test("a line saved with a word is reviewed with its sound after the film is dele
   await closeAllSheets(page);
   await pressButton(page, "Back");
   await chooseItemOption(page, "Film", "Delete");
-  await pressButton(page.getByRole("dialog", { name: "Delete “Film”?" }), "Delete");
+  await pressButton(
+    page.getByRole("dialog", { name: "Delete “Film”?" }),
+    "Delete",
+  );
   await expect.poll(() => listStoredFiles(page, "media")).toEqual([]);
 
   await page.reload();
@@ -60,22 +75,35 @@ test("a line saved with a word is reviewed with its sound after the film is dele
   await expect(getReviewCard(page)).not.toContainText(FIRST_LINE);
 
   await pressButton(page, "Show answer");
-  await expect(getReviewCard(page)).toContainText(/Häuser\.We talk about houses\.Haus.*house; home.*Film · 0:00/);
-  await expect(getReviewCard(page).locator("img")).toHaveJSProperty("naturalWidth", 320);
+  await expect(getReviewCard(page)).toContainText(
+    /Häuser\.We talk about houses\.Haus.*house; home.*Film · 0:00/,
+  );
+  await expect(getReviewCard(page).locator("img")).toHaveJSProperty(
+    "naturalWidth",
+    320,
+  );
 });
 
-test("a finished review shows the next due time, which survives a restart", async ({ page }) => {
+test("a finished review shows the next due time, which survives a restart", async ({
+  page,
+}) => {
   await saveLines(page, [FIRST_LINE, SECOND_LINE]);
   await expect(page.getByText("2 lines due")).toBeVisible();
   await pressButton(page, "Review");
   await gradeLine(page, "Easy, 8 days");
   await gradeLine(page, "Easy, 8 days");
-  await expect(page.getByText("You reviewed 2 lines. Next review in 8 days.")).toBeVisible();
+  await expect(
+    page.getByText("You reviewed 2 lines. Next review in 8 days."),
+  ).toBeVisible();
   await page.goto("/saved");
-  await expect(page.getByText("2 lines saved · Next review in 8 days")).toBeVisible();
+  await expect(
+    page.getByText("2 lines saved · Next review in 8 days"),
+  ).toBeVisible();
 });
 
-test("a line graded Again can be continued after its interval", async ({ page }) => {
+test("a line graded Again can be continued after its interval", async ({
+  page,
+}) => {
   await saveLines(page, [FIRST_LINE]);
   await page.clock.install();
   await page.goto("/saved/review");
@@ -86,7 +114,9 @@ test("a line graded Again can be continued after its interval", async ({ page })
   await expect(getButton(page, "Show answer")).toBeVisible();
 });
 
-test("Undo returns to the line with its earlier intervals", async ({ page }) => {
+test("Undo returns to the line with its earlier intervals", async ({
+  page,
+}) => {
   await saveLines(page, [FIRST_LINE]);
   await pressButton(page, "Review");
   await gradeLine(page, "Easy, 8 days");
@@ -95,15 +125,21 @@ test("Undo returns to the line with its earlier intervals", async ({ page }) => 
   await expect(getButton(page, "Good, 10 min")).toBeVisible();
 });
 
-test("a line found by its translation plays from the list", async ({ page }) => {
+test("a line found by its translation plays from the list", async ({
+  page,
+}) => {
   await saveLines(page, [FIRST_LINE, SECOND_LINE]);
-  await page.getByRole("searchbox", { name: "Search saved lines" }).fill("tomorrow");
+  await page
+    .getByRole("searchbox", { name: "Search saved lines" })
+    .fill("tomorrow");
   await expect(getSavedLines(page)).toHaveText([/Bis morgen!/]);
   const sound = await measurePlayedSound(page, `Play ${SECOND_LINE}`);
   expect(sound.peak).toBeGreaterThan(0.01);
 });
 
-test("Delete removes the line and its files after confirmation", async ({ page }) => {
+test("Delete removes the line and its files after confirmation", async ({
+  page,
+}) => {
   await saveLines(page, [FIRST_LINE]);
   await pressButton(page, `Delete ${FIRST_LINE}`);
   await pressButton(getSheet(page), "Delete");
@@ -114,12 +150,15 @@ test("Delete removes the line and its files after confirmation", async ({ page }
 test("Storage shows the space of saved lines", async ({ page }) => {
   await saveLines(page, [FIRST_LINE]);
   await page.goto("/settings/storage");
-  await expect(page.getByText("Saved lines", { exact: true }).locator("..")).toContainText(/\d kB/);
+  await expect(
+    page.getByText("Saved lines", { exact: true }).locator(".."),
+  ).toContainText(/\d kB/);
 });
 
 test("Saved and Review have no accessibility violations", async ({ page }) => {
   const findViolations = async () =>
-    (await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations;
+    (await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze())
+      .violations;
   await saveLines(page, [FIRST_LINE]);
   expect(await findViolations()).toEqual([]);
   await pressButton(page, "Review");

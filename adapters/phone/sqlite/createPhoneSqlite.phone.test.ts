@@ -26,7 +26,9 @@ const mockDatabase = () => {
 test("returns the bytes of a private in-memory database", async () => {
   mockDatabase();
   expect(await createPhoneSqlite().buildDatabase(SCRIPT)).toBe(DATABASE_BYTES);
-  expect(openDatabaseAsync).toHaveBeenCalledWith(":memory:", { useNewConnection: true });
+  expect(openDatabaseAsync).toHaveBeenCalledWith(":memory:", {
+    useNewConnection: true,
+  });
 });
 
 test("binds each row as parameters", async () => {
@@ -38,7 +40,9 @@ test("binds each row as parameters", async () => {
 test("frees the statement and the database when an insert fails", async () => {
   const { database, statement } = mockDatabase();
   statement.executeAsync.mockRejectedValue(new Error("out of memory"));
-  await expect(createPhoneSqlite().buildDatabase(SCRIPT)).rejects.toThrow("out of memory");
+  await expect(createPhoneSqlite().buildDatabase(SCRIPT)).rejects.toThrow(
+    "out of memory",
+  );
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
   expect(database.closeAsync).toHaveBeenCalledTimes(1);
 });

@@ -52,7 +52,11 @@ export const captureLineMedia = async (
 
   const timeout = setTimeout(() => controller.abort(), CAPTURE_TIMEOUT_MS);
   const [audio, frame] = await Promise.allSettled([
-    extractLineAudio(context, { item, cue: line.cue, outputUri: audioUri }, { signal }),
+    extractLineAudio(
+      context,
+      { item, cue: line.cue, outputUri: audioUri },
+      { signal },
+    ),
     captureFrame(),
   ]);
   clearTimeout(timeout);

@@ -1,9 +1,10 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import { Zip, ZipPassThrough } from "fflate";
+import { buf as computeCrc32 } from "crc-32";
+import { Zip, type ZipInputFile } from "fflate";
 
 import type { FileWriteHandle } from "@/src/services/fileStore";
 
-export type ZipEntry = { name: string; bytes: Uint8Array };
+type ZipEntry = { name: string; bytes: Uint8Array };
 
 export type ZipWriter = {
   writeEntries(entries: readonly ZipEntry[]): Promise<void>;
@@ -24,9 +25,15 @@ export const createZipWriter = (file: FileWriteHandle): ZipWriter => {
   return {
     writeEntries(entries) {
       for (const { name, bytes } of entries) {
-        const stream = new ZipPassThrough(name);
-        zip.add(stream);
-        stream.push(bytes, true);
+        // The checksum dominates the CPU time, and crc-32 is faster than fflate's ZipPassThrough.
+        const input: ZipInputFile = {
+          filename: name,
+          size: bytes.length,
+          crc: computeCrc32(bytes),
+          compression: 0,
+        };
+        zip.add(input);
+        input.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
       }
       return flushChunks();
     },

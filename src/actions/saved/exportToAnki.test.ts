@@ -3,16 +3,28 @@ import { readFileSync } from "node:fs";
 
 import { CancellationError } from "@/src/domain/cancellation";
 import { exportPackage } from "@/test/support/ankiExport";
-import { createFreeContext, createPremiumContext } from "@/test/support/premiumContext";
+import {
+  createFreeContext,
+  createPremiumContext,
+} from "@/test/support/premiumContext";
 import { seedSavedLine } from "@/test/support/savedLines";
 
 import { ANKI_EXPORT_TASK_KEY } from "./exportToAnki";
 
 /** Returns the content of each media file by its name in Anki. */
 const readPackageMedia = (packagePath) => {
-  const { media, "collection.anki2": _collection, ...entries } = unzipSync(readFileSync(packagePath));
+  const {
+    media,
+    "collection.anki2": _collection,
+    ...entries
+  } = unzipSync(readFileSync(packagePath));
   const names = JSON.parse(strFromU8(media));
-  return Object.fromEntries(Object.entries(entries).map(([index, bytes]) => [names[index], strFromU8(bytes)]));
+  return Object.fromEntries(
+    Object.entries(entries).map(([index, bytes]) => [
+      names[index],
+      strFromU8(bytes),
+    ]),
+  );
 };
 
 test("a premium learner's package holds the audio and the frame", async () => {
@@ -27,7 +39,9 @@ test("a premium learner's package holds the audio and the frame", async () => {
 test("a free learner's package holds no audio", async () => {
   const context = await createFreeContext();
   const { frameUri } = await seedSavedLine(context);
-  expect(readPackageMedia(await exportPackage(context))).toEqual({ "cuewren-line-1.jpg": frameUri });
+  expect(readPackageMedia(await exportPackage(context))).toEqual({
+    "cuewren-line-1.jpg": frameUri,
+  });
 });
 
 test("names every file correctly across several batches", async () => {
@@ -42,7 +56,8 @@ test("names every file correctly across several batches", async () => {
 
 test("writes media before it has read all files", async () => {
   const context = await createPremiumContext();
-  for (let index = 0; index < 40; index++) await seedSavedLine(context, { id: `line-${index}` });
+  for (let index = 0; index < 40; index++)
+    await seedSavedLine(context, { id: `line-${index}` });
   const { files } = context.services;
   const readFile = jest.spyOn(files, "readFile");
   jest.spyOn(files, "openWriter").mockResolvedValue({

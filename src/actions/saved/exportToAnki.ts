@@ -32,9 +32,17 @@ export const exportToAnki = (
     { key: ANKI_EXPORT_TASK_KEY, label: "Preparing your deck" },
     async (controls) => {
       const { services } = context;
-      const uri = createAppUri("temporary", `${services.system.createId()}.apkg`);
+      const uri = createAppUri(
+        "temporary",
+        `${services.system.createId()}.apkg`,
+      );
       try {
-        await writeAnkiPackage(services, applyAudioGate(context, lines), uri, controls);
+        await writeAnkiPackage(
+          services,
+          applyAudioGate(context, lines),
+          uri,
+          controls,
+        );
         throwIfCancelled(controls.signal);
         await services.sharing.shareFile({
           uri,

@@ -1,6 +1,9 @@
 import type { SelectedLine } from "@/src/domain/playback/selectedLine";
 import { resolveTargetLanguage } from "@/src/domain/translate/languageMatching";
-import { assembleLine, splitIntoSegments } from "@/src/domain/translate/segments";
+import {
+  assembleLine,
+  splitIntoSegments,
+} from "@/src/domain/translate/segments";
 import { getSettings } from "@/src/storage/preferences";
 import { loadCachedTranslations } from "@/src/storage/translate/translationCache";
 

@@ -2,7 +2,11 @@ import { createTestContext } from "@/test/support/createTestContext";
 import { seedSavedLine } from "@/test/support/savedLines";
 
 import { deleteSavedLine } from "./deleteSavedLine";
-import { gradeCurrentLine, selectNextLine, undoLastGrade } from "./reviewSession";
+import {
+  gradeCurrentLine,
+  selectNextLine,
+  undoLastGrade,
+} from "./reviewSession";
 
 const startSession = async () => {
   const context = await createTestContext();
@@ -11,7 +15,8 @@ const startSession = async () => {
   return { context, session: selectNextLine(context, []) };
 };
 
-const getFirstLine = ({ database }) => database.getRecord("savedLines", "first");
+const getFirstLine = ({ database }) =>
+  database.getRecord("savedLines", "first");
 
 test("a grade advances to the next due line", async () => {
   const { context, session } = await startSession();

@@ -1,6 +1,9 @@
 import type { SavedLine } from "@/src/data/savedLine";
 import { listDueLines } from "@/src/domain/saved/reviewQueue";
-import { applyGrade, type ReviewGrade } from "@/src/domain/saved/reviewSchedule";
+import {
+  applyGrade,
+  type ReviewGrade,
+} from "@/src/domain/saved/reviewSchedule";
 
 import type { AppContext } from "../appContext";
 
@@ -40,7 +43,9 @@ export const undoLastGrade = async (
   const line = session.gradedLines.at(-1);
   if (!line) return session;
   await database.runTransaction((transaction) =>
-    transaction.updateRecord("savedLines", line.id, { schedule: line.schedule }),
+    transaction.updateRecord("savedLines", line.id, {
+      schedule: line.schedule,
+    }),
   );
   return { currentLine: line, gradedLines: session.gradedLines.slice(0, -1) };
 };

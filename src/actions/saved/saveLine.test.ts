@@ -3,23 +3,29 @@ import { UnreadableStreamError } from "@/src/domain/media/mediaErrors";
 import { createSelectedLine } from "@/src/domain/playback/selectedLine";
 import { rejectOnAbort } from "@/src/domain/rejectOnAbort";
 import { cacheTranslations } from "@/src/storage/translate/translationCache";
-import { createTestContext, createTestServices, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  createTestServices,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 import { buildProbe } from "@/test/support/mediaProbes";
 import { buildLoadedTrack } from "@/test/support/records";
 import { buildSavedLine, buildWord } from "@/test/support/savedLines";
 
-import { deleteMediaItem } from "../library/deleteMediaItem";
-import { deleteOrphanFiles } from "../startup/deleteOrphanFiles";
 import { CAPTURE_TIMEOUT_MS } from "./captureLineMedia";
 import { deleteSavedLine } from "./deleteSavedLine";
 import { gradeCurrentLine, selectNextLine } from "./reviewSession";
 import { saveLine } from "./saveLine";
+import { deleteMediaItem } from "../library/deleteMediaItem";
+import { deleteOrphanFiles } from "../startup/deleteOrphanFiles";
 
 const TEXT = "Mañana hablamos.";
 
 const setUpLine = async ({ text = TEXT, offsetMs = 0, item = {} } = {}) => {
   const services = createTestServices();
-  const writeOutput = ({ outputUri }) => services.files.writeFile(outputUri, Uint8Array.of(1));
+  const writeOutput = ({ outputUri }) =>
+    services.files.writeFile(outputUri, Uint8Array.of(1));
   const media = {
     probeMedia: jest.fn(async () => buildProbe("mp4", "h264", ["aac"])),
     extractAudio: jest.fn(writeOutput),
@@ -31,12 +37,18 @@ const setUpLine = async ({ text = TEXT, offsetMs = 0, item = {} } = {}) => {
   await seedMediaItem(context, item);
   await seedTrack(context, rows, trackFields);
   const track = buildLoadedTrack(rows, trackFields);
-  const line = createSelectedLine({ mediaId: "media-1", tracks: { a: track, b: null }, slot: "a", cue: track.cues[0] });
+  const line = createSelectedLine({
+    mediaId: "media-1",
+    tracks: { a: track, b: null },
+    slot: "a",
+    cue: track.cues[0],
+  });
   return { context, media, line };
 };
 
 const listLines = ({ database }) => database.listRecords("savedLines");
-const listFiles = async ({ services }) => (await services.files.listFiles("saved-lines")).sort();
+const listFiles = async ({ services }) =>
+  (await services.files.listFiles("saved-lines")).sort();
 
 afterEach(() => jest.useRealTimers());
 
@@ -45,19 +57,32 @@ test("saves the text, translation, word, audio and frame", async () => {
   await saveLine(context, { ...line, pairedText: "We talk." }, buildWord());
   const [frameUri, audioUri] = await listFiles(context);
   expect(listLines(context)).toMatchObject([
-    { text: TEXT, translation: "We talk.", words: [buildWord()], audioUri, frameUri },
+    {
+      text: TEXT,
+      translation: "We talk.",
+      words: [buildWord()],
+      audioUri,
+      frameUri,
+    },
   ]);
 });
 
 test("extracts the cue with its offset and padding", async () => {
   const { context, media, line } = await setUpLine({ offsetMs: 2000 });
   await saveLine(context, line, null);
-  expect(media.extractAudio.mock.calls[0][0]).toMatchObject({ startMs: 3000, endMs: 5150 });
+  expect(media.extractAudio.mock.calls[0][0]).toMatchObject({
+    startMs: 3000,
+    endMs: 5150,
+  });
 });
 
 test("uses a cached translation when there is no second track", async () => {
   const { context, line } = await setUpLine();
-  await cacheTranslations(context.database, { source: "es", target: "en" }, new Map([[TEXT, "We talk."]]));
+  await cacheTranslations(
+    context.database,
+    { source: "es", target: "en" },
+    new Map([[TEXT, "We talk."]]),
+  );
   await saveLine(context, line, null);
   expect(listLines(context)[0].translation).toBe("We talk.");
 });
@@ -72,7 +97,9 @@ test("keeps the audio when the frame fails", async () => {
   const { context, media, line } = await setUpLine();
   media.captureFrame.mockRejectedValue(new Error("decoder failed"));
   await saveLine(context, line, null);
-  expect(listLines(context)).toMatchObject([{ audioUri: expect.any(String), frameUri: null }]);
+  expect(listLines(context)).toMatchObject([
+    { audioUri: expect.any(String), frameUri: null },
+  ]);
 });
 
 test("saves the text and gives the reason when a stream cannot be cut", async () => {
@@ -80,12 +107,18 @@ test("saves the text and gives the reason when a stream cannot be cut", async ()
   media.probeMedia.mockRejectedValue(new UnreadableStreamError());
   await saveLine(context, line, null);
   expect(listLines(context)).toMatchObject([{ text: TEXT, audioUri: null }]);
-  expect(context.toasts.getState().toast.message).toMatch(/not the sound\. Can't read this stream/);
+  expect(context.toasts.getState().toast.message).toMatch(
+    /not the sound\. Can't read this stream/,
+  );
 });
 
 test("saves the text when extraction times out", async () => {
-  const { context, media, line } = await setUpLine({ item: { hasVideo: false } });
-  media.extractAudio.mockImplementation((_request, { signal }) => rejectOnAbort(new Promise(() => {}), signal));
+  const { context, media, line } = await setUpLine({
+    item: { hasVideo: false },
+  });
+  media.extractAudio.mockImplementation((_request, { signal }) =>
+    rejectOnAbort(new Promise(() => {}), signal),
+  );
   jest.useFakeTimers();
   const saving = saveLine(context, line, null);
   await jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS);
@@ -95,7 +128,9 @@ test("saves the text when extraction times out", async () => {
 
 test("leaves no file when the record cannot be written", async () => {
   const { context, line } = await setUpLine();
-  jest.spyOn(context.services.keyValueStore, "setMany").mockRejectedValue(new Error("disk full"));
+  jest
+    .spyOn(context.services.keyValueStore, "setMany")
+    .mockRejectedValue(new Error("disk full"));
   await expect(saveLine(context, line, null)).rejects.toThrow("Couldn't save");
   expect(await listFiles(context)).toEqual([]);
 });
@@ -111,8 +146,12 @@ test.each([
 test("refuses a line over the count limit", async () => {
   const { context, line } = await setUpLine();
   const lines = Array(MAX_SAVED_LINE_COUNT).fill(buildSavedLine());
-  context.database.records.setState({ savedLines: new Map(Object.entries(lines)) });
-  await expect(saveLine(context, line, null)).rejects.toThrow("10,000 saved lines");
+  context.database.records.setState({
+    savedLines: new Map(Object.entries(lines)),
+  });
+  await expect(saveLine(context, line, null)).rejects.toThrow(
+    "10,000 saved lines",
+  );
 });
 
 test("the files outlive the media item and the start-up sweep", async () => {
@@ -142,7 +181,9 @@ describe("saving again", () => {
   test("keeps one record and its files", async () => {
     const { context, line, savedLine } = await setUpSavedLine();
     await saveLine(context, line, buildWord());
-    expect(listLines(context)).toEqual([{ ...savedLine, updatedAt: expect.any(String) }]);
+    expect(listLines(context)).toEqual([
+      { ...savedLine, updatedAt: expect.any(String) },
+    ]);
   });
 
   test("adds a second word", async () => {
@@ -171,7 +212,9 @@ describe("saving again", () => {
     const { context, media, line, savedLine } = await setUpSavedLine();
     media.extractAudio.mockRejectedValue(new UnreadableStreamError());
     await saveLine(context, { ...line, startMs: 1500 }, null);
-    expect(listLines(context)).toMatchObject([{ audioUri: savedLine.audioUri, startMs: 1000 }]);
+    expect(listLines(context)).toMatchObject([
+      { audioUri: savedLine.audioUri, startMs: 1000 },
+    ]);
     expect(await listFiles(context)).toContain(savedLine.audioUri);
   });
 });

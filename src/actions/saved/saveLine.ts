@@ -78,7 +78,8 @@ export const saveLine = async (
   word: ChosenWord | null,
 ): Promise<void> => {
   const item = context.database.getRecord("mediaItems", line.mediaId);
-  if (!item) throw new UserFacingError("This item is no longer in your library.");
+  if (!item)
+    throw new UserFacingError("This item is no longer in your library.");
   const id = createSavedLineId(item, line.cue.text);
   assertWithinLimits(context, id, line.cue.text);
 
@@ -107,7 +108,9 @@ export const saveLine = async (
     });
     showToast(
       context,
-      audioProblem ? `The text is saved, but not the sound. ${audioProblem}` : "Line saved",
+      audioProblem
+        ? `The text is saved, but not the sound. ${audioProblem}`
+        : "Line saved",
     );
   });
 };

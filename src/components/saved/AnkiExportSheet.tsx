@@ -42,8 +42,8 @@ const AnkiExportSheet = ({ lines, isFiltered, onClose }: Props): ReactNode => {
     <BottomSheet title="Export to Anki" layout="form" onClose={onClose}>
       <AppText>
         Each {isFiltered ? "line that matches your search" : "saved line"}{" "}
-        becomes a card with its translation, words and picture. Export again
-        any time: Anki won’t add a card twice.
+        becomes a card with its translation, words and picture. Export again any
+        time: Anki won’t add a card twice.
       </AppText>
       {isLocked ? (
         <Banner

@@ -21,7 +21,12 @@ type Props = {
   onExport: () => void;
 };
 
-const DueSummary = ({ lines, nowMs, canExport, onExport }: Props): ReactNode => {
+const DueSummary = ({
+  lines,
+  nowMs,
+  canExport,
+  onExport,
+}: Props): ReactNode => {
   const navigation = useAppNavigation();
   const dueCount = listDueLines(lines, nowMs).length;
   return (

@@ -19,7 +19,10 @@ import Touchable from "../ui/Touchable";
 export const GRADE_BUTTON_HEIGHT = 56;
 const MIN_BUTTON_WIDTH = 60;
 
-const GRADE_COLORS: Record<ReviewGrade, { fill: ColorName; content: ColorName }> = {
+const GRADE_COLORS: Record<
+  ReviewGrade,
+  { fill: ColorName; content: ColorName }
+> = {
   Again: { fill: "dangerMuted", content: "danger" },
   Hard: { fill: "surface", content: "textPrimary" },
   Good: { fill: "brand", content: "onBrand" },
@@ -47,7 +50,10 @@ const GradeButtons = ({ schedule, onGrade }: Props): ReactNode => {
             key={grade}
             aria-label={`${grade}, ${interval}`}
             onPress={() => onGrade(grade)}
-            style={[styles.button, { flexBasis, backgroundColor: palette[fill] }]}
+            style={[
+              styles.button,
+              { flexBasis, backgroundColor: palette[fill] },
+            ]}
           >
             <AppText variant="label" color={content}>
               {grade}

@@ -24,7 +24,12 @@ const ReviewCard = ({ line, onGrade }: Props): ReactNode => {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <Card isPadded testID="review-card" aria-live="polite" style={styles.card}>
+        <Card
+          isPadded
+          testID="review-card"
+          aria-live="polite"
+          style={styles.card}
+        >
           {isRevealed ? (
             <SavedLineDetails line={line} />
           ) : (
@@ -70,14 +75,16 @@ const ReviewCard = ({ line, onGrade }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, flexGrow: 1, paddingVertical: SPACING.md },
+  content: { ...CONTENT_COLUMN, flexGrow: 1, paddingVertical: SPACING.sm },
   card: { flexGrow: 1, justifyContent: "center" },
   footer: {
     ...CONTENT_COLUMN,
     flexDirection: "row",
     flexWrap: "wrap",
     gap: SPACING.sm,
-    paddingTop: 0,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    alignItems: "center",
   },
   audioControls: {
     flexGrow: 1,

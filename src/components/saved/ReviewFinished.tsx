@@ -19,11 +19,18 @@ type Props = {
 };
 
 /** Lines that become due wait for a tap, so that no sound starts unexpectedly. */
-const ReviewFinished = ({ lines, nowMs, reviewedCount, onResume }: Props): ReactNode => {
+const ReviewFinished = ({
+  lines,
+  nowMs,
+  reviewedCount,
+  onResume,
+}: Props): ReactNode => {
   const navigation = useAppNavigation();
   const dueCount = listDueLines(lines, nowMs).length;
   const summary =
-    reviewedCount > 0 ? `You reviewed ${formatLineCount(reviewedCount)}.\n` : "";
+    reviewedCount > 0
+      ? `You reviewed ${formatLineCount(reviewedCount)}.\n`
+      : "";
   const nextReview =
     dueCount > 0
       ? `${formatLineCount(dueCount)} due now`

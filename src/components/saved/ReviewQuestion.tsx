@@ -17,7 +17,11 @@ type Props = {
 };
 
 /** The question is the audio alone, or the text when the line has no audio. */
-const ReviewQuestion = ({ line, isPlaying, onToggleAudio }: Props): ReactNode => {
+const ReviewQuestion = ({
+  line,
+  isPlaying,
+  onToggleAudio,
+}: Props): ReactNode => {
   const palette = usePalette();
   const { audioUri } = line;
   if (!audioUri) {

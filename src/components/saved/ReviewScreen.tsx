@@ -38,23 +38,33 @@ const ReviewScreen = (): ReactNode => {
     <ScreenLayout
       title="Review"
       headerActions={
-        gradedCount > 0 && (
-          <IconButton icon="undo" label="Undo last answer" onPress={undoGrade} />
-        )
+        <>
+          {gradedCount > 0 && (
+            <IconButton
+              icon="undo"
+              label="Undo last answer"
+              onPress={undoGrade}
+            />
+          )}
+          {currentLine && (
+            <AppText
+              variant="time"
+              color="textSecondary"
+              style={styles.remainingCount}
+            >
+              {remainingCount} left
+            </AppText>
+          )}
+        </>
       }
     >
       {currentLine ? (
         <>
           <View style={styles.progress}>
-            <View style={styles.progressBar}>
-              <ProgressBar
-                label="Review progress"
-                progress={gradedCount / (gradedCount + remainingCount)}
-              />
-            </View>
-            <AppText variant="time" color="textSecondary">
-              {remainingCount} left
-            </AppText>
+            <ProgressBar
+              label="Review progress"
+              progress={gradedCount / (gradedCount + remainingCount)}
+            />
           </View>
           <ReviewCard
             key={`${gradedCount}/${currentLine.id}`}
@@ -77,12 +87,10 @@ const ReviewScreen = (): ReactNode => {
 const styles = StyleSheet.create({
   progress: {
     ...CONTENT_COLUMN,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingVertical: 0,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
   },
-  progressBar: { flex: 1 },
+  remainingCount: { paddingRight: SPACING.md },
 });
 
 export default ReviewScreen;

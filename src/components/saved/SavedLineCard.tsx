@@ -37,14 +37,14 @@ const SavedLineCard = ({
     />
     <Touchable onPress={onOpen} style={styles.text}>
       <SavedText
-        text={line.text.replaceAll("\n", " ")}
+        text={line.text}
         words={line.words}
         variant="label"
         numberOfLines={2}
       />
       {line.translation !== "" && (
         <SavedText
-          text={line.translation.replaceAll("\n", " ")}
+          text={line.translation}
           variant="secondary"
           color="textSecondary"
           numberOfLines={1}

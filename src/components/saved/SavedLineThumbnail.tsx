@@ -24,7 +24,13 @@ const SavedLineThumbnail = ({
   const palette = usePalette();
   const isPlaying = audioUri === playingUri;
   return (
-    <View style={[styles.thumbnail, styles.centered, { backgroundColor: palette.brandMuted }]}>
+    <View
+      style={[
+        styles.thumbnail,
+        styles.centered,
+        { backgroundColor: palette.brandMuted },
+      ]}
+    >
       {frameUri && (
         <StoredImage uri={frameUri} style={StyleSheet.absoluteFill} />
       )}
@@ -35,7 +41,13 @@ const SavedLineThumbnail = ({
           onPress={() => onToggleAudio(audioUri)}
           style={[StyleSheet.absoluteFill, styles.centered]}
         >
-          <View style={[styles.badge, styles.centered, { backgroundColor: palette.surface }]}>
+          <View
+            style={[
+              styles.badge,
+              styles.centered,
+              { backgroundColor: palette.surface },
+            ]}
+          >
             <AppIcon name={isPlaying ? "stop" : "play-arrow"} color="brand" />
           </View>
         </Touchable>

@@ -20,7 +20,8 @@ import BottomSheet from "../ui/BottomSheet";
 import ScreenLayout from "../ui/ScreenLayout";
 import SearchField from "../ui/SearchField";
 
-type Sheet = { name: "export" } | { name: "details" | "delete"; line: SavedLine };
+type Sheet =
+  { name: "export" } | { name: "details" | "delete"; line: SavedLine };
 
 const SavedScreen = (): ReactNode => {
   const lines = useRecords("savedLines");

@@ -3,6 +3,7 @@ import { Text } from "react-native";
 
 import type { ChosenWord } from "@/src/data/chosenWord";
 import { highlightWords } from "@/src/domain/saved/highlightWords";
+import { unwrapText } from "@/src/domain/saved/unwrapText";
 import { getTextDirection } from "@/src/domain/text/textDirection";
 import { usePalette } from "@/src/theme/usePalette";
 
@@ -25,7 +26,7 @@ const SavedText = ({ text, words = [], ...textProps }: Props): ReactNode => {
         textAlign: direction === "rtl" ? "right" : "left",
       }}
     >
-      {highlightWords(text, words).map((segment, index) =>
+      {highlightWords(unwrapText(text), words).map((segment, index) =>
         segment.isHighlighted ? (
           <Text key={index} style={{ color: palette.brand }}>
             {segment.text}

@@ -44,5 +44,7 @@ export const describeSource = ({ mediaTitle, startMs }: SavedLine): string =>
   `${mediaTitle} · ${formatDuration(startMs)}`;
 
 /** Returns "" when the reading only repeats the headword. */
-export const getDistinctReading = ({ headword, reading }: ChosenWord): string =>
-  reading === headword ? "" : reading;
+export const getDistinctReading = ({
+  headword,
+  reading,
+}: ChosenWord): string => (reading === headword ? "" : reading);

@@ -5,7 +5,11 @@ import { createSavedLineId, findSavedLineChange } from "./savedLineContent";
 
 const createId = (itemId, fileName) =>
   createSavedLineId(
-    buildMediaItem({ id: itemId, uri: `app://media/${itemId}`, originalFile: { name: fileName, sizeBytes: 10 } }),
+    buildMediaItem({
+      id: itemId,
+      uri: `app://media/${itemId}`,
+      originalFile: { name: fileName, sizeBytes: 10 },
+    }),
     "Hola",
   );
 
@@ -14,7 +18,9 @@ test("a line keeps its id when its file is imported again", () => {
 });
 
 test("the same text in another recording has another id", () => {
-  expect(createId("first", "Film.mp4")).not.toBe(createId("second", "Sequel.mp4"));
+  expect(createId("first", "Film.mp4")).not.toBe(
+    createId("second", "Sequel.mp4"),
+  );
 });
 
 test.each([
@@ -23,7 +29,10 @@ test.each([
   ["translation", { pairedText: "Another translation" }, null],
   ["timing", { endMs: 3500 }, null],
 ])("finds the change %s", (expected, lineFields, word) => {
-  const savedLine = buildSavedLine({ audioUri: "app://saved-lines/1.m4a", words: [buildWord()] });
+  const savedLine = buildSavedLine({
+    audioUri: "app://saved-lines/1.m4a",
+    words: [buildWord()],
+  });
   const line = { startMs: 1000, endMs: 3000, pairedText: "", ...lineFields };
   expect(findSavedLineChange(savedLine, line, word)).toBe(expected);
 });

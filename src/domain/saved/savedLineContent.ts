@@ -37,7 +37,10 @@ export const listSavedFileUris = (files: SavedLineFiles): string[] =>
 export const limitTextLength = (text: string): string =>
   truncate(text, { length: MAX_SAVED_TEXT_LENGTH, omission: "…" });
 
-const includesWord = (words: readonly ChosenWord[], word: ChosenWord): boolean =>
+const includesWord = (
+  words: readonly ChosenWord[],
+  word: ChosenWord,
+): boolean =>
   words.some(
     ({ headword, reading }) =>
       headword === word.headword && reading === word.reading,
@@ -69,7 +72,10 @@ export const findSavedLineChange = (
   word: ChosenWord | null,
 ): SavedLineChange | null => {
   if (word && !includesWord(savedLine.words, word)) return "word";
-  if (line.pairedText && limitTextLength(line.pairedText) !== savedLine.translation)
+  if (
+    line.pairedText &&
+    limitTextLength(line.pairedText) !== savedLine.translation
+  )
     return "translation";
   if (savedLine.audioUri === null) return "audio";
   return hasAudioOfRange(savedLine, line) ? null : "timing";
