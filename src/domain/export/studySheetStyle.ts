@@ -11,6 +11,7 @@ export const STUDY_SHEET_CSS = `
 .sheet { color: ${textPrimary}; font-size: 11pt; line-height: 1.5; overflow-wrap: anywhere; }
 h1 { margin: 0 0 14pt; font-size: 20pt; font-weight: 700; line-height: 1.3; }
 p { margin: 0; white-space: pre-wrap; }
+.korean { word-break: keep-all; }
 .row { display: flex; gap: 16pt; padding: 6pt 0; border-bottom: 1px solid ${divider}; break-inside: avoid; }
 .time { flex: none; width: 40pt; padding-top: 1.5pt; color: ${textSecondary}; font-size: 9pt; }
 .track { flex: 1; min-width: 0; }

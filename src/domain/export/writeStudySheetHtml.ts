@@ -5,21 +5,23 @@ import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 
 import type { StudySheet, StudySheetRow } from "./studySheet";
 import { escapeMarkup, writeRuns } from "./writeCueMarkup";
-import { splitCueParagraphs } from "../subtitle-layout/cueParagraphs";
+import { type CueParagraph, splitCueParagraphs } from "../subtitle-layout/cueParagraphs";
 import { describeLanguage } from "../text/languages";
 import { getTextDirection } from "../text/textDirection";
 
 /** All but the line feed. Fonts have no glyphs for them. */
 const CONTROL_CHARACTERS = /[^\P{Cc}\n]/gu;
+const HANGUL_SYLLABLE = /[\uAC00-\uD7A3]/;
+
+/** By default CSS breaks Korean between any two syllables, although it has spaces between words. */
+const writeParagraph = ({ direction, runs }: CueParagraph): string => {
+  const markup = writeRuns(runs, escapeMarkup);
+  const className = HANGUL_SYLLABLE.test(markup) ? "korean" : direction;
+  return `<p dir="${direction}" class="${className}">${markup}</p>`;
+};
 
 const writeParagraphs = (cues: readonly CueContent[]): string =>
-  cues
-    .flatMap(splitCueParagraphs)
-    .map(
-      ({ direction, runs }) =>
-        `<p dir="${direction}" class="${direction}">${writeRuns(runs, escapeMarkup)}</p>`,
-    )
-    .join("");
+  cues.flatMap(splitCueParagraphs).map(writeParagraph).join("");
 
 const writeRow = (row: StudySheetRow, languages: string[]): string => {
   const cells = row.cells.map(
