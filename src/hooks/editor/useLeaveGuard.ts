@@ -2,8 +2,8 @@ import {
   type NavigationAction,
   usePreventRemove,
 } from "@react-navigation/native";
-import { useState } from "react";
-import { Keyboard } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, Platform } from "react-native";
 
 import { useAppNavigation } from "../useAppNavigation";
 
@@ -18,6 +18,14 @@ export const useLeaveGuard = (isGuarded: boolean): LeaveRequest | null => {
     Keyboard.dismiss();
     setAction(data.action);
   });
+
+  // Reloading or closing a browser tab bypasses the navigator.
+  useEffect(() => {
+    if (!isGuarded || Platform.OS !== "web") return;
+    const requestConfirmation = (event: Event): void => event.preventDefault();
+    addEventListener("beforeunload", requestConfirmation);
+    return () => removeEventListener("beforeunload", requestConfirmation);
+  }, [isGuarded]);
 
   return (
     action && {
