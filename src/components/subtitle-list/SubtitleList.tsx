@@ -7,6 +7,7 @@ import { useListedCues } from "@/src/hooks/subtitles/useListedCues";
 import { RADII, SPACING, TOAST_SHADOW } from "@/src/theme/metrics";
 
 import FollowingCueList from "./FollowingCueList";
+import UnmountWhenHidden from "../ui/UnmountWhenHidden";
 import SubtitleRow from "./SubtitleRow";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -81,6 +82,7 @@ const SubtitleList = ({
           </AppText>
         )}
       </View>
+<UnmountWhenHidden>
       <FollowingCueList
         key={`${track.id}/${query}`}
         cues={cues}
@@ -89,7 +91,7 @@ const SubtitleList = ({
         }
         renderCue={renderCue}
         onManualScroll={() => setIsFollowing(false)}
-      />
+      /></UnmountWhenHidden>
       {!isFollowing && !isSearching && (
         <Button
           label="Current line"
