@@ -28,6 +28,15 @@ export const writeRuns = (
   escapeText: EscapeText,
 ): string => runs.map((run) => writeRun(run, escapeText)).join("");
 
+/** Nearly every cue is plain or entirely italic, and needs no division into runs. */
+const writeStyledText = (cue: StyledText, escapeText: EscapeText): string => {
+  const { text, italics, rubies } = cue;
+  if (!italics && !rubies) return escapeText(text);
+  if (!rubies && italics?.[0]?.start === 0 && italics[0].end === text.length)
+    return writeRun({ text, isItalic: true }, escapeText);
+  return splitCueParagraphs(cue).map(({ runs }) => writeRuns(runs, escapeText)).join("\n");
+};
+
 /**
  * Writes `cue` with `<i>` and `<ruby>` tags. A blank line would terminate the cue in SRT and
  * WebVTT, so it is written as a zero-width space.
@@ -36,12 +45,7 @@ export const writeCueMarkup = (
   cue: StyledText,
   escapeText: EscapeText,
 ): string => {
-  const markup =
-    cue.italics || cue.rubies
-      ? splitCueParagraphs(cue)
-          .map(({ runs }) => writeRuns(runs, escapeText))
-          .join("\n")
-      : escapeText(cue.text);
+  const markup = writeStyledText(cue, escapeText);
   return markup.includes("\n")
     ? markup.replace(BLANK_LINE, ZERO_WIDTH_SPACE)
     : markup;

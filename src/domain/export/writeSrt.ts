@@ -11,11 +11,12 @@ import { parseArrowTimingLine } from "../subtitles/formats/timedBlocks";
  */
 const EMPTY_ELEMENT = "<b></b>";
 
+const SYNTAX_CHARACTER = /[<&{]/;
 /** Matches the first character of a possible tag, entity or override block. */
 const SYNTAX_START = /<(?=\/?[a-z]|[^<]*>)|&(?=#?\w+;)|\{(?=\\|\/?[ibu]\})/gi;
 
 const escapeSrtText = (text: string): string =>
-  text.replace(SYNTAX_START, (character) => character + EMPTY_ELEMENT);
+  SYNTAX_CHARACTER.test(text) ? text.replace(SYNTAX_START, (character) => character + EMPTY_ELEMENT) : text;
 
 const escapeTimingLine = (line: string): string =>
   parseArrowTimingLine(line.trim()) ? EMPTY_ELEMENT + line : line;
@@ -28,10 +29,10 @@ const writeSrtText = ({ text, italics }: CueContent): string => {
 };
 
 /** Writes `cues` as SubRip with `offsetMs` applied. Italics are kept; the format has no ruby. */
-export const writeSrt = (cues: readonly CueContent[], offsetMs = 0): string =>
-  applyOffset(cues, offsetMs)
-    .map(
-      (cue, index) =>
-        `${index + 1}\n${formatTimestamp(cue.startMs, ",")} --> ${formatTimestamp(cue.endMs, ",")}\n${writeSrtText(cue)}\n\n`,
-    )
-    .join("");
+export const writeSrt = (cues: readonly CueContent[], offsetMs = 0): string => {
+  let document = "";
+  applyOffset(cues, offsetMs).forEach((cue, index) => {
+    document += `${index + 1}\n${formatTimestamp(cue.startMs, ",")} --> ${formatTimestamp(cue.endMs, ",")}\n${writeSrtText(cue)}\n\n`;
+  });
+  return document;
+};
