@@ -105,7 +105,7 @@ for (const fileNames of [
 
     const pdfBytes = await renderInBrowser(page, sheet);
 
-    const text = extractText(pdfBytes, "-raw").replace(/\s/g, "");
+    const text = extractText(pdfBytes, "-raw").replace(/[\s\u200B]/g, "");
     expect(listWords(sheet).filter((word) => !text.includes(word))).toEqual([]);
   });
 }

@@ -20,9 +20,7 @@ const toUserFacingError = (error: Error): Error => {
 };
 
 /** A page cannot save its print output as a file, so a WebAssembly renderer prints the HTML. */
-export const createBrowserPdfRenderer = (
-  _dependencies?: unknown,
-): PdfRenderer => ({
+export const createBrowserPdfRenderer = (): PdfRenderer => ({
   async renderStudySheet(sheet, options) {
     const worker = startWorker<PdfWorkerApi>("pdf", options?.signal);
     try {

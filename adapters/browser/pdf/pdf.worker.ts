@@ -10,6 +10,7 @@ import {
 import { writeStudySheetHtml } from "@/src/domain/export/writeStudySheetHtml";
 
 import { loadFonts, type SheetFonts } from "./loadFonts";
+import { markThaiWordBoundaries } from "./markThaiWordBoundaries";
 import { WorkerLoadError } from "../media/workerErrors";
 
 const PIXELS_PER_POINT = 96 / 72;
@@ -21,7 +22,7 @@ const PIXELS_PER_POINT = 96 / 72;
 const RENDERER_CSS = `
 .sheet { font-synthesis: none; }
 .rtl { font-size: 1.15em; }
-ruby { display: inline-block; position: relative; padding-top: 0.4em; }
+ruby { display: inline-block; position: relative; padding-top: 6px; }
 rt { position: absolute; top: 0; left: -10em; right: -10em; font-size: 0.5em; line-height: 1; text-align: center; }
 `;
 
@@ -45,7 +46,7 @@ const workerApi = {
     const fontRules = fontStacks.map(
       (stack, index) => `.track-${index} { font-family: ${stack.join()}; }`,
     );
-    return render(writeStudySheetHtml(sheet), {
+    return render(markThaiWordBoundaries(writeStudySheetHtml(sheet)), {
       size: "a4",
       margin: PAGE_POINTS.margin * PIXELS_PER_POINT,
       css: [STUDY_SHEET_CSS, RENDERER_CSS, ...fontRules],

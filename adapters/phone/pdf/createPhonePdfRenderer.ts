@@ -21,9 +21,7 @@ const printStudySheet = async (sheet: StudySheet): Promise<Uint8Array> => {
 };
 
 /** The system web view prints the sheet, with the fonts and text shaping that it uses on screen. */
-export const createPhonePdfRenderer = (
-  _dependencies?: unknown,
-): PdfRenderer => ({
+export const createPhonePdfRenderer = (): PdfRenderer => ({
   async renderStudySheet(sheet, options) {
     // Printing cannot be interrupted; after a cancellation its result is discarded.
     const bytes = await rejectOnAbort(printStudySheet(sheet), options?.signal);

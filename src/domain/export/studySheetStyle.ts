@@ -8,7 +8,7 @@ const { brand, divider, textPrimary, textSecondary } = PALETTES.light;
 
 /** Uses only the CSS that WebKit, Android's WebView and takumi-pdf all implement. */
 export const STUDY_SHEET_CSS = `
-.sheet { color: ${textPrimary}; font-size: 11pt; line-height: 1.5; overflow-wrap: anywhere; }
+.sheet { color: ${textPrimary}; font-size: 15px; line-height: 1.45; overflow-wrap: anywhere; }
 h1 { margin: 0 0 14pt; font-size: 20pt; font-weight: 700; line-height: 1.3; }
 p { margin: 0; white-space: pre-wrap; }
 .korean { word-break: keep-all; }
