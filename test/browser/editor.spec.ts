@@ -26,6 +26,17 @@ const getRow = (page: Page, text: string) =>
     .getByTestId("editor-row")
     .filter({ has: page.getByText(text, { exact: true }) });
 
+/** The list's height is an estimate that changes as rows are measured, so one scroll can fall short. */
+const scrollToRow = async (page: Page, text: string, distance: number) => {
+  await page.getByTestId("editor-list").hover({ position: { x: 4, y: 4 } });
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, distance);
+      return getRow(page, text).count();
+    })
+    .toBe(1);
+};
+
 const openPremiumFilm = async (page: Page, trackA: CueRow[]) => {
   await subscribeToPremium(page);
   await openFilm(page, { trackA });
@@ -115,16 +126,27 @@ test("the editor opens at the line that is playing", async ({ page }) => {
   await expect(getField(page, "Text")).toHaveValue("Zwei");
 });
 
+test("the editor opens with a line far down the list in view", async ({
+  page,
+}) => {
+  await openPremiumFilm(page, buildNumberedRows("Zeile", 1000, 30));
+  await page.keyboard.press("ArrowRight");
+
+  await chooseSubtitleMenuRow(page, "Edit");
+
+  await expect(getField(page, "Text")).toHaveValue(/^Zeile \d{3}$/);
+  await expect(getForm(page)).toBeInViewport({ ratio: 0.99 });
+});
+
 test("Save scrolls back to the first error in a track of 20,000 lines", async ({
   page,
 }) => {
-  await openEditor(page, buildNumberedRows("Zeile", 20_000));
+  await openEditor(page, buildNumberedRows("Zeile", 20_000, 4000));
+  await scrollToRow(page, "Zeile 20000", 10_000_000);
+  await getRow(page, "Zeile 20000").click();
   await getField(page, "Start").fill("-1");
-  await expect(async () => {
-    await page.getByTestId("editor-list").hover();
-    await page.mouse.wheel(0, 10_000_000);
-    await getRow(page, "Zeile 20000").click({ timeout: 1000 });
-  }).toPass();
+  await scrollToRow(page, "Zeile 1", -10_000_000);
+  await getRow(page, "Zeile 1").click();
 
   await pressButton(page, "Save");
 

@@ -6,6 +6,8 @@ const ZERO_WIDTH_SPACE = "\u200B";
 export const markThaiWordBoundaries = (text: string): string => {
   const segmenter = new Intl.Segmenter("th", { granularity: "word" });
   return text.replace(LONG_THAI_RUN, (run) =>
-    Array.from(segmenter.segment(run), ({ segment }) => segment).join(ZERO_WIDTH_SPACE),
+    Array.from(segmenter.segment(run), ({ segment }) => segment).join(
+      ZERO_WIDTH_SPACE,
+    ),
   );
 };

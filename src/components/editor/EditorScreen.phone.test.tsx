@@ -1,10 +1,20 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { configure, fireEventAsync, render, screen, waitFor } from "@testing-library/react-native";
+import {
+  configure,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 
 import { AppContextProvider } from "@/src/hooks/useAppContext";
 import { createFakePlayer } from "@/test/support/createFakePlayer";
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 
 import EditorScreen from "./EditorScreen";
 
@@ -25,13 +35,20 @@ const Stack = createNativeStackNavigator();
 const renderEditor = async () => {
   const player = createFakePlayer();
   const context = await createTestContext({ createPlayer: () => player });
-  const item = await seedMediaItem(context, { source: "stream", uri: "https://example.com/film.mp4" });
+  const item = await seedMediaItem(context, {
+    source: "stream",
+    uri: "https://example.com/film.mp4",
+  });
   const track = await seedTrack(context, [[1000, 3000]], { offsetMs: 2000 });
   render(
     <AppContextProvider value={context}>
       <NavigationContainer>
         <Stack.Navigator>
-          <Stack.Screen name="Editor" component={EditorScreen} initialParams={{ mediaId: item.id, trackId: track.id }} />
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            initialParams={{ mediaId: item.id, trackId: track.id }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </AppContextProvider>,

@@ -7,11 +7,11 @@ import { useListedCues } from "@/src/hooks/subtitles/useListedCues";
 import { RADII, SPACING, TOAST_SHADOW } from "@/src/theme/metrics";
 
 import FollowingCueList from "./FollowingCueList";
-import UnmountWhenHidden from "../ui/UnmountWhenHidden";
 import SubtitleRow from "./SubtitleRow";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import SearchField from "../ui/SearchField";
+import UnmountWhenHidden from "../ui/UnmountWhenHidden";
 
 type Props = {
   track: LoadedTrack;
@@ -82,16 +82,17 @@ const SubtitleList = ({
           </AppText>
         )}
       </View>
-<UnmountWhenHidden>
-      <FollowingCueList
-        key={`${track.id}/${query}`}
-        cues={cues}
-        followedIndex={
-          isFollowing && !isSearching ? (currentCueIndex ?? 0) : null
-        }
-        renderCue={renderCue}
-        onManualScroll={() => setIsFollowing(false)}
-      /></UnmountWhenHidden>
+      <UnmountWhenHidden>
+        <FollowingCueList
+          key={`${track.id}/${query}`}
+          cues={cues}
+          followedIndex={
+            isFollowing && !isSearching ? (currentCueIndex ?? 0) : null
+          }
+          renderCue={renderCue}
+          onManualScroll={() => setIsFollowing(false)}
+        />
+      </UnmountWhenHidden>
       {!isFollowing && !isSearching && (
         <Button
           label="Current line"

@@ -2,7 +2,10 @@ import type { CueContent } from "@/src/data/cue";
 
 import { hasValidTiming } from "../subtitles/cueList";
 
-const shiftCue = <Content extends CueContent>(cue: Content, offsetMs: number): Content => {
+const shiftCue = <Content extends CueContent>(
+  cue: Content,
+  offsetMs: number,
+): Content => {
   const startMs = Math.max(0, Math.round(cue.startMs + offsetMs));
   const endMs = Math.round(cue.endMs + offsetMs);
   const isUnchanged = startMs === cue.startMs && endMs === cue.endMs;

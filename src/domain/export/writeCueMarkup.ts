@@ -34,7 +34,9 @@ const writeStyledText = (cue: StyledText, escapeText: EscapeText): string => {
   if (!italics && !rubies) return escapeText(text);
   if (!rubies && italics?.[0]?.start === 0 && italics[0].end === text.length)
     return writeRun({ text, isItalic: true }, escapeText);
-  return splitCueParagraphs(cue).map(({ runs }) => writeRuns(runs, escapeText)).join("\n");
+  return splitCueParagraphs(cue)
+    .map(({ runs }) => writeRuns(runs, escapeText))
+    .join("\n");
 };
 
 /**

@@ -16,7 +16,9 @@ const SYNTAX_CHARACTER = /[<&{]/;
 const SYNTAX_START = /<(?=\/?[a-z]|[^<]*>)|&(?=#?\w+;)|\{(?=\\|\/?[ibu]\})/gi;
 
 const escapeSrtText = (text: string): string =>
-  SYNTAX_CHARACTER.test(text) ? text.replace(SYNTAX_START, (character) => character + EMPTY_ELEMENT) : text;
+  SYNTAX_CHARACTER.test(text)
+    ? text.replace(SYNTAX_START, (character) => character + EMPTY_ELEMENT)
+    : text;
 
 const escapeTimingLine = (line: string): string =>
   parseArrowTimingLine(line.trim()) ? EMPTY_ELEMENT + line : line;

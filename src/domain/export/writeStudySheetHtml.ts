@@ -5,7 +5,10 @@ import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 
 import type { StudySheet, StudySheetRow } from "./studySheet";
 import { escapeMarkup, writeRuns } from "./writeCueMarkup";
-import { type CueParagraph, splitCueParagraphs } from "../subtitle-layout/cueParagraphs";
+import {
+  type CueParagraph,
+  splitCueParagraphs,
+} from "../subtitle-layout/cueParagraphs";
 import { describeLanguage } from "../text/languages";
 import { getTextDirection } from "../text/textDirection";
 
