@@ -3,6 +3,7 @@ import {
   type HttpMessage,
 } from "@/src/domain/dlna/httpMessage";
 
+import { encodeBase64 } from "./encodeBase64";
 import type { TcpSocket } from "./sockets";
 
 /** Carries one request and its response. Pending operations reject when the socket closes. */
@@ -52,7 +53,7 @@ export const createHttpConnection = (socket: TcpSocket): HttpConnection => {
     waitUntilConnected: () =>
       runOperation((callback) => socket.on("connect", callback)),
     writeBytes: (bytes) =>
-      runOperation((callback) => socket.write(bytes, undefined, callback)),
+      runOperation((callback) => socket.write(encodeBase64(bytes), "base64", callback)),
     async readMessage(type, maximumBytes) {
       const parser = createHttpParser(type, maximumBytes);
       const message = await new Promise<HttpMessage | null>(

@@ -67,3 +67,8 @@ test("times out when the response never completes", async () => {
     requestFromServer((socket) => socket.write("HTTP/1.1 200 OK\r\n"), 50),
   ).rejects.toThrow("timed out");
 });
+
+test("skips an interim response", async () => {
+  const response = await requestFromServer((socket) => socket.end("HTTP/1.1 100 Continue\r\n\r\nHTTP/1.1 200 OK\r\n\r\nok"));
+  expect(response).toMatchObject({ statusCode: 200, body: "ok" });
+});

@@ -9,8 +9,8 @@ export type TcpSocket = {
   on(event: "connect" | "end" | "close", listener: () => void): unknown;
   on(event: "error", listener: (error: Error) => void): unknown;
   write(
-    bytes: Uint8Array,
-    encoding: undefined,
+    data: string,
+    encoding: "base64",
     callback: ErrorCallback,
   ): unknown;
   destroy(): unknown;

@@ -29,6 +29,7 @@ test.each([
   "//192.0.2.9/control",
   "http://192.0.2.2@192.0.2.9/",
   "ftp://192.0.2.2/",
+  "http://192.0.2.2:000/",
   "http://",
   "",
 ])("rejects the control URL %j", (controlUrl) => {
@@ -63,4 +64,9 @@ test("rejects a document with too many tags", () => {
   expect(() => parseDescription({ name: "<a>".repeat(5000) })).toThrow(
     "more than 4000 tags",
   );
+});
+
+test("finds a service that is nested deeply", () => {
+  const xml = "<service>".repeat(3900) + buildDescription();
+  expect(parseDeviceDescription(xml, LOCATION).avTransport.controlUrl).toBe("http://192.0.2.2:9197/control");
 });

@@ -1,7 +1,7 @@
 import truncate from "lodash/truncate";
 
 import { resolveDeviceUrl } from "./resolveDeviceUrl";
-import { findElements, findText, parseXml, type XmlNode } from "./xml";
+import { findElements, findText, getText, parseXml, type XmlNode } from "./xml";
 
 export type UpnpService = { type: string; controlUrl: string };
 
@@ -13,7 +13,6 @@ export type DeviceDescription = {
 };
 
 const MAXIMUM_NAME_LENGTH = 64;
-const MAXIMUM_SERVICE_COUNT = 64;
 
 /** Includes bidirectional overrides, which would reorder the sentence around a name. */
 const SPACE_OR_CONTROL = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
@@ -27,13 +26,11 @@ const findService = (
   const typePattern = new RegExp(
     `^urn:schemas-upnp-org:service:${serviceName}:\\d$`,
   );
-  const service = findElements(root, "service")
-    .slice(0, MAXIMUM_SERVICE_COUNT)
-    .find((element) => typePattern.test(findText(element, "serviceType")));
-  if (!service) return null;
-  const controlUrl = resolveDeviceUrl(findText(service, "controlURL"), baseUrl);
+  const typeElement = findElements(root, "serviceType").find((element) => typePattern.test(getText(element)));
+  if (!typeElement?.parent) return null;
+  const controlUrl = resolveDeviceUrl(findText(typeElement.parent, "controlURL"), baseUrl);
   return controlUrl
-    ? { type: findText(service, "serviceType"), controlUrl }
+    ? { type: getText(typeElement), controlUrl }
     : null;
 };
 

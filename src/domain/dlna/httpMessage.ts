@@ -48,7 +48,8 @@ export const createHttpParser = (
   };
   parser[HTTPParser.kOnBody] = (bytes) => bodyChunks.push(bytes);
   parser[HTTPParser.kOnMessageComplete] = () => {
-    message ??= { ...head, body: Buffer.concat(bodyChunks).toString() };
+    const isInterim = head.statusCode !== undefined && head.statusCode < 200;
+    if (!isInterim) message ??= { ...head, body: Buffer.concat(bodyChunks).toString() };
   };
 
   return {

@@ -13,6 +13,7 @@ export const resolveDeviceUrl = (
     reference !== "" &&
     url instanceof URL &&
     url.protocol === "http:" &&
+    url.port !== "0" &&
     url.hostname === new URL(baseUrl).hostname;
   return isAllowed ? url.href : null;
 };

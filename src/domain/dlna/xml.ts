@@ -1,9 +1,7 @@
 import { escapeUTF8 } from "entities";
 import { DomUtils, parseDocument } from "htmlparser2";
 
-export type XmlNode =
-  | ReturnType<typeof parseDocument>
-  | ReturnType<typeof DomUtils.findAll>[number];
+export type XmlNode = NonNullable<ReturnType<typeof DomUtils.getParent>>;
 
 /** Bounds the nesting depth, in which the parser's running time is quadratic. */
 const MAXIMUM_TAG_COUNT = 4000;
@@ -41,9 +39,12 @@ export const findElements = (parent: XmlNode, localName: string): XmlNode[] =>
     parent.children,
   );
 
-/** Returns the text of the first descendant with `localName`, or "" when it is absent or has child elements. */
+/** Returns "" when `element` has child elements. */
+export const getText = (element: XmlNode): string =>
+  element.children.some((child) => "attribs" in child) ? "" : DomUtils.textContent(element).trim();
+
+/** Returns the text of the first descendant with `localName`, or "" when there is none. */
 export const findText = (parent: XmlNode, localName: string): string => {
   const [element] = findElements(parent, localName);
-  const isLeaf = element?.children.every((child) => !("attribs" in child));
-  return isLeaf ? DomUtils.textContent(element).trim() : "";
+  return element ? getText(element) : "";
 };
