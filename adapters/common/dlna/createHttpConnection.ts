@@ -53,7 +53,9 @@ export const createHttpConnection = (socket: TcpSocket): HttpConnection => {
     waitUntilConnected: () =>
       runOperation((callback) => socket.on("connect", callback)),
     writeBytes: (bytes) =>
-      runOperation((callback) => socket.write(encodeBase64(bytes), "base64", callback)),
+      runOperation((callback) =>
+        socket.write(encodeBase64(bytes), "base64", callback),
+      ),
     async readMessage(type, maximumBytes) {
       const parser = createHttpParser(type, maximumBytes);
       const message = await new Promise<HttpMessage | null>(

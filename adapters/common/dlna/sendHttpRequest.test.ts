@@ -69,6 +69,8 @@ test("times out when the response never completes", async () => {
 });
 
 test("skips an interim response", async () => {
-  const response = await requestFromServer((socket) => socket.end("HTTP/1.1 100 Continue\r\n\r\nHTTP/1.1 200 OK\r\n\r\nok"));
+  const response = await requestFromServer((socket) =>
+    socket.end("HTTP/1.1 100 Continue\r\n\r\nHTTP/1.1 200 OK\r\n\r\nok"),
+  );
   expect(response).toMatchObject({ statusCode: 200, body: "ok" });
 });

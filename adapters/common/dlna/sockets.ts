@@ -8,11 +8,7 @@ export type TcpSocket = {
   on(event: "data", listener: (data: Uint8Array | string) => void): unknown;
   on(event: "connect" | "end" | "close", listener: () => void): unknown;
   on(event: "error", listener: (error: Error) => void): unknown;
-  write(
-    data: string,
-    encoding: "base64",
-    callback: ErrorCallback,
-  ): unknown;
+  write(data: string, encoding: "base64", callback: ErrorCallback): unknown;
   destroy(): unknown;
 };
 

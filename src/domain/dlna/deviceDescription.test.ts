@@ -68,5 +68,7 @@ test("rejects a document with too many tags", () => {
 
 test("finds a service that is nested deeply", () => {
   const xml = "<service>".repeat(3900) + buildDescription();
-  expect(parseDeviceDescription(xml, LOCATION).avTransport.controlUrl).toBe("http://192.0.2.2:9197/control");
+  expect(parseDeviceDescription(xml, LOCATION).avTransport.controlUrl).toBe(
+    "http://192.0.2.2:9197/control",
+  );
 });

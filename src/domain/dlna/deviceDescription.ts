@@ -26,12 +26,15 @@ const findService = (
   const typePattern = new RegExp(
     `^urn:schemas-upnp-org:service:${serviceName}:\\d$`,
   );
-  const typeElement = findElements(root, "serviceType").find((element) => typePattern.test(getText(element)));
+  const typeElement = findElements(root, "serviceType").find((element) =>
+    typePattern.test(getText(element)),
+  );
   if (!typeElement?.parent) return null;
-  const controlUrl = resolveDeviceUrl(findText(typeElement.parent, "controlURL"), baseUrl);
-  return controlUrl
-    ? { type: getText(typeElement), controlUrl }
-    : null;
+  const controlUrl = resolveDeviceUrl(
+    findText(typeElement.parent, "controlURL"),
+    baseUrl,
+  );
+  return controlUrl ? { type: getText(typeElement), controlUrl } : null;
 };
 
 /** Throws unless the device has an AVTransport service on the host of `location`. */

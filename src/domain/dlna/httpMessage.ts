@@ -49,7 +49,8 @@ export const createHttpParser = (
   parser[HTTPParser.kOnBody] = (bytes) => bodyChunks.push(bytes);
   parser[HTTPParser.kOnMessageComplete] = () => {
     const isInterim = head.statusCode !== undefined && head.statusCode < 200;
-    if (!isInterim) message ??= { ...head, body: Buffer.concat(bodyChunks).toString() };
+    if (!isInterim)
+      message ??= { ...head, body: Buffer.concat(bodyChunks).toString() };
   };
 
   return {

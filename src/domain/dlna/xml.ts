@@ -41,7 +41,9 @@ export const findElements = (parent: XmlNode, localName: string): XmlNode[] =>
 
 /** Returns "" when `element` has child elements. */
 export const getText = (element: XmlNode): string =>
-  element.children.some((child) => "attribs" in child) ? "" : DomUtils.textContent(element).trim();
+  element.children.some((child) => "attribs" in child)
+    ? ""
+    : DomUtils.textContent(element).trim();
 
 /** Returns the text of the first descendant with `localName`, or "" when there is none. */
 export const findText = (parent: XmlNode, localName: string): string => {
