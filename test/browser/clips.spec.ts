@@ -91,16 +91,22 @@ test("too little free space disables Render", async ({ page }) => {
   await expect(getButton(page, "Render")).toBeDisabled();
 });
 
-test("a stream without CORS headers says why it cannot be clipped", async ({ page }) => {
+test("a stream without CORS headers says why it cannot be clipped", async ({
+  page,
+}) => {
   const server = await startStreamServer();
   try {
     await page.goto("/stream");
-    await page.getByRole("textbox", { name: "Web address" }).fill(`${server.url}/film.mp4`);
+    await page
+      .getByRole("textbox", { name: "Web address" })
+      .fill(`${server.url}/film.mp4`);
     await pressButton(page, "Play");
     await getButton(page, "Pause").waitFor();
     await page.goto(`${page.url()}/clip/a/0`);
     await page.getByRole("heading", { name: "Can't make a clip" }).waitFor();
-    await expect(page.getByText("some sites allow playback only")).toBeVisible();
+    await expect(
+      page.getByText("some sites allow playback only"),
+    ).toBeVisible();
   } finally {
     server.stop();
   }
