@@ -271,3 +271,17 @@ test("says so when the TV cannot load a stream", async ({ page, tv }) => {
   await expect(page.getByText(/Cuewren TV can't play this/)).toBeVisible();
   await expect(getPairingCode(tv)).toBeVisible();
 });
+
+test("remuxes where the TV's media engine bypasses the service worker", async ({ page, tvContext }) => {
+  await tvContext.addInitScript(() =>
+    Object.defineProperty(HTMLVideoElement.prototype, "src", {
+      set(url) {
+        this.setAttribute("src", url.replace("/tv/file/", "/tv/bypassed/"));
+      },
+    }),
+  );
+  const tv = await openTv(tvContext);
+  await castPausedFilm(page, tv);
+  await expect(tv.locator("video")).toHaveAttribute("src", /^blob:/);
+  await expect(tv.locator("video")).toHaveJSProperty("seeking", false);
+});
