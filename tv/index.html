@@ -58,7 +58,7 @@
         <ul id="key-hints"></ul>
       </header>
       <p id="notice" role="status"></p>
-      <div id="autoplay-prompt" class="layer centered">
+      <div id="autoplay-prompt" class="layer centered backdrop">
         <button type="button">Press OK to play</button>
         <p class="lead">This TV needs one press before it plays sound.</p>
       </div>

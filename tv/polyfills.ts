@@ -6,4 +6,5 @@ import "core-js/es/array/flat";
 import "core-js/es/array/flat-map";
 import "core-js/es/global-this";
 import "core-js/es/object/from-entries";
+import "core-js/es/promise/all-settled";
 import "core-js/stable/queue-microtask";

@@ -117,19 +117,15 @@ kbd {
 
 #notice {
   position: absolute;
-  top: 17rem;
+  top: 15.2rem;
   left: 50%;
-  padding: 1.2rem 2.4rem;
+  padding: 0.7rem 2.2rem;
   border-radius: 3rem;
   background: var(--surface);
   color: var(--textPrimary);
   font-weight: 600;
   transform: translateX(-50%);
   white-space: nowrap;
-}
-
-#autoplay-prompt {
-  background: var(--readoutBackground);
 }
 
 #autoplay-prompt button {
