@@ -272,7 +272,10 @@ test("says so when the TV cannot load a stream", async ({ page, tv }) => {
   await expect(getPairingCode(tv)).toBeVisible();
 });
 
-test("remuxes where the TV's media engine bypasses the service worker", async ({ page, tvContext }) => {
+test("remuxes where the TV's media engine bypasses the service worker", async ({
+  page,
+  tvContext,
+}) => {
   await tvContext.addInitScript(() =>
     Object.defineProperty(HTMLVideoElement.prototype, "src", {
       set(url) {

@@ -9,7 +9,7 @@ import { MEDIA_COLORS } from "@/src/theme/colors";
 import { CONTENT_COLUMN, SPACING } from "@/src/theme/metrics";
 import { ThemeProvider } from "@/src/theme/usePalette";
 
-import PlayPauseButton from "./remote/PlayPauseButton";
+import PlayPauseButton from "../player/controls/PlayPauseButton";
 import AppIcon from "../ui/AppIcon";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";

@@ -12,14 +12,13 @@ import type { CastDevice } from "@/src/services/caster";
 import ConnectedTvCard from "./ConnectedTvCard";
 import DeviceList from "./DeviceList";
 import TvCodeCard from "./TvCodeCard";
-import Button from "../ui/Button";
+import MissingItemScreen from "../library/MissingItemScreen";
 import Card from "../ui/Card";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
-import StatusView from "../ui/StatusView";
 import TaskProgress from "../ui/TaskProgress";
 
-const CastScreen = ({ route, navigation }: ScreenProps<"Cast">): ReactNode => {
+const CastScreen = ({ route }: ScreenProps<"Cast">): ReactNode => {
   const { mediaId } = route.params;
   const item = useRecord("mediaItems", mediaId);
   const session = useCastSession();
@@ -34,21 +33,7 @@ const CastScreen = ({ route, navigation }: ScreenProps<"Cast">): ReactNode => {
     codeInputRef.current?.focus();
   };
 
-  if (!item) {
-    return (
-      <ScreenLayout title="Cast">
-        <StatusView
-          icon="search-off"
-          title="This item is no longer in your library"
-        >
-          <Button
-            label="Go to Library"
-            onPress={() => navigation.popTo("Home", { screen: "Library" })}
-          />
-        </StatusView>
-      </ScreenLayout>
-    );
-  }
+  if (!item) return <MissingItemScreen title="Cast" />;
 
   return (
     <ScreenLayout title="Cast">

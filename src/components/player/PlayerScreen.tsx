@@ -7,31 +7,13 @@ import { useRecord } from "@/src/hooks/useRecords";
 import PlayerView from "./PlayerView";
 import RemoteView from "../cast/remote/RemoteView";
 import MediaFileGate from "../library/MediaFileGate";
-import Button from "../ui/Button";
-import ScreenLayout from "../ui/ScreenLayout";
-import StatusView from "../ui/StatusView";
+import MissingItemScreen from "../library/MissingItemScreen";
 
-const PlayerScreen = ({
-  route,
-  navigation,
-}: ScreenProps<"Player">): ReactNode => {
+const PlayerScreen = ({ route }: ScreenProps<"Player">): ReactNode => {
   const item = useRecord("mediaItems", route.params.mediaId);
   const castSession = useCastSession();
-  if (!item) {
-    return (
-      <ScreenLayout title="Player">
-        <StatusView
-          icon="search-off"
-          title="This item is no longer in your library"
-        >
-          <Button
-            label="Go to Library"
-            onPress={() => navigation.popTo("Home", { screen: "Library" })}
-          />
-        </StatusView>
-      </ScreenLayout>
-    );
-  }
+
+  if (!item) return <MissingItemScreen title="Player" />;
 
   if (castSession?.mediaId === item.id)
     return <RemoteView session={castSession} title={item.title} />;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
-import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
-import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
 import { SPACING } from "@/src/theme/metrics";
 
+import LineStepButton from "./LineStepButton";
+import PlayPauseButton from "./PlayPauseButton";
 import SpeedButton from "./SpeedButton";
 import IconButton from "../../ui/IconButton";
 
@@ -26,44 +26,16 @@ const TransportControls = ({
   onToggleList,
   onLock,
 }: Props): ReactNode => {
-  const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
-  const isSeekable = usePlaybackState(session, (state) => state.isSeekable);
-  const { isLocked, runIfUnlocked } = usePremiumGate("lineNavigation");
-  const lineButtonProps = {
-    size: 32,
-    isLocked,
-    disabled: !hasLines || !isSeekable,
-  };
+  const lineButtonProps = { session, disabled: !hasLines };
 
   return (
     <View style={styles.row}>
       <IconButton icon="screen-lock-portrait" label="Lock" onPress={onLock} />
       <SpeedButton mediaId={mediaId} />
-      <IconButton
-        icon="skip-previous"
-        label="Previous line"
-        onPress={() => runIfUnlocked(() => session.stepLine("previous"))}
-        {...lineButtonProps}
-      />
-      <IconButton
-        icon={isPlaying ? "pause" : "play-arrow"}
-        label={isPlaying ? "Pause" : "Play"}
-        size={48}
-        onPress={session.togglePlayback}
-      />
-      <IconButton
-        icon="skip-next"
-        label="Next line"
-        onPress={() => runIfUnlocked(() => session.stepLine("next"))}
-        {...lineButtonProps}
-      />
-      <IconButton
-        icon="replay"
-        label="Repeat line"
-        onPress={() => runIfUnlocked(() => session.stepLine("repeat"))}
-        {...lineButtonProps}
-        size={28}
-      />
+      <LineStepButton step="previous" size={32} {...lineButtonProps} />
+      <PlayPauseButton session={session} size={48} />
+      <LineStepButton step="next" size={32} {...lineButtonProps} />
+      <LineStepButton step="repeat" size={28} {...lineButtonProps} />
       <IconButton
         icon="format-list-bulleted"
         label={isListOpen ? "Hide list" : "Show list"}

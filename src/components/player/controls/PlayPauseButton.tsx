@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 
+import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
-import type { CastSession } from "@/src/storage/castStore";
 
 import IconButton from "../../ui/IconButton";
 
-type Props = { session: CastSession; size: number };
+type Props = {
+  session: Pick<PlaybackSession, "store" | "play" | "pause">;
+  size: number;
+};
 
 const PlayPauseButton = ({ session, size }: Props): ReactNode => {
   const isPlaying = usePlaybackState(session, (state) => state.isPlaying);
