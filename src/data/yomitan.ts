@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+const MAX_INFLECTION_CHAIN_LENGTH = 32;
+
 /** The fields of Yomitan's dictionary format that the app reads. */
 export const yomitanIndexSchema = z.object({
   title: z.string().trim().min(1),
@@ -20,7 +22,7 @@ const termRowHead = [
 
 /** Format 1 lists the definitions at the end of the row. */
 export const yomitanTermRowV1Schema = z
-  .tuple([...termRowHead], z.string())
+  .tuple([...termRowHead], z.unknown())
   .transform(
     ([
       headword,
@@ -51,6 +53,13 @@ export const yomitanTagRowSchema = z.tuple(
 );
 
 /** A definition that names the term's lemma and the inflections that lead from it. */
-export const yomitanFormOfSchema = z.tuple([z.string(), z.array(z.string())]);
+export const yomitanFormOfSchema = z.tuple([
+  z.string(),
+  // The length is checked first, because zod allocates an issue for every invalid element.
+  z
+    .array(z.unknown())
+    .max(MAX_INFLECTION_CHAIN_LENGTH)
+    .pipe(z.array(z.string())),
+]);
 
 export type YomitanTermRow = z.infer<typeof yomitanTermRowSchema>;

@@ -46,7 +46,7 @@ test("without a dictionary the sheet leads to the import and then offers the wor
   page,
 }) => {
   const sheet = await openLine(page);
-  await expect(sheet).toContainText("Add a free German dictionary");
+  await expect(sheet).toContainText("with a free German dictionary");
   await pressButton(sheet, "Get one");
   await pickDictionary(page, buildYomitanZip([buildTermRow("wir", ["we"])]));
   await expect(getButton(page, "Test dictionary")).toBeVisible();

@@ -83,10 +83,9 @@ export const importDictionary = (
         unreferencedUris = replacedDictionaries.map(
           (dictionary) => dictionary.uri,
         );
-        showToast(
-          context,
-          `${replacedDictionaries.length > 0 ? "Updated" : "Added"} ${content.title}`,
-        );
+        // A new dictionary appears in the list, but a replaced one looks unchanged.
+        if (replacedDictionaries.length > 0)
+          showToast(context, `Updated ${content.title}`);
       } finally {
         await Promise.all(unreferencedUris.map(files.deleteFile));
       }

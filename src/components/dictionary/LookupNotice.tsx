@@ -29,7 +29,7 @@ const LookupNotice = ({ preparation, language }: Props): ReactNode => {
         <Banner
           severity="info"
           icon="menu-book"
-          message={`Add a free ${describeDictionary(language)} to look up these words.`}
+          message={`Look up these words with a free ${describeDictionary(language)}.`}
           action={{ label: "Get one", onPress: openDictionaries }}
         />
       );

@@ -105,7 +105,10 @@ async function* streamRows<Row>(
     }
   }
 
-  const rowsSchema = z.array(rowSchema);
+  // z.array(rowSchema) would allocate issues for every invalid row instead of stopping at the first.
+  const rowsSchema = z
+    .array(z.unknown())
+    .transform((rows) => rows.map((row) => rowSchema.parse(row)));
   let rowCount = 0;
   for (const bank of banks) {
     for await (const json of splitJsonArray(streamBank(bank))) {

@@ -21,10 +21,13 @@ type Segment = { text: string; isKnown: boolean };
 /** The cheapest split of a suffix of the text: its first segment and the cluster index after it. */
 type Split = { cost: number; segment: Segment; nextIndex: number };
 
+export const isSingleLetter = (text: string): boolean =>
+  SINGLE_LETTER.test(text);
+
 const getSegmentCost = ({ text, isKnown }: Segment): number => {
   if (JAPANESE_PARTICLE.test(text)) return COSTS.particle;
   if (!isKnown) return COSTS.unknownCluster;
-  return SINGLE_LETTER.test(text) ? COSTS.singleLetter : COSTS.word;
+  return isSingleLetter(text) ? COSTS.singleLetter : COSTS.word;
 };
 
 const findCheapestSegments = (
@@ -55,7 +58,7 @@ const findCheapestSegments = (
 const isFragment = ({ text, isKnown }: Segment): boolean =>
   !HAN_OR_HIRAGANA.test(text) &&
   (!isKnown ||
-    SINGLE_LETTER.test(text) ||
+    isSingleLetter(text) ||
     (KATAKANA.test(text) && text.length <= 2));
 
 /** Splits Japanese, Chinese or Thai `text` into the words that `isWord` recognises and the remainders. */
