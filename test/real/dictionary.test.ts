@@ -88,10 +88,11 @@ describe("FreeDict Japanese-English", () => {
   });
 
   test("a sentence is split into its words", async () => {
-    const { words } = await prepareTestLine(
+    const { words, close } = await prepareTestLine(
       context,
       "昨日友達と映画を見に行きました。",
     );
+    close();
     expect(words.map(({ text }) => text).slice(0, 5)).toEqual([
       "昨日",
       "友達",

@@ -14,8 +14,12 @@ export const prepareTestLine = (context, line: string) =>
   prepareLine(context, line, context.database.listRecords("dictionaries"));
 
 /** Looks up a word of `line` in every imported dictionary. */
-export const lookUpEntries = async (context, line: string, wordIndex = 0) =>
-  lookUpWord(context, await prepareTestLine(context, line), wordIndex);
+export const lookUpEntries = async (context, line: string, wordIndex = 0) => {
+  const preparedLine = await prepareTestLine(context, line);
+  return lookUpWord(context, preparedLine, wordIndex).finally(
+    preparedLine.close,
+  );
+};
 
 export const lookUpHeadwords = async (context, line: string, wordIndex = 0) =>
   (await lookUpEntries(context, line, wordIndex)).map(

@@ -4,38 +4,18 @@ import {
   findEntries,
 } from "@/src/domain/dictionary/findEntries";
 import { readKeyTable } from "@/src/domain/dictionary/store/hashIndex";
-import type {
-  LoadedDictionary,
-  OpenDictionary,
-} from "@/src/domain/dictionary/store/loadedDictionary";
+import type { OpenDictionary } from "@/src/domain/dictionary/store/openDictionary";
 import type { WordSelection } from "@/src/domain/dictionary/words/listSurfaceForms";
 import { splitLine } from "@/src/domain/dictionary/words/splitLine";
 import { UserFacingError } from "@/src/domain/errors";
-import type { FileReadHandle, FileStore } from "@/src/services/fileStore";
+import type { FileReadHandle } from "@/src/services/fileStore";
 
 import type { AppContext } from "../appContext";
 
-/** A line that is split into words, with the dictionaries that answer for it. It holds no open file. */
+/** A line that is split into words, with its dictionaries open until `close` is called. */
 export type PreparedLine = Omit<WordSelection, "wordIndex"> & {
-  dictionaries: LoadedDictionary[];
-};
-
-const loadDictionary = async (
-  files: FileStore,
-  dictionary: Dictionary,
-): Promise<LoadedDictionary> => {
-  try {
-    const reader = await files.openReader(dictionary.uri);
-    const keyTable = await readKeyTable(reader, dictionary.indexLayout).finally(
-      () => reader.close(),
-    );
-    return { ...dictionary, keyTable };
-  } catch (cause) {
-    throw new UserFacingError(
-      `Couldn't read ${dictionary.title}. Import it again, or delete it.`,
-      { cause },
-    );
-  }
+  dictionaries: OpenDictionary[];
+  close(): void;
 };
 
 export const prepareLine = async (
@@ -43,28 +23,34 @@ export const prepareLine = async (
   line: string,
   selectedDictionaries: Dictionary[],
 ): Promise<PreparedLine> => {
-  const dictionaries = await Promise.all(
-    selectedDictionaries.map((dictionary) =>
-      loadDictionary(services.files, dictionary),
-    ),
-  );
-  return { line, dictionaries, words: splitLine(line, dictionaries) };
+  const readers: FileReadHandle[] = [];
+  const closeReaders = (): void => readers.forEach((reader) => reader.close());
+  const dictionaries: OpenDictionary[] = [];
+  for (const dictionary of selectedDictionaries) {
+    try {
+      const reader = await services.files.openReader(dictionary.uri);
+      readers.push(reader);
+      const keyTable = await readKeyTable(reader, dictionary.indexLayout);
+      dictionaries.push({ ...dictionary, reader, keyTable });
+    } catch (cause) {
+      closeReaders();
+      throw new UserFacingError(
+        `Couldn't read ${dictionary.title}. Import it again, or delete it.`,
+        { cause },
+      );
+    }
+  }
+  return {
+    line,
+    dictionaries,
+    words: splitLine(line, dictionaries),
+    close: closeReaders,
+  };
 };
 
-export const lookUpWord = async (
-  { services }: AppContext,
+export const lookUpWord = (
+  _context: AppContext,
   { line, words, dictionaries }: PreparedLine,
   wordIndex: number,
-): Promise<DictionaryEntry[]> => {
-  const openDictionaries: (OpenDictionary & { reader: FileReadHandle })[] = [];
-  try {
-    for (const dictionary of dictionaries)
-      openDictionaries.push({
-        ...dictionary,
-        reader: await services.files.openReader(dictionary.uri),
-      });
-    return await findEntries(openDictionaries, { line, words, wordIndex });
-  } finally {
-    for (const { reader } of openDictionaries) reader.close();
-  }
-};
+): Promise<DictionaryEntry[]> =>
+  findEntries(dictionaries, { line, words, wordIndex });

@@ -5,7 +5,7 @@ import uniqBy from "lodash/uniqBy";
 import type { ChosenWord } from "@/src/data/chosenWord";
 
 import { findMatches, type TermMatch } from "./findMatches";
-import type { OpenDictionary } from "./store/loadedDictionary";
+import type { OpenDictionary } from "./store/openDictionary";
 import { listSurfaceForms, type WordSelection } from "./words/listSurfaceForms";
 
 const MAX_ENTRY_COUNT = 8;

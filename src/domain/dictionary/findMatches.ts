@@ -4,7 +4,7 @@ import uniq from "lodash/uniq";
 import type { Term } from "@/src/data/dictionary";
 
 import { listLemmaCandidates } from "./inflection/listLemmaCandidates";
-import { type OpenDictionary, readTerms } from "./store/loadedDictionary";
+import { type OpenDictionary, readTerms } from "./store/openDictionary";
 import { normalizeSpelling } from "./store/termKeys";
 
 const MAX_LEMMA_COUNT = 8;

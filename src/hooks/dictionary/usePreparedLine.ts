@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useEffect, useState } from "react";
 
 import {
   type PreparedLine,
@@ -8,7 +8,6 @@ import { MAX_LINE_LENGTH } from "@/src/domain/dictionary/limits";
 import { selectDictionaries } from "@/src/domain/dictionary/selectDictionaries";
 
 import { useAppContext } from "../useAppContext";
-import { useAsyncValue } from "../useAsyncValue";
 import { useRecords } from "../useRecords";
 
 export type LinePreparation =
@@ -16,32 +15,51 @@ export type LinePreparation =
   | { status: "failed"; error: unknown }
   | { status: "ready"; preparedLine: PreparedLine };
 
-/** Splits `text` into words with the dictionaries for `language`. */
+const describePreparedLine = (preparedLine: PreparedLine): LinePreparation =>
+  preparedLine.words.length > 0
+    ? { status: "ready", preparedLine }
+    : { status: "noWords" };
+
+/** Splits `text` into words with the dictionaries for `language`, which stay open while mounted. */
 export const usePreparedLine = (
   text: string,
   language: string,
 ): LinePreparation => {
   const context = useAppContext();
   const allDictionaries = useRecords("dictionaries");
-  const dictionaries = useMemo(
-    () => selectDictionaries(allDictionaries, language),
-    [allDictionaries, language],
-  );
-  const hasDictionary = dictionaries.length > 0;
+  const [preparation, setPreparation] = useState<LinePreparation>({
+    status: "loading",
+  });
+  const hasDictionary =
+    selectDictionaries(allDictionaries, language).length > 0;
   const isTooLong = text.length > MAX_LINE_LENGTH;
-  const isEnabled = hasDictionary && !isTooLong;
-  const { value: preparedLine, error } = useAsyncValue(
-    useCallback(
-      async () => (isEnabled ? prepareLine(context, text, dictionaries) : null),
-      [context, dictionaries, isEnabled, text],
-    ),
-  );
+
+  useEffect(() => {
+    if (!hasDictionary || isTooLong) return;
+    let isCurrent = true;
+    const pendingLine = prepareLine(
+      context,
+      text,
+      selectDictionaries(allDictionaries, language),
+    ).then(
+      (preparedLine) => {
+        if (isCurrent) setPreparation(describePreparedLine(preparedLine));
+        return preparedLine;
+      },
+      (error: unknown) => {
+        if (isCurrent) setPreparation({ status: "failed", error });
+        return null;
+      },
+    );
+    return () => {
+      isCurrent = false;
+      setPreparation({ status: "loading" });
+      pendingLine
+        .then((preparedLine) => preparedLine?.close())
+        .catch(console.error);
+    };
+  }, [allDictionaries, context, hasDictionary, isTooLong, language, text]);
 
   if (!hasDictionary) return { status: "noDictionary" };
-  if (isTooLong) return { status: "tooLong" };
-  if (error) return { status: "failed", error };
-  if (!preparedLine) return { status: "loading" };
-  return preparedLine.words.length > 0
-    ? { status: "ready", preparedLine }
-    : { status: "noWords" };
+  return isTooLong ? { status: "tooLong" } : preparation;
 };

@@ -34,7 +34,13 @@ export const useWordLookup = (
   const [result, setResult] = useState<LookupResult | null>(null);
   const latestRequestId = useRef(0);
   // An entry that is no longer displayed must not be saved with the line.
-  useEffect(() => () => onChooseWord(null), [onChooseWord]);
+  useEffect(
+    () => () => {
+      latestRequestId.current += 1;
+      onChooseWord(null);
+    },
+    [onChooseWord],
+  );
 
   const publishResult = (newResult: LookupResult | null): void => {
     const entry = newResult?.entries[newResult.entryIndex];

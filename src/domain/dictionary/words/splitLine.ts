@@ -1,9 +1,9 @@
 import { splitWords, type Word } from "./splitWords";
 import { listLemmaCandidates } from "../inflection/listLemmaCandidates";
-import { hasTerm, type LoadedDictionary } from "../store/loadedDictionary";
+import { hasTerm, type OpenDictionary } from "../store/openDictionary";
 import { normalizeSpelling } from "../store/termKeys";
 
-const hasWordForm = (dictionary: LoadedDictionary, spelling: string): boolean =>
+const hasWordForm = (dictionary: OpenDictionary, spelling: string): boolean =>
   hasTerm(dictionary, { spelling, wordClass: null }) ||
   listLemmaCandidates(spelling, dictionary.language).some((candidate) =>
     hasTerm(dictionary, candidate),
@@ -12,7 +12,7 @@ const hasWordForm = (dictionary: LoadedDictionary, spelling: string): boolean =>
 /** Splits `line` with the headwords of `dictionaries` and their inflected forms. */
 export const splitLine = (
   line: string,
-  dictionaries: LoadedDictionary[],
+  dictionaries: OpenDictionary[],
 ): Word[] =>
   splitWords(line, (text) => {
     const spelling = normalizeSpelling(text);

@@ -11,14 +11,16 @@ import { readExactBytes } from "../readExactBytes";
 
 const MAX_TERMS_PER_KEY = 200;
 
-export type LoadedDictionary = Dictionary & { keyTable: KeyTable };
-export type OpenDictionary = LoadedDictionary & { reader: ByteReader };
+export type OpenDictionary = Dictionary & {
+  keyTable: KeyTable;
+  reader: ByteReader;
+};
 
 /** `spelling` is normalized. A null `wordClass` accepts every term. */
 type TermQuery = { spelling: string; wordClass: WordClass | null };
 
 const findTermSlots = (
-  { keyTable, hasWordClasses }: LoadedDictionary,
+  { keyTable, hasWordClasses }: OpenDictionary,
   { spelling, wordClass }: TermQuery,
 ): number[] =>
   findSlots(
@@ -28,7 +30,7 @@ const findTermSlots = (
 
 /** Needs no I/O. A hash collision gives a false positive. */
 export const hasTerm = (
-  dictionary: LoadedDictionary,
+  dictionary: OpenDictionary,
   query: TermQuery,
 ): boolean => findTermSlots(dictionary, query).length > 0;
 
