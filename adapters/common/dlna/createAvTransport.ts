@@ -5,7 +5,7 @@ import {
   parseTransportReport,
   type TransportReport,
 } from "@/src/domain/dlna/transportReport";
-import type { XmlNode } from "@/src/domain/dlna/xml";
+import { parseXml, type XmlNode } from "@/src/domain/dlna/xml";
 
 import { invokeAction } from "./invokeAction";
 import type { Sockets } from "./sockets";
@@ -67,7 +67,8 @@ export const createAvTransport = (
     // The state is read last, so the position 0 of a renderer that has just stopped is never taken as playing.
     fetchReport: async () =>
       parseTransportReport(
-        await sendAction("GetPositionInfo"),
+        (await sendAction("GetPositionInfo").catch(ignoreSoapFault)) ??
+          parseXml(""),
         await sendAction("GetTransportInfo"),
       ),
   };

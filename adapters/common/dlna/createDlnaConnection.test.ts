@@ -38,6 +38,13 @@ describe("loading", () => {
     expect(tv.position).toBe("00:00:21");
   });
 
+  test("plays on a TV that refuses to report its position", async () => {
+    const { tv, connection } = await connectMockRenderer();
+    delete tv.handlers.GetPositionInfo;
+    await connection.loadMedia(buildCastRequest({ startMs: 21_000 }));
+    expect(tv).toMatchObject({ state: "PLAYING", position: "00:00:21" });
+  });
+
   test("sends both tracks as one file", async () => {
     const { tv } = await startCast();
     expect(tv.loads[0].srt).toContain(
@@ -182,7 +189,7 @@ describe("ending", () => {
   test("one failed request does not end the cast", async () => {
     const { tv, statuses, endReasons } = await startCast();
     jest
-      .spyOn(tv.handlers, "GetPositionInfo")
+      .spyOn(tv.handlers, "GetTransportInfo")
       .mockRejectedValueOnce(new Error("busy"));
     tv.position = "00:00:09";
     await waitUntil(() => statuses.at(-1).positionMs === 9000);

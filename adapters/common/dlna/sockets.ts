@@ -1,4 +1,4 @@
-export type Endpoint = { host: string; port: number };
+type Endpoint = { host: string; port: number };
 
 type ErrorCallback = (error?: Error | null) => void;
 

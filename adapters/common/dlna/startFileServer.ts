@@ -24,7 +24,7 @@ const CHUNK_BYTES = 64 * 1024;
 
 export type ServedFile = ByteReader & { headers: HttpHeaders };
 
-export type FileServer = {
+type FileServer = {
   origin: string;
   /** Serves `file` at exactly `path` until the server closes. */
   addFile(path: string, file: ServedFile): void;
