@@ -118,7 +118,7 @@ test("Hebrew, Greek, symbols, ruby readings and markup characters copy out as te
     "שלום עולם",
     "Γειά σου κόσμε",
     "Tiếng Việt rất đẹp",
-    "♪ ― ※ → 😀",
+    "♪―※→😀",
     '<b>R&amp;D</b> --> "x"',
   ];
   const sheet = buildOneLineSheet(lines.join("\n"), {

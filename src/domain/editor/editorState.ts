@@ -5,7 +5,7 @@ const MAX_UNDO_COUNT = 100;
 
 type HistoryStep = { before: Draft; after: Draft };
 
-export type EditorState = {
+type EditorState = {
   draft: Draft;
   initialCues: Draft["cues"];
   undoSteps: readonly HistoryStep[];

@@ -31,7 +31,7 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
       isReady
         ? Math.max(
             0,
-            Math.round(preview.store.getState().positionMs - offsetMs),
+            Math.round(preview.getPositionMs() - offsetMs),
           )
         : null,
     seekTo: (timeMs) => preview.showFrame(toMediaTime(timeMs)),
@@ -42,7 +42,7 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
       }),
     playToEnd: () =>
       preview.playRange({
-        startMs: preview.store.getState().positionMs,
+        startMs: preview.getPositionMs(),
         endMs: preview.store.getState().durationMs,
       }),
   };
