@@ -32,8 +32,14 @@ test("SRT round-trips times, text and italics", () => {
 });
 
 test("SRT leaves characters that are not markup unescaped", () => {
-  expect(writeSrt(buildCues([[3_723_004, 3_724_000, "a < b --> R&D"]]))).toBe(
-    "1\n01:02:03,004 --> 01:02:04,000\na < b --> R&D\n\n",
+  expect(writeSrt(buildCues([[3_723_004, 3_724_000, "R&D --> a < b"]]))).toBe(
+    "1\n01:02:03,004 --> 01:02:04,000\nR&D --> a < b\n\n",
+  );
+});
+
+test("SRT interrupts text that ffmpeg would read as a tag", () => {
+  expect(writeSrt(buildCues([[0, 1000, "a < b --> c"]]))).toContain(
+    "a <<b></b> b --> c",
   );
 });
 

@@ -29,10 +29,7 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
     isReady,
     getTimeMs: () =>
       isReady
-        ? Math.max(
-            0,
-            Math.round(preview.getPositionMs() - offsetMs),
-          )
+        ? Math.max(0, Math.round(preview.getPositionMs() - offsetMs))
         : null,
     seekTo: (timeMs) => preview.showFrame(toMediaTime(timeMs)),
     playRange: ({ startMs, endMs }) =>
