@@ -75,7 +75,9 @@ test("a script without a font gets a message instead of a PDF", async ({
 test("a free learner who follows a link to Export sees the lock", async ({
   page,
 }) => {
-  await page.goto("/watch/media-1/export");
+  const mediaId = await openFilm(page);
+
+  await page.goto(`/watch/${mediaId}/export`);
 
   await expect(page.getByText("This is part of Premium")).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { useCues } from "@/src/hooks/useCues";
 import { useRecord } from "@/src/hooks/useRecords";
 
 import TrackEditor from "./TrackEditor";
+import MissingItemScreen from "../library/MissingItemScreen";
 import PremiumGuard from "../premium/PremiumGuard";
 import Button from "../ui/Button";
 import LoadingView from "../ui/LoadingView";
@@ -19,10 +20,11 @@ const renderInLayout = (content: ReactNode): ReactNode => (
 
 const EditorScreen = ({ navigation, route }: Props): ReactNode => {
   const track = useRecord("tracks", route.params.trackId);
-  const item = useRecord("mediaItems", track?.mediaId ?? null);
+  const item = useRecord("mediaItems", route.params.mediaId);
   const cues = useCues(track?.id ?? null);
 
-  if (!track || !item) {
+  if (!item) return <MissingItemScreen title="Editor" />;
+  if (track?.mediaId !== item.id) {
     return renderInLayout(
       <StatusView
         icon="subtitles-off"

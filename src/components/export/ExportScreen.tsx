@@ -5,6 +5,7 @@ import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
 import ExportForm from "./ExportForm";
+import MissingItemScreen from "../library/MissingItemScreen";
 import PremiumGuard from "../premium/PremiumGuard";
 import Button from "../ui/Button";
 import ScreenLayout from "../ui/ScreenLayout";
@@ -17,10 +18,11 @@ const ExportScreen = ({ navigation, route }: Props): ReactNode => {
   const item = useRecord("mediaItems", mediaId);
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
 
+  if (!item) return <MissingItemScreen title="Export" />;
   return (
     <ScreenLayout title="Export">
       <PremiumGuard feature="export">
-        {item && tracks.length > 0 ? (
+        {tracks.length > 0 ? (
           <ExportForm
             title={item.title}
             tracks={tracks}
@@ -32,11 +34,7 @@ const ExportScreen = ({ navigation, route }: Props): ReactNode => {
           <StatusView
             icon="subtitles-off"
             title="No subtitles to export"
-            message={
-              item
-                ? "Load a subtitle file in the Player, or generate subtitles from the audio."
-                : "This item is no longer in your library."
-            }
+            message="Load a subtitle file in the Player, or generate subtitles from the audio."
           >
             <Button label="Go back" onPress={() => navigation.goBack()} />
           </StatusView>
