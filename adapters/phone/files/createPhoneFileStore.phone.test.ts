@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { Platform } from "react-native";
 
+import { getBackupExclusion } from "@/modules/backup-exclusion/backupExclusion";
 import { getDocumentAccess } from "@/modules/document-access/documentAccess";
 import { StorageFullError } from "@/src/domain/errors";
 import { getLocalPath, Paths } from "@/test/support/expoFileSystemMock";
@@ -13,9 +14,11 @@ import { createPhoneFileStore } from "./createPhoneFileStore";
 jest.mock("expo-file-system", () =>
   jest.requireActual("@/test/support/expoFileSystemMock"),
 );
+jest.mock("@/modules/backup-exclusion/backupExclusion");
 jest.mock("@/modules/document-access/documentAccess");
 
 const files = createPhoneFileStore();
+const excludeFromBackup = jest.fn();
 
 const createPickedFile = () => {
   const filePath = path.join(createTemporaryDirectory(), "film.mp4");
@@ -26,6 +29,8 @@ const createPickedFile = () => {
 beforeEach(() => {
   Paths.document = `file://${createTemporaryDirectory()}`;
   Paths.availableDiskSpace = Infinity;
+  excludeFromBackup.mockClear();
+  jest.mocked(getBackupExclusion).mockReturnValue({ excludeFromBackup });
   jest.mocked(getDocumentAccess).mockReturnValue({
     openDocument: async (uri) => fs.openSync(getLocalPath(uri), "r"),
     async readDocument(descriptor, offset, length) {
@@ -78,4 +83,16 @@ test("cancelling during a copy deletes the partial file", async () => {
   });
   await expect(copy).rejects.toThrow("cancelled");
   expect(await files.listFiles("media")).toEqual([]);
+});
+
+test.each(["models", "converted"])("only iOS marks %s as excluded from backups", async (directory) => {
+  await files.writeFile(`app://${directory}/a`, Uint8Array.of(1));
+  expect(excludeFromBackup.mock.calls).toEqual(
+    Platform.select({ ios: [[`${Paths.document}/${directory}`]], android: [] }),
+  );
+});
+
+test("saved lines stay in backups", async () => {
+  await files.writeFile("app://saved-lines/a", Uint8Array.of(1));
+  expect(excludeFromBackup).not.toHaveBeenCalled();
 });

@@ -1,10 +1,18 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
+import { getBackupExclusion } from "@/modules/backup-exclusion/backupExclusion";
 import { isAppUri, parseAppUri } from "@/src/domain/files/appUri";
+
+/** The App Store requires that files the app can download or create again stay out of iCloud backups. */
+const REPRODUCIBLE_DIRECTORIES = ["converted", "models", "temporary"];
 
 export const getAppDirectory = (name: string): Directory => {
   const directory = new Directory(Paths.document, name);
   directory.create({ idempotent: true });
+  // Android's backup rules are in app.config.ts.
+  if (Platform.OS === "ios" && REPRODUCIBLE_DIRECTORIES.includes(name))
+    getBackupExclusion().excludeFromBackup(directory.uri);
   return directory;
 };
 
