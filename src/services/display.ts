@@ -1,4 +1,6 @@
-/** Screen brightness, orientation and sleep. */
+import type { AppSettings } from "@/src/data/settings";
+
+/** Screen brightness, color scheme, orientation and sleep. */
 export type Display = {
   /** False where the backlight cannot be set, so that the screen has to dim its own picture. */
   canSetBrightness: boolean;
@@ -7,6 +9,8 @@ export type Display = {
   setBrightness(brightness: number): Promise<void>;
   /** Reverts every `setBrightness` call. */
   restoreBrightness(): Promise<void>;
+  /** Themes what the platform draws: keyboards, dialogs, pickers and scroll bars. */
+  setColorScheme(theme: AppSettings["theme"]): void;
   /** Full screen is landscape wherever the orientation can be locked. */
   setFullScreen(isFullScreen: boolean): Promise<void>;
   /** Reports every change, including the system's. Returns a function that removes `listener`. */

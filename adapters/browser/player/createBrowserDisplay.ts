@@ -21,6 +21,10 @@ export const createBrowserDisplay = (): Display => ({
   restoreBrightness: async () => {},
   keepScreenAwake,
 
+  setColorScheme(theme) {
+    document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+  },
+
   async setFullScreen(isFullScreen) {
     if (isFullScreen) await enterFullScreen();
     else if (document.fullscreenElement) await document.exitFullscreen();

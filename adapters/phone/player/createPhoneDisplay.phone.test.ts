@@ -3,7 +3,7 @@ import {
   setBrightnessAsync,
 } from "expo-brightness";
 import { lockAsync, OrientationLock } from "expo-screen-orientation";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import { createPhoneDisplay } from "./createPhoneDisplay";
 
@@ -44,4 +44,13 @@ test("full screen locks landscape and notifies listeners", async () => {
 
   expect(lockAsync).toHaveBeenCalledWith(OrientationLock.LANDSCAPE);
   expect(listener).toHaveBeenCalledWith(true);
+});
+
+test.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+])("the %s theme sets the native color scheme to %s", (theme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  createPhoneDisplay().setColorScheme(theme);
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
 });

@@ -8,7 +8,7 @@ import {
   OrientationLock,
   unlockAsync,
 } from "expo-screen-orientation";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import type { Display } from "@/src/services/display";
 
@@ -25,6 +25,7 @@ export const createPhoneDisplay = (): Display => {
     canSetBrightness: true,
     getBrightness: getBrightnessAsync,
     keepScreenAwake,
+    setColorScheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
 
     async setBrightness(brightness) {
       originalBrightness ??= getBrightnessAsync();
