@@ -6,7 +6,8 @@ const APPLICATION_ID = "app.cuewren";
 
 // Gradle and Xcode run `expo export:embed` to bundle a release. A phone has no origin to default to.
 const isNativeRelease =
-  process.argv.includes("export:embed") && process.env.NODE_ENV === "production";
+  process.argv.includes("export:embed") &&
+  process.env.NODE_ENV === "production";
 const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL ?? "";
 if (isNativeRelease && !/^https:\/\/.*[^/]$/.test(backendUrl))
   throw new Error(
@@ -56,7 +57,8 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPITypeReasons: ["C617.1"],
         },
         {
-          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategorySystemBootTime",
+          NSPrivacyAccessedAPIType:
+            "NSPrivacyAccessedAPICategorySystemBootTime",
           // Elapsed time between events in the app.
           NSPrivacyAccessedAPITypeReasons: ["35F9.1"],
         },
@@ -103,16 +105,25 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
-    ["expo-build-properties", { android: {
-      // FFmpegKit is built for Arm only.
-      buildArchs: ["arm64-v8a", "armeabi-v7a"],
-      // Streams and TVs on the local network use plain http.
-      usesCleartextTraffic: true } }],
+    [
+      "expo-build-properties",
+      {
+        android: {
+          // FFmpegKit is built for Arm only.
+          buildArchs: ["arm64-v8a", "armeabi-v7a"],
+          // Streams and TVs on the local network use plain http.
+          usesCleartextTraffic: true,
+        },
+      },
+    ],
     "expo-iap",
     // The interface is in English. Android would mirror it on a phone set to Arabic or Hebrew.
     ["expo-localization", { supportsRTL: false }],
     // Android backs up nothing once an app's files exceed 25 MB.
-    ["./plugins/withAndroidBackupRules", { excludedDirectories: ["converted", "media", "models", "temporary"] }],
+    [
+      "./plugins/withAndroidBackupRules",
+      { excludedDirectories: ["converted", "media", "models", "temporary"] },
+    ],
   ],
   experiments: { reactCompiler: true },
 };

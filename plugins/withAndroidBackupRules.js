@@ -29,7 +29,10 @@ const withRuleFiles = (config, excludedDirectories) =>
       );
       const ruleFiles = buildRuleFiles(excludedDirectories);
       for (const [fileName, xml] of Object.entries(ruleFiles))
-        await XML.writeXMLAsync({ path: path.join(xmlDirectory, fileName), xml });
+        await XML.writeXMLAsync({
+          path: path.join(xmlDirectory, fileName),
+          xml,
+        });
       return modConfig;
     },
   ]);

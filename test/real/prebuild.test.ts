@@ -8,11 +8,19 @@ import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 
 const REPOSITORY_ROOT = path.join(__dirname, "../..");
 /** Prebuild writes into its project, so it runs in a copy of these entries. */
-const PROJECT_ENTRIES = ["app.config.ts", "assets", "index.ts", "modules", "package.json", "plugins"];
+const PROJECT_ENTRIES = [
+  "app.config.ts",
+  "assets",
+  "index.ts",
+  "modules",
+  "package.json",
+  "plugins",
+];
 
 const projectDirectory = createTemporaryDirectory();
 
-const getProjectPath = (relativePath) => path.join(projectDirectory, relativePath);
+const getProjectPath = (relativePath) =>
+  path.join(projectDirectory, relativePath);
 
 /** Removes the whitespace between tags. */
 const readXmlText = (relativePath) =>
@@ -39,7 +47,12 @@ const runTool = async (name, args) => {
 
 const runAutolinking = async (command, platform) =>
   JSON.parse(
-    await runTool("expo-modules-autolinking", [command, "--platform", platform, "--json"]),
+    await runTool("expo-modules-autolinking", [
+      command,
+      "--platform",
+      platform,
+      "--json",
+    ]),
   );
 
 const readManifest = async (moduleDirectory) => {
@@ -55,7 +68,10 @@ const readAppManifest = () => readManifest(getProjectPath("android/app"));
 /** Applies the manifest merger's rules to the app and its linked npm packages. Maven artifacts are not read. */
 const listMergedPermissions = async () => {
   const { modules } = await runAutolinking("resolve", "android");
-  const { dependencies } = await runAutolinking("react-native-config", "android");
+  const { dependencies } = await runAutolinking(
+    "react-native-config",
+    "android",
+  );
   const libraries = [
     ...modules.flatMap(({ projects = [] }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
@@ -64,7 +80,9 @@ const listMergedPermissions = async () => {
     readAppManifest(),
     ...libraries.map(({ sourceDir }) => readManifest(sourceDir)),
   ]);
-  const elements = manifests.flatMap((manifest) => manifest["uses-permission"] ?? []);
+  const elements = manifests.flatMap(
+    (manifest) => manifest["uses-permission"] ?? [],
+  );
   const names = new Set(elements.map(({ $ }) => $["android:name"]));
   for (const { $ } of elements)
     if ($["tools:node"] === "remove") names.delete($["android:name"]);
@@ -73,8 +91,13 @@ const listMergedPermissions = async () => {
 
 beforeAll(async () => {
   for (const entry of PROJECT_ENTRIES)
-    cpSync(path.join(REPOSITORY_ROOT, entry), getProjectPath(entry), { recursive: true });
-  symlinkSync(path.join(REPOSITORY_ROOT, "node_modules"), getProjectPath("node_modules"));
+    cpSync(path.join(REPOSITORY_ROOT, entry), getProjectPath(entry), {
+      recursive: true,
+    });
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, "node_modules"),
+    getProjectPath("node_modules"),
+  );
   await runTool("expo", ["prebuild", "--no-install"]);
 });
 
@@ -112,16 +135,19 @@ describe("Android", () => {
     expect(application.$[attribute]).toBe(expected);
   });
 
-  test.each(["backup_rules", "data_extraction_rules"])("%s excludes speech models", (fileName) => {
-    expect(readXmlText(`android/app/src/main/res/xml/${fileName}.xml`)).toContain(
-      '<exclude domain="file" path="models"/>',
-    );
-  });
+  test.each(["backup_rules", "data_extraction_rules"])(
+    "%s excludes speech models",
+    (fileName) => {
+      expect(
+        readXmlText(`android/app/src/main/res/xml/${fileName}.xml`),
+      ).toContain('<exclude domain="file" path="models"/>');
+    },
+  );
 
   test("builds only the architectures that FFmpegKit has", () => {
-    expect(readFileSync(getProjectPath("android/gradle.properties"), "utf8")).toMatch(
-      /^reactNativeArchitectures=arm64-v8a,armeabi-v7a$/m,
-    );
+    expect(
+      readFileSync(getProjectPath("android/gradle.properties"), "utf8"),
+    ).toMatch(/^reactNativeArchitectures=arm64-v8a,armeabi-v7a$/m);
   });
 
   test("does not mirror the layout for a right-to-left system language", () => {
@@ -132,14 +158,17 @@ describe("Android", () => {
 });
 
 describe("iOS", () => {
-  test.each(["Camera", "LocalNetwork", "Microphone", "PhotoLibrary", "PhotoLibraryAdd"])(
-    "has a purpose string for %s",
-    (apiName) => {
-      expect(readXmlText("ios/Cuewren/Info.plist")).toContain(
-        `<key>NS${apiName}UsageDescription</key><string>Cuewren `,
-      );
-    },
-  );
+  test.each([
+    "Camera",
+    "LocalNetwork",
+    "Microphone",
+    "PhotoLibrary",
+    "PhotoLibraryAdd",
+  ])("has a purpose string for %s", (apiName) => {
+    expect(readXmlText("ios/Cuewren/Info.plist")).toContain(
+      `<key>NS${apiName}UsageDescription</key><string>Cuewren `,
+    );
+  });
 
   test("has audio as its only background mode", () => {
     expect(readXmlText("ios/Cuewren/Info.plist")).toContain(
@@ -164,8 +193,9 @@ test.each([
   ["android", "android"],
   ["apple", "ios"],
 ])("every local module for %s is linked", async (platform, sourceDirectory) => {
-  const localModuleNames = readdirSync(getProjectPath("modules")).filter((name) =>
-    readdirSync(getProjectPath(`modules/${name}`)).includes(sourceDirectory),
+  const localModuleNames = readdirSync(getProjectPath("modules")).filter(
+    (name) =>
+      readdirSync(getProjectPath(`modules/${name}`)).includes(sourceDirectory),
   );
   const { modules } = await runAutolinking("resolve", platform);
   expect(modules.map(({ packageName }) => packageName)).toEqual(
@@ -179,5 +209,7 @@ test("a release is not bundled without a backend URL", async () => {
     ...["--platform", "android", "--dev", "false"],
     ...["--bundle-output", getProjectPath("index.android.bundle")],
   ]);
-  await expect(bundling).rejects.toThrow("EXPO_PUBLIC_BACKEND_URL must be an https URL");
+  await expect(bundling).rejects.toThrow(
+    "EXPO_PUBLIC_BACKEND_URL must be an https URL",
+  );
 });

@@ -22,7 +22,8 @@ export const createBrowserDisplay = (): Display => ({
   keepScreenAwake,
 
   setColorScheme(theme) {
-    document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+    document.documentElement.style.colorScheme =
+      theme === "system" ? "light dark" : theme;
   },
 
   async setFullScreen(isFullScreen) {

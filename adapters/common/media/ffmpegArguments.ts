@@ -11,6 +11,10 @@ const SELF_CONTAINED_FORMATS =
   "mov,matroska,avi,mpegts,mpeg,mpegvideo,asf,flv,rm,ogg,dv,mp3,aac,ac3,eac3,dts,truehd,flac,wav,w64,aiff,caf,ape,wv,amr";
 const NETWORK_TIMEOUT_MICROSECONDS = 15_000_000;
 
+/** "crypto" decrypts HLS segments. */
+export const CLEARTEXT_PROTOCOLS = "http,tcp,crypto";
+export const NETWORK_PROTOCOLS = `${CLEARTEXT_PROTOCOLS},https,tls`;
+
 /** Converts `{ t: 2 }` to `["-t", "2"]`. */
 export const formatOptions = (
   options: Record<string, string | number>,
@@ -28,7 +32,7 @@ export const buildInputArguments = (
   const seekOptions = seekMs > 0 ? ["-ss", formatSeconds(seekMs)] : [];
   if (isRemoteUri(sourceUri)) {
     const remoteOptions = formatOptions({
-      protocol_whitelist: "http,https,tcp,tls,crypto",
+      protocol_whitelist: NETWORK_PROTOCOLS,
       format_whitelist: `${SELF_CONTAINED_FORMATS},hls,webvtt`,
       rw_timeout: NETWORK_TIMEOUT_MICROSECONDS,
       // Servers close a connection that back-pressure has left idle.

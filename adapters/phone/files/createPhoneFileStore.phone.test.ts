@@ -85,12 +85,18 @@ test("cancelling during a copy deletes the partial file", async () => {
   expect(await files.listFiles("media")).toEqual([]);
 });
 
-test.each(["models", "converted"])("only iOS marks %s as excluded from backups", async (directory) => {
-  await files.writeFile(`app://${directory}/a`, Uint8Array.of(1));
-  expect(excludeFromBackup.mock.calls).toEqual(
-    Platform.select({ ios: [[`${Paths.document}/${directory}`]], android: [] }),
-  );
-});
+test.each(["models", "converted"])(
+  "only iOS marks %s as excluded from backups",
+  async (directory) => {
+    await files.writeFile(`app://${directory}/a`, Uint8Array.of(1));
+    expect(excludeFromBackup.mock.calls).toEqual(
+      Platform.select({
+        ios: [[`${Paths.document}/${directory}`]],
+        android: [],
+      }),
+    );
+  },
+);
 
 test("saved lines stay in backups", async () => {
   await files.writeFile("app://saved-lines/a", Uint8Array.of(1));

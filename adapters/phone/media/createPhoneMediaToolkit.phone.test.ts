@@ -11,6 +11,9 @@ import { createPhoneMediaToolkit } from "./createPhoneMediaToolkit";
 
 jest.mock("@/modules/caption-painter/captionPainterModule");
 jest.mock("@/modules/ffmpeg-runner/ffmpegRunnerModule");
+jest.mock("../dlna/phoneSockets", () => ({
+  PHONE_SOCKETS: jest.requireActual("@/dev/node/nodeSockets").NODE_SOCKETS,
+}));
 
 const SESSION_ID = 7;
 const AUDIO_SOURCE = {
@@ -57,6 +60,17 @@ test("content and app URIs reach FFmpeg as native locations", async () => {
   await toolkit.convertMedia(CONVERSION_REQUEST);
   expect(getCommandLine(nativeModule)).toMatch(
     /-i saf:1\.avi .* file:\/documents\/converted\/film\.mp4$/,
+  );
+});
+
+test("an https source reaches FFmpeg as a loopback URL, with TLS disabled", async () => {
+  const { nativeModule, toolkit } = setUpToolkit();
+  await toolkit.convertMedia({
+    ...CONVERSION_REQUEST,
+    sourceUri: "https://media.example/film.avi",
+  });
+  expect(getCommandLine(nativeModule)).toMatch(
+    /-protocol_whitelist http,tcp,crypto .* -i http:\/\/127\.0\.0\.1:\d+\//,
   );
 });
 

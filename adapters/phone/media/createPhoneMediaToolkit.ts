@@ -1,7 +1,9 @@
+import { randomUUID } from "expo-crypto";
 import { Platform } from "react-native";
 
 import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
 import { createFfmpegMediaToolkit } from "@/adapters/common/media/createFfmpegMediaToolkit";
+import { addHttpsRelay } from "@/adapters/common/media/https-relay/addHttpsRelay";
 import { getCaptionPainterModule } from "@/modules/caption-painter/captionPainterModule";
 import { getFfmpegRunnerModule } from "@/modules/ffmpeg-runner/ffmpegRunnerModule";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
@@ -11,13 +13,17 @@ import {
   getAndroidCapabilities,
   IOS_CAPABILITIES,
 } from "./playbackCapabilities";
+import { PHONE_SOCKETS } from "../dlna/phoneSockets";
 
 export const createPhoneMediaToolkit = ({
   files,
 }: AdapterDependencies): MediaToolkit =>
   createFfmpegMediaToolkit({
     files,
-    runner: createPhoneFfmpegRunner(files.resolveUri),
+    runner: addHttpsRelay(createPhoneFfmpegRunner(files.resolveUri), {
+      sockets: PHONE_SOCKETS,
+      createId: randomUUID,
+    }),
     painter: {
       measureText: (text, font) =>
         getCaptionPainterModule().measureText(text, font),

@@ -25,7 +25,8 @@ export const createPhoneDisplay = (): Display => {
     canSetBrightness: true,
     getBrightness: getBrightnessAsync,
     keepScreenAwake,
-    setColorScheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+    setColorScheme: (theme) =>
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
 
     async setBrightness(brightness) {
       originalBrightness ??= getBrightnessAsync();

@@ -1,1 +1,3 @@
 export const isRemoteUri = (uri: string): boolean => /^https?:\/\//i.test(uri);
+
+export const isHttpsUri = (uri: string): boolean => /^https:\/\//i.test(uri);
