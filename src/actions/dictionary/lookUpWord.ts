@@ -3,8 +3,10 @@ import {
   type DictionaryEntry,
   findEntries,
 } from "@/src/domain/dictionary/findEntries";
-import { readKeyTable } from "@/src/domain/dictionary/store/hashIndex";
-import type { OpenDictionary } from "@/src/domain/dictionary/store/openDictionary";
+import {
+  type OpenDictionary,
+  openDictionary,
+} from "@/src/domain/dictionary/store/openDictionary";
 import type { WordSelection } from "@/src/domain/dictionary/words/listSurfaceForms";
 import { splitLine } from "@/src/domain/dictionary/words/splitLine";
 import { UserFacingError } from "@/src/domain/errors";
@@ -30,8 +32,7 @@ export const prepareLine = async (
     try {
       const reader = await services.files.openReader(dictionary.uri);
       readers.push(reader);
-      const keyTable = await readKeyTable(reader, dictionary.indexLayout);
-      dictionaries.push({ ...dictionary, reader, keyTable });
+      dictionaries.push(await openDictionary(dictionary, reader));
     } catch (cause) {
       closeReaders();
       throw new UserFacingError(

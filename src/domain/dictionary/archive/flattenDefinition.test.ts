@@ -42,7 +42,7 @@ test("a label precedes the next meaning", () => {
   expect(flattenContent(content)).toEqual(["(noun) train"]);
 });
 
-test.each(["preamble", "example-sentence", "backlink"])(
+test.each(["preamble", "example-sentence", "synonyms", "backlink"])(
   "content marked %s is omitted",
   (marker) => {
     expect(

@@ -5,7 +5,7 @@ const OMITTED_TAGS = ["img", "rt", "rp"];
 
 /** Values of `data` with which Wiktionary, JMdict and CC-CEDICT mark content that is not a meaning. */
 const OMITTED_MARKER =
-  /^(preamble|backlink|attribution|extra-info|forms|headword|examples?(-.*)?|details-entry-.*)$/;
+  /^(preamble|backlink|attribution|extra-info|forms|headword|(examples?|synonyms)(-.*)?|details-entry-.*)$/;
 
 type JsonObject = Record<string, unknown>;
 
