@@ -16,7 +16,9 @@ export const createPhoneSharing = (): Sharing => ({
     // The receiving app sees the file's name on disk, and on Android may read it after the sheet closes.
     // A named copy therefore stays in the cache until the next share.
     const directory = new Directory(Paths.cache, "shared");
-    directory.create({ overwrite: true });
+    // On Android, `create({ overwrite: true })` throws for a directory that is not empty.
+    if (directory.exists) directory.delete();
+    directory.create();
     const copy = new File(directory, fileName);
     await getNativeFile(uri).copy(copy);
     await shareAsync(copy.uri, { mimeType });

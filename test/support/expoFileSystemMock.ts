@@ -3,8 +3,8 @@ import path from "node:path";
 
 // expo-file-system over a real directory, with the behaviour read from its Swift and Kotlin sources.
 
-/** Tests assign `document` and may lower `availableDiskSpace`. */
-export const Paths = { document: "", availableDiskSpace: Infinity };
+/** Tests assign `document` and `cache`, and may lower `availableDiskSpace`. */
+export const Paths = { document: "", cache: "", availableDiskSpace: Infinity };
 
 export const FileMode = { ReadOnly: "r", Append: "wa", Truncate: "wt" };
 
@@ -51,6 +51,10 @@ export class File extends Entry {
     return new Uint8Array(fs.readFileSync(this.localPath));
   }
 
+  async copy(destination: File) {
+    fs.copyFileSync(this.localPath, destination.localPath, fs.constants.COPYFILE_EXCL);
+  }
+
   async move(destination: File, { overwrite = false } = {}) {
     if (destination.exists && !overwrite)
       throw new Error("Destination already exists");
@@ -95,6 +99,10 @@ export class File extends Entry {
 export class Directory extends Entry {
   create({ idempotent = false } = {}) {
     fs.mkdirSync(this.localPath, { recursive: idempotent });
+  }
+
+  delete() {
+    fs.rmSync(this.localPath, { recursive: true });
   }
 
   list() {
