@@ -60,6 +60,12 @@ export const bundleEntry = async (
     write: false,
     format: "iife",
     target: "es2017",
+    // esbuild would turn these literals into RegExp calls, which Babel cannot lower.
+    supported: {
+      "regexp-lookbehind-assertions": true,
+      "regexp-named-capture-groups": true,
+      "regexp-unicode-property-escapes": true,
+    },
     conditions: ["react-native"],
     logLevel: "error",
     plugins,
