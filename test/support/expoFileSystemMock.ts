@@ -52,7 +52,11 @@ export class File extends Entry {
   }
 
   async copy(destination: File) {
-    fs.copyFileSync(this.localPath, destination.localPath, fs.constants.COPYFILE_EXCL);
+    fs.copyFileSync(
+      this.localPath,
+      destination.localPath,
+      fs.constants.COPYFILE_EXCL,
+    );
   }
 
   async move(destination: File, { overwrite = false } = {}) {

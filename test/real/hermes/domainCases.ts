@@ -8,14 +8,26 @@ import { writeStudySheetHtml } from "@/src/domain/export/writeStudySheetHtml";
 import { writeTxt } from "@/src/domain/export/writeTxt";
 import { writeVtt } from "@/src/domain/export/writeVtt";
 import { queryLibrary } from "@/src/domain/library/queryLibrary";
-import { applyGrade, createReviewSchedule, REVIEW_GRADES } from "@/src/domain/saved/reviewSchedule";
+import {
+  applyGrade,
+  createReviewSchedule,
+  REVIEW_GRADES,
+} from "@/src/domain/saved/reviewSchedule";
 import { buildCues as buildSpeechCues } from "@/src/domain/speech/cues/buildCues";
 import { parseSubtitleFile } from "@/src/domain/subtitles/parseSubtitleFile";
 import { normalizeSearchText } from "@/src/domain/text/searchText";
 import { getTextDirection } from "@/src/domain/text/textDirection";
-import { runEditorCommands, typeEnd, typeText } from "@/test/support/editorStates";
+import {
+  runEditorCommands,
+  typeEnd,
+  typeText,
+} from "@/test/support/editorStates";
 import { createPlaybackSimulation } from "@/test/support/playbackSimulation";
-import { buildCues, buildLoadedTrack, buildMediaItem } from "@/test/support/records";
+import {
+  buildCues,
+  buildLoadedTrack,
+  buildMediaItem,
+} from "@/test/support/records";
 import { buildRegion } from "@/test/support/speechSignals";
 
 const TEXTS = [
@@ -27,7 +39,11 @@ const TEXTS = [
   "がき、ｶﾞｷ。今日は晴れです。",
   "안녕하세요 👩‍👩‍👧",
 ];
-const ROWS = TEXTS.map((text, index) => [1000 + 3000 * index, 2000 + 3000 * index, text]);
+const ROWS = TEXTS.map((text, index) => [
+  1000 + 3000 * index,
+  2000 + 3000 * index,
+  text,
+]);
 const REVIEW_TIME_MS = Date.UTC(2026, 0, 1);
 
 const queryTitles = (searchText) =>
@@ -71,13 +87,18 @@ const buildSheet = () => buildStudySheet("Film", [buildLoadedTrack(ROWS)]);
 /** Each case returns a non-empty list. */
 export const DOMAIN_CASES = {
   "search keys": () => TEXTS.map(normalizeSearchText),
-  "library search": () => ["que año", "ep", "مرحبا", "ガキ"].flatMap(queryTitles),
+  "library search": () =>
+    ["que año", "ep", "مرحبا", "ガキ"].flatMap(queryTitles),
   "library sorting": () => queryTitles(""),
   "text direction": () => TEXTS.map(getTextDirection),
   playback: simulatePlayback,
   editing: editCues,
-  "subtitle export": () => [writeSrt, writeVtt].map((writeCues) => writeCues(buildCues(ROWS), 250)),
-  "study sheet export": () => [writeTxt(buildSheet()), writeStudySheetHtml(buildSheet())],
+  "subtitle export": () =>
+    [writeSrt, writeVtt].map((writeCues) => writeCues(buildCues(ROWS), 250)),
+  "study sheet export": () => [
+    writeTxt(buildSheet()),
+    writeStudySheetHtml(buildSheet()),
+  ],
   "file names": () => TEXTS.map((text) => createSafeFileName(text, "srt")),
   "cue building": () =>
     TEXTS.flatMap((text) =>
@@ -86,7 +107,8 @@ export const DOMAIN_CASES = {
         buildRegion([20_000, 27_000]),
       ]),
     ),
-  "word splitting": () => TEXTS.flatMap((text) => splitWords(text, (word) => word === "今日")),
+  "word splitting": () =>
+    TEXTS.flatMap((text) => splitWords(text, (word) => word === "今日")),
   deinflection: () => [
     ...listLemmaCandidates("hablábamos", "es"),
     ...listLemmaCandidates("食べなかった", "ja"),

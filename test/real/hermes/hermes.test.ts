@@ -32,12 +32,18 @@ beforeAll(async () => {
   hermesResults = JSON.parse(await runOnHermes(entryPath));
 });
 
-test.each(Object.entries(DOMAIN_CASES))("%s: Hermes agrees with Node", (name, runCase) => {
-  const expected = runCase();
-  expect(expected).not.toHaveLength(0);
-  expect(hermesResults[name]).toEqual(expected);
-});
+test.each(Object.entries(DOMAIN_CASES))(
+  "%s: Hermes agrees with Node",
+  (name, runCase) => {
+    const expected = runCase();
+    expect(expected).not.toHaveLength(0);
+    expect(hermesResults[name]).toEqual(expected);
+  },
+);
 
-test.each(subtitleFiles)("parsing $name: Hermes agrees with Node", ({ name, bytes }) => {
-  expect(hermesResults[name]).toEqual(parseBytes(bytes));
-});
+test.each(subtitleFiles)(
+  "parsing $name: Hermes agrees with Node",
+  ({ name, bytes }) => {
+    expect(hermesResults[name]).toEqual(parseBytes(bytes));
+  },
+);
