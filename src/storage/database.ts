@@ -5,21 +5,17 @@ import type { Cue } from "@/src/data/cue";
 import { UserFacingError } from "@/src/domain/errors";
 import type { Services } from "@/src/services/services";
 
-import { createCueStore, type CueStore } from "./cueStore";
-import { parseEntry, readEntries, writeEntries } from "./entries";
+import type { CueStore } from "./cueStore";
+import { parseEntry, readEntries, removeTombstones, writeEntries } from "./entries";
 import {
-  createRecordKey,
   DOCUMENT_KEY_PREFIX,
   type Entries,
-  parseRecordKey,
+  LAST_WRITER_KEY,
   QUARANTINE_KEY_PREFIX,
 } from "./keys";
 import { migrateStorage, MIGRATIONS } from "./migrations";
-import {
-  applyRecordEntries,
-  createRecordStore,
-  type RecordStore,
-} from "./recordStore";
+import type { RecordStore } from "./recordStore";
+import { createStorageCache } from "./storageCache";
 import type { TableName, TableRecord } from "./tables";
 import {
   createTransaction,
@@ -33,8 +29,6 @@ export type Database = RecordReader & {
   /** The number of records that failed their schema when the database was opened. */
   invalidRecordCount: number;
   listRecords<Table extends TableName>(table: Table): TableRecord<Table>[];
-  /** Reads a record from storage again, ahead of a pending notification from another instance. */
-  reloadRecord(table: TableName, id: string): Promise<void>;
   loadCues(ownerId: string): Promise<Cue[]>;
   /** Returns undefined when the document is missing or fails `schema`. */
   loadDocument<Value>(
@@ -44,128 +38,126 @@ export type Database = RecordReader & {
   listDocumentNames(prefix: string): string[];
   /** Returns the serialized values that failed their schema, now or earlier. */
   loadQuarantinedValues(): Promise<string[]>;
+  /** Moves the values that failed their schema to quarantine keys. */
+  quarantineInvalidValues(): Promise<void>;
   /**
    * Commits the changes made by the synchronous `applyChanges` atomically. Transactions run one at
-   * a time, and the stores change only after the write has succeeded.
+   * a time across all instances, and each reads the records that the earlier ones committed. The
+   * stores change only after the write has succeeded.
    */
   runTransaction<Result>(
     applyChanges: (transaction: Transaction) => Result,
   ): Promise<Result>;
 };
 
-type DatabaseServices = Pick<Services, "keyValueStore" | "instanceCoordinator">;
+type DatabaseServices = Pick<Services, "keyValueStore" | "instanceCoordinator" | "system">;
+
+const throwWriteError = (cause: unknown): never => {
+  throw new UserFacingError(
+    "Couldn't save that change. Check that your device has free storage.",
+    { cause },
+  );
+};
 
 export const openDatabase = async ({
   keyValueStore,
   instanceCoordinator,
+  system,
 }: DatabaseServices): Promise<Database> => {
+  const instanceId = system.createId();
   const queue = new PQueue({ concurrency: 1 });
-  const storedKeys = new Set<string>();
-  const hasKey = (key: string): boolean => storedKeys.has(key);
-  const listKeys = (prefix: string): string[] =>
-    [...storedKeys].filter((key) => key.startsWith(prefix));
-  const records = createRecordStore();
-  const cueStore = createCueStore(keyValueStore, hasKey);
+  const cache = createStorageCache(keyValueStore);
+  const { records, cueStore, invalidValues } = cache;
 
-  // Moves of invalid values to quarantine keys. They commit with the next write, which therefore
-  // cannot overwrite an invalid value without preserving it.
-  const pendingQuarantine: Entries = new Map();
-  const quarantineEntry = (key: string, json: string): void => {
-    pendingQuarantine
-      .set(`${QUARANTINE_KEY_PREFIX}${Date.now()}/${key}`, json)
-      .set(key, null);
+  // On a full disk the key is removed instead, which also makes the other instances reload.
+  const registerAsLastWriter = (): Promise<void> =>
+    keyValueStore
+      .setMany({ [LAST_WRITER_KEY]: instanceId })
+      .catch(() => keyValueStore.removeMany([LAST_WRITER_KEY]));
+
+  /** The write lock can arrive before the notification of another instance's last commit. */
+  const reloadStaleCache = async (): Promise<void> => {
+    const values = await keyValueStore.getMany([LAST_WRITER_KEY]);
+    if (values[LAST_WRITER_KEY] === instanceId) return;
+    // Rejects when the other instance is a newer release that has upgraded the format.
+    await migrateStorage(keyValueStore, MIGRATIONS);
+    await cache.reloadAll();
+    await registerAsLastWriter().catch(throwWriteError);
   };
 
-  const publishEntries = (entries: Entries): number => {
-    for (const [key, json] of entries) {
-      if (json === null) storedKeys.delete(key);
-      else storedKeys.add(key);
-      pendingQuarantine.delete(key);
-    }
-    cueStore.invalidateEntries(entries);
-    const invalidEntries = applyRecordEntries(records, entries);
-    for (const [key, json] of invalidEntries) quarantineEntry(key, json);
-    return invalidEntries.size;
-  };
+  const runExclusively = <Result>(operation: () => Promise<Result>): Promise<Result> =>
+    queue.add(() => instanceCoordinator.runWithWriteLock(operation));
 
+  /** An invalid value that `changedEntries` replaces moves to quarantine in the same write. */
   const commitEntries = async (changedEntries: Entries): Promise<void> => {
-    const entries = new Map([...pendingQuarantine, ...changedEntries]);
-    if (entries.size === 0) return;
-    try {
-      await instanceCoordinator.runWithWriteLock(() =>
-        writeEntries(keyValueStore, entries),
-      );
-    } catch (cause) {
-      throw new UserFacingError(
-        "Couldn't save that change. Check that your device has free storage.",
-        { cause },
-      );
+    if (changedEntries.size === 0) return;
+    const entries = new Map(changedEntries);
+    for (const [key, json] of invalidValues) {
+      if (entries.has(key))
+        entries.set(`${QUARANTINE_KEY_PREFIX}${Date.now()}/${key}`, json);
     }
-    publishEntries(entries);
+    await writeEntries(keyValueStore, entries).catch(throwWriteError);
     instanceCoordinator.broadcastChangedKeys([...entries.keys()]);
+    cache.applyEntries(entries);
   };
 
-  const initialLoad = queue.add(async () => {
-    await instanceCoordinator.runWithWriteLock(() =>
-      migrateStorage(keyValueStore, MIGRATIONS),
-    );
-    const keys = await keyValueStore.getAllKeys();
-    for (const key of keys) storedKeys.add(key);
-    return publishEntries(
-      await readEntries(keyValueStore, keys.filter(parseRecordKey)),
-    );
+  const initialLoad = runExclusively(async () => {
+    // The library must open on a full disk, so the two housekeeping writes are allowed to fail.
+    await removeTombstones(keyValueStore).catch(console.warn);
+    await migrateStorage(keyValueStore, MIGRATIONS);
+    await cache.reloadAll();
+    await registerAsLastWriter().catch(console.warn);
   });
-  const reloadKeys = (keys: string[]): Promise<void> =>
-    queue.add(async () => {
-      publishEntries(await readEntries(keyValueStore, keys));
-    });
   instanceCoordinator.addChangedKeysListener((keys) => {
-    reloadKeys(keys).catch(console.error);
+    queue
+      .add(async () => cache.applyEntries(await readEntries(keyValueStore, keys)))
+      .catch(console.error);
   });
+  await initialLoad;
 
   return {
     records,
     cueVersions: cueStore.versions,
-    invalidRecordCount: await initialLoad,
+    invalidRecordCount: invalidValues.size,
     getRecord: (table, id) => records.getState()[table].get(id),
     listRecords: (table) => [...records.getState()[table].values()],
-    reloadRecord: (table, id) => reloadKeys([createRecordKey(table, id)]),
     loadCues: (ownerId) => queue.add(() => cueStore.loadCues(ownerId)),
 
     loadDocument: (name, schema) =>
       queue.add(async () => {
         const key = DOCUMENT_KEY_PREFIX + name;
-        const json = hasKey(key)
+        const json = cache.hasKey(key)
           ? (await readEntries(keyValueStore, [key])).get(key)
           : null;
         if (!json) return undefined;
         const value = parseEntry(json, schema);
-        if (value === undefined) quarantineEntry(key, json);
+        if (value === undefined) invalidValues.set(key, json);
         return value;
       }),
 
     listDocumentNames: (prefix) =>
-      listKeys(DOCUMENT_KEY_PREFIX + prefix).map((key) =>
-        key.slice(DOCUMENT_KEY_PREFIX.length),
-      ),
+      cache
+        .listKeys(DOCUMENT_KEY_PREFIX + prefix)
+        .map((key) => key.slice(DOCUMENT_KEY_PREFIX.length)),
 
     loadQuarantinedValues: () =>
       queue.add(async () => {
-        const entries = await readEntries(
-          keyValueStore,
-          listKeys(QUARANTINE_KEY_PREFIX),
-        );
-        return [...entries.values(), ...pendingQuarantine.values()].filter(
+        const entries = await readEntries(keyValueStore, cache.listKeys(QUARANTINE_KEY_PREFIX));
+        return [...entries.values(), ...invalidValues.values()].filter(
           (json) => json !== null,
         );
       }),
 
+    quarantineInvalidValues: () =>
+      runExclusively(async () => {
+        await reloadStaleCache();
+        await commitEntries(new Map([...invalidValues.keys()].map((key) => [key, null])));
+      }),
+
     runTransaction: (applyChanges) =>
-      queue.add(async () => {
-        const { transaction, entries } = createTransaction(
-          records.getState(),
-          hasKey,
-        );
+      runExclusively(async () => {
+        await reloadStaleCache();
+        const { transaction, entries } = createTransaction(records.getState(), cache.hasKey);
         const result = applyChanges(transaction);
         await commitEntries(entries);
         return result;

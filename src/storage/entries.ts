@@ -1,8 +1,8 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import type { KeyValueStore } from "@/src/services/keyValueStore";
 
-import type { Entries } from "./keys";
+import { type Entries, TOMBSTONE_INDEX_KEY } from "./keys";
 
 /** Marks a removed key, so that writes and removals can share one atomic `setMany`. */
 const TOMBSTONE = "";
@@ -29,15 +29,19 @@ export const writeEntries = async (
     // A pure removal needs no free space, so it succeeds on a full disk.
     return store.removeMany(removedKeys);
   }
-  await store.setMany(
-    Object.fromEntries(
-      [...entries].map(([key, value]) => [key, value ?? TOMBSTONE]),
-    ),
+  const values = Object.fromEntries(
+    [...entries].map(([key, value]) => [key, value ?? TOMBSTONE]),
   );
-  if (removedKeys.length > 0) {
-    // The change is committed at this point: a remaining tombstone reads as an absent key.
-    await store.removeMany(removedKeys).catch(console.warn);
-  }
+  if (removedKeys.length === 0) return store.setMany(values);
+
+  await store.setMany({
+    ...values,
+    [TOMBSTONE_INDEX_KEY]: JSON.stringify(removedKeys),
+  });
+  // The change is committed at this point: a remaining tombstone reads as an absent key.
+  await store
+    .removeMany([...removedKeys, TOMBSTONE_INDEX_KEY])
+    .catch(console.warn);
 };
 
 /** Returns undefined when `json` is malformed or does not match `schema`. */
@@ -50,4 +54,16 @@ export const parseEntry = <Value>(
   } catch {
     return undefined;
   }
+};
+
+/** Removes the tombstones of a `writeEntries` call that was interrupted after its commit. */
+export const removeTombstones = async (store: KeyValueStore): Promise<void> => {
+  const { [TOMBSTONE_INDEX_KEY]: json } = await store.getMany([TOMBSTONE_INDEX_KEY]);
+  if (!json) return;
+  const keys = parseEntry(json, z.array(z.string())) ?? [];
+  const values = await store.getMany(keys);
+  await store.removeMany([
+    ...keys.filter((key) => values[key] === TOMBSTONE),
+    TOMBSTONE_INDEX_KEY,
+  ]);
 };

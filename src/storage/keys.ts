@@ -1,6 +1,10 @@
 import { TABLE_SCHEMAS, type TableName } from "./tables";
 
 export const FORMAT_VERSION_KEY = "format-version";
+/** Holds the id of the instance whose memory is known to match the storage. */
+export const LAST_WRITER_KEY = "last-writer";
+/** Lists the keys that hold tombstones. It exists only until they are removed. */
+export const TOMBSTONE_INDEX_KEY = "tombstones";
 export const QUARANTINE_KEY_PREFIX = "quarantine/";
 export const DOCUMENT_KEY_PREFIX = "document/";
 

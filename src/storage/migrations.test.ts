@@ -44,3 +44,13 @@ test("a failed migration leaves the last complete version", async () => {
     b: "value",
   });
 });
+
+test.each([undefined, "", "abc", "0", "-1", "1.5"])(
+  "data with the format version %p is migrated from version 1",
+  async (version) => {
+    const store = createMemoryKeyValueStore({ a: "value" });
+    if (version !== undefined) store.entries.set("format-version", version);
+    await migrateStorage(store, [createRenameMigration("a", "b")]);
+    expect(Object.fromEntries(store.entries)).toEqual({ "format-version": "2", b: "value" });
+  },
+);

@@ -1,10 +1,15 @@
+import { z } from "zod";
+
 import { UserFacingError } from "@/src/domain/errors";
 import type { KeyValueStore } from "@/src/services/keyValueStore";
 
-import { readEntries, writeEntries } from "./entries";
+import { parseEntry, writeEntries } from "./entries";
 import { type Entries, FORMAT_VERSION_KEY } from "./keys";
 
-/** Reads one format version and returns the entries that turn it into the next. */
+/**
+ * Reads one format version and returns the entries that turn it into the next. It must skip values
+ * that are already upgraded, because a missing or damaged version number counts as 1.
+ */
 export type Migration = (store: KeyValueStore) => Promise<Entries>;
 
 /** `MIGRATIONS[n]` upgrades format version n + 1 to n + 2. Append only. */
@@ -16,19 +21,21 @@ export const migrateStorage = async (
   migrations: Migration[],
 ): Promise<void> => {
   const latestVersion = migrations.length + 1;
-  const storedVersion = (await readEntries(store, [FORMAT_VERSION_KEY])).get(
-    FORMAT_VERSION_KEY,
-  );
-  if (!storedVersion) {
-    return store.setMany({ [FORMAT_VERSION_KEY]: String(latestVersion) });
-  }
-  if (Number(storedVersion) > latestVersion) {
+  const { [FORMAT_VERSION_KEY]: json } = await store.getMany([FORMAT_VERSION_KEY]);
+  const storedVersion = parseEntry(json ?? "", z.int().positive());
+  if (storedVersion === undefined) {
+    const isFreshInstall = (await store.getAllKeys()).length === 0;
+    await store.setMany({
+      [FORMAT_VERSION_KEY]: String(isFreshInstall ? latestVersion : 1),
+    });
+    if (isFreshInstall) return;
+  } else if (storedVersion > latestVersion) {
     throw new UserFacingError(
       "Your library was saved by a newer Cuewren. Update the app to open it.",
     );
   }
   for (
-    let version = Number(storedVersion);
+    let version = storedVersion ?? 1;
     version < latestVersion;
     version++
   ) {

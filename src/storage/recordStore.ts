@@ -41,6 +41,6 @@ export const applyRecordEntries = (
     if (json !== null) invalidEntries.set(key, json);
   }
 
-  store.setState(changedTables as Partial<Tables>);
+  if (Object.keys(changedTables).length > 0) store.setState(changedTables as Partial<Tables>);
   return invalidEntries;
 };

@@ -13,17 +13,16 @@ export const failInterruptedJobs = (context: AppContext): Promise<void> => {
   const { database, services } = context;
   const watchedJobIds = new Set<string>();
 
-  const watchJob = (jobId: string): Promise<void> => {
+  const watchJob = async (jobId: string): Promise<void> => {
     watchedJobIds.add(jobId);
-    return services.instanceCoordinator.runWithLock(
-      getJobKey(jobId),
-      async () => {
-        // The lock can arrive before the other instance's notification of its last write.
-        await database.reloadRecord("generationJobs", jobId);
-        await failJob(context, jobId, "Cuewren was closed before it finished.");
-        watchedJobIds.delete(jobId);
-      },
-    );
+    try {
+      await services.instanceCoordinator.runWithLock(getJobKey(jobId), () =>
+        failJob(context, jobId, "Cuewren was closed before it finished."),
+      );
+    } finally {
+      // On a full disk the write fails, and the next record change retries it.
+      watchedJobIds.delete(jobId);
+    }
   };
 
   const watchActiveJobs = async (): Promise<void> => {

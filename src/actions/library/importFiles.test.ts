@@ -173,6 +173,7 @@ test("a failed commit leaves no record and no file", async () => {
   await importFiles(["Film.mkv", "Film.srt"]);
   expect([...context.services.keyValueStore.entries.keys()]).toEqual([
     "format-version",
+    "last-writer",
   ]);
   expect(await listPrivateFiles()).toEqual([]);
 });

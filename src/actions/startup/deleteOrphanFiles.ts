@@ -4,13 +4,11 @@ import {
 } from "@/src/domain/files/appUri";
 
 import type { AppContext } from "../appContext";
+import { deletePrivateFiles } from "../library/mediaFiles";
 
 /** Deletes the private files that an interrupted import, render or deletion left without a record. */
-export const deleteOrphanFiles = async ({
-  services,
-  database,
-  tasks,
-}: AppContext): Promise<void> => {
+export const deleteOrphanFiles = async (context: AppContext): Promise<void> => {
+  const { services, database, tasks } = context;
   const { files, instanceCoordinator } = services;
   const storedUris = (
     await Promise.all(RECORD_OWNED_DIRECTORIES.map(files.listFiles))
@@ -21,13 +19,12 @@ export const deleteOrphanFiles = async ({
   // Work in progress, here or in another instance, has files whose records are not committed yet.
   if (!isOnlyInstance || Object.keys(tasks.getState()).length > 0) return;
 
-  const recordValues = Object.values(database.records.getState()).map((table) =>
-    JSON.stringify([...table.values()]),
+  // A transaction also sees the last commit of an instance that has just closed.
+  const recordValues = await database.runTransaction(() =>
+    Object.values(database.records.getState()).map((table) => JSON.stringify([...table.values()])),
   );
   const referencedUris = new Set(
     [...recordValues, ...quarantinedValues].flatMap(findAppUris),
   );
-  await Promise.all(
-    storedUris.filter((uri) => !referencedUris.has(uri)).map(files.deleteFile),
-  );
+  await deletePrivateFiles(context, storedUris.filter((uri) => !referencedUris.has(uri)));
 };

@@ -10,8 +10,8 @@ const reportInvalidRecords = async ({
   database,
 }: AppContext): Promise<void> => {
   if (database.invalidRecordCount === 0) return;
-  // An empty transaction commits the move to quarantine, so the message appears once.
-  await database.runTransaction(() => undefined);
+  // After the move the next start-up finds no invalid record, so the message appears once.
+  await database.quarantineInvalidValues();
   throw new UserFacingError(
     "Some saved data couldn't be read and was set aside. The rest of your library is intact.",
   );
