@@ -10,13 +10,20 @@ export type TaskControls = Required<TaskOptions> & {
   setLabel(label: string): void;
 };
 
+type TaskDescription = {
+  key: string;
+  label: string;
+  /** The task is cancelled when this media item is deleted, in any instance. */
+  mediaId?: string;
+};
+
 /**
  * Runs `operation` as a cancellable task that any screen can observe with `useTask(key)`.
  * Every action that creates files runs as a task, which protects them from `deleteOrphanFiles`.
  */
 export const runTask = async <Result>(
-  { tasks }: AppContext,
-  { key, label }: { key: string; label: string },
+  { database, tasks }: AppContext,
+  { key, label, mediaId }: TaskDescription,
   operation: (controls: TaskControls) => Promise<Result>,
 ): Promise<Result> => {
   if (tasks.getState()[key])
@@ -37,6 +44,9 @@ export const runTask = async <Result>(
   tasks.setState({
     [key]: { label, progress: null, cancelTask: () => controller.abort() },
   });
+  const unsubscribe = database.records.subscribe(({ mediaItems }) => {
+    if (mediaId !== undefined && !mediaItems.has(mediaId)) controller.abort();
+  });
   try {
     return await operation({
       signal: controller.signal,
@@ -48,6 +58,7 @@ export const runTask = async <Result>(
   } catch (error) {
     throw controller.signal.aborted ? new CancellationError() : error;
   } finally {
+    unsubscribe();
     tasks.setState((current) => omit(current, [key]), true);
   }
 };

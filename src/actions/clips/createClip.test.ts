@@ -76,10 +76,10 @@ test("a cancellation after encoding leaves nothing", async () => {
   expect(await listStoredValues()).toEqual([]);
 });
 
-test("deleting the item during a render leaves nothing", async () => {
+test("deleting the item during a render cancels it and leaves nothing", async () => {
   context.services.media.captureFrame = () =>
     deleteMediaItem(context, INPUT.mediaId);
-  await expect(createClip(context, INPUT)).rejects.toThrow("was deleted");
+  await expect(createClip(context, INPUT)).rejects.toThrow(CancellationError);
   expect(await listStoredValues()).toEqual([]);
 });
 

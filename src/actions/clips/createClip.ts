@@ -64,7 +64,7 @@ export const createClip = (
 ): Promise<Clip> =>
   runTask(
     context,
-    { key: CLIP_TASK_KEY, label: "Rendering clip" },
+    { key: CLIP_TASK_KEY, label: "Rendering clip", mediaId: input.mediaId },
     async (controls) => {
       const { database, services } = context;
       const { mediaId, plan, excerpt } = input;

@@ -13,12 +13,12 @@ export const deleteMediaItem = async (
   mediaId: string,
 ): Promise<void> => {
   const { database } = context;
-  const item = database.getRecord("mediaItems", mediaId);
-  if (!item) return;
   const belongsToItem = (record: { mediaId: string }): boolean =>
     record.mediaId === mediaId;
 
-  const clipUris = await database.runTransaction((transaction) => {
+  const fileUris = await database.runTransaction((transaction) => {
+    const item = transaction.getRecord("mediaItems", mediaId);
+    if (!item) return { ownedUris: [], pickedUris: [] };
     transaction.deleteRecord("mediaItems", mediaId);
     transaction.deleteRecord("playerPrefs", mediaId);
     transaction.deleteRecord("streamEntries", mediaId);
@@ -30,9 +30,12 @@ export const deleteMediaItem = async (
     }
     const clips = database.listRecords("clips").filter(belongsToItem);
     for (const clip of clips) transaction.deleteRecord("clips", clip.id);
-    return clips.flatMap(listClipFileUris);
+    return {
+      ownedUris: [...listItemFileUris(item), ...clips.flatMap(listClipFileUris)],
+      pickedUris: item.source === "local" ? [item.uri] : [],
+    };
   });
 
-  await deletePrivateFiles(context, [...listItemFileUris(item), ...clipUris]);
-  if (item.source === "local") await releaseUnusedFiles(context, [item.uri]);
+  await deletePrivateFiles(context, fileUris.ownedUris);
+  await releaseUnusedFiles(context, fileUris.pickedUris);
 };

@@ -1,5 +1,6 @@
 import { UserFacingError } from "@/src/domain/errors";
 import type { Database } from "@/src/storage/database";
+import type { RecordReader } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
 
@@ -60,11 +61,15 @@ export const deleteFolder = (
     }
   });
 
+/** Returns null, the top level of the library, when the folder has been deleted. */
+export const resolveFolderId = (reader: RecordReader, folderId: string | null): string | null =>
+  folderId !== null && reader.getRecord("folders", folderId) ? folderId : null;
+
 export const moveItemToFolder = (
   { database }: AppContext,
   mediaId: string,
   folderId: string | null,
 ): Promise<void> =>
   database.runTransaction((transaction) =>
-    transaction.updateRecord("mediaItems", mediaId, { folderId }),
+    transaction.updateRecord("mediaItems", mediaId, { folderId: resolveFolderId(transaction, folderId) }),
   );

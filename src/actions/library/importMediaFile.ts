@@ -7,6 +7,7 @@ import { listItemFileUris } from "@/src/domain/library/itemFileUris";
 import type { PickedFile } from "@/src/services/filePicker";
 
 import type { AppContext } from "../appContext";
+import { resolveFolderId } from "./folders";
 import type { ImportBatch } from "./importProblem";
 import {
   importSubtitleFiles,
@@ -61,7 +62,7 @@ const createMediaItem = async (
     ];
     throwIfCancelled(controls.signal);
     await context.database.runTransaction((transaction) => {
-      transaction.putRecord("mediaItems", id, item);
+      transaction.putRecord("mediaItems", id, { ...item, folderId: resolveFolderId(transaction, folderId) });
       insertImportedTracks(context, transaction, id, tracks);
     });
   } catch (error) {

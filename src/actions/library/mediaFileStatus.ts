@@ -28,6 +28,6 @@ export const restoreConvertedCopy = (
 ): Promise<void> =>
   runTask(
     context,
-    { key: getRestoreTaskKey(item.id), label: "Converting" },
+    { key: getRestoreTaskKey(item.id), label: "Converting", mediaId: item.id },
     (controls) => refreshMediaItem(context, item, { uri: item.uri }, controls),
   );

@@ -23,16 +23,18 @@ export const refreshMediaItem = async (
       { mediaId: item.id, sourceUri: source.uri },
       controls,
     );
-    const changes = {
-      ...source,
-      ...prepared,
-      audioTrackCopy: null,
-      lastPositionMs: Math.min(item.lastPositionMs, prepared.durationMs),
-    };
+    const changes = { ...source, ...prepared, audioTrackCopy: null };
     candidateUris.push(...listItemFileUris(changes));
-    await database.runTransaction((transaction) =>
-      transaction.updateRecord("mediaItems", item.id, changes),
-    );
+    await database.runTransaction((transaction) => {
+      // The record can change during the conversion.
+      const currentItem = transaction.getRecord("mediaItems", item.id);
+      if (!currentItem) return;
+      candidateUris.push(...listItemFileUris(currentItem));
+      transaction.updateRecord("mediaItems", item.id, {
+        ...changes,
+        lastPositionMs: Math.min(currentItem.lastPositionMs, prepared.durationMs),
+      });
+    });
   } finally {
     const storedItem = database.getRecord("mediaItems", item.id);
     await deletePrivateFiles(

@@ -1,13 +1,34 @@
 import type { MediaItem } from "@/src/data/mediaItem";
+import { CancellationError } from "@/src/domain/cancellation";
 import { planAudioTrackCopy } from "@/src/domain/media/conversionPlan";
 import { getPlayableUri } from "@/src/domain/media/playableUri";
 
 import type { AppContext } from "../appContext";
+import { deletePrivateFiles } from "../library/mediaFiles";
 import { runTask } from "../runTask";
 import { createConvertedCopy } from "./createConvertedCopy";
 
 export const getAudioTrackTaskKey = (mediaId: string): string =>
   `audio-track:${mediaId}`;
+
+/** Commits `audioTrackCopy`, then deletes the file that it replaced, or its own file if the commit fails. */
+const commitCopy = async (
+  context: AppContext,
+  mediaId: string,
+  audioTrackCopy: NonNullable<MediaItem["audioTrackCopy"]>,
+): Promise<void> => {
+  let unusedUris = [audioTrackCopy.uri];
+  try {
+    unusedUris = await context.database.runTransaction((transaction) => {
+      const item = transaction.getRecord("mediaItems", mediaId);
+      if (!item) throw new CancellationError();
+      transaction.updateRecord("mediaItems", mediaId, { audioTrackCopy });
+      return item.audioTrackCopy ? [item.audioTrackCopy.uri] : [];
+    });
+  } finally {
+    await deletePrivateFiles(context, unusedUris);
+  }
+};
 
 /**
  * Returns a URI whose first audio track is the one at `audioTrackIndex`, for players that cannot switch
@@ -39,6 +60,7 @@ export const prepareAudioTrack = async (
   const task = {
     key: getAudioTrackTaskKey(item.id),
     label: "Preparing the audio track",
+    mediaId: item.id,
   };
   return runTask(context, task, async (controls) => {
     const probe = await services.media.probeMedia(sourceUri, controls.signal);
@@ -48,17 +70,7 @@ export const prepareAudioTrack = async (
       { mediaId: item.id, sourceUri, probe, plan },
       controls,
     );
-    try {
-      await database.runTransaction((transaction) =>
-        transaction.updateRecord("mediaItems", item.id, {
-          audioTrackCopy: { audioTrackIndex, uri },
-        }),
-      );
-    } catch (error) {
-      await services.files.deleteFile(uri);
-      throw error;
-    }
-    if (previousCopy) await services.files.deleteFile(previousCopy.uri);
+    await commitCopy(context, item.id, { audioTrackIndex, uri });
     return uri;
   });
 };

@@ -1,4 +1,5 @@
 import type { TrackSlot } from "@/src/data/subtitleTrack";
+import { UserFacingError } from "@/src/domain/errors";
 
 import type { AppContext } from "../appContext";
 import { updatePlayerPrefs } from "../updatePreferences";
@@ -11,6 +12,8 @@ export const assignTrackSlot = (
   trackId: string | null,
 ): Promise<void> =>
   updatePlayerPrefs(context, mediaId, ({ trackAId, trackBId }) => {
+    if (trackId !== null && !context.database.getRecord("tracks", trackId))
+      throw new UserFacingError("These subtitles have been removed");
     const otherTrackId = slot === "a" ? trackBId : trackAId;
     if (trackId !== null && trackId === otherTrackId) {
       return { trackAId: trackBId, trackBId: trackAId };

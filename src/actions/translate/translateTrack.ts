@@ -78,6 +78,7 @@ export const translateTrack = (
     {
       key: getTranslationTaskKey(sourceTrack.mediaId),
       label: `Translating into ${describeLanguage(target).name}`,
+      mediaId: sourceTrack.mediaId,
     },
     (controls) => runTranslation(context, sourceTrack, target, controls),
   );

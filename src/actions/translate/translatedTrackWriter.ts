@@ -9,7 +9,7 @@ import type { AppContext } from "../appContext";
 import { insertTrack } from "../tracks/insertTrack";
 
 type TranslatedTrackWriter = {
-  /** Replaces the track's cues. The first call creates the track if necessary and displays it as B. */
+  /** Replaces the track's cues unless it already has more. The first call creates the track if necessary and displays it as B. */
   saveCues(cues: readonly CueContent[]): Promise<void>;
   /** Deletes the track if this writer created it, and restores the previous track B. */
   discardTrack(): Promise<void>;
@@ -39,6 +39,9 @@ export const createTranslatedTrackWriter = (
     // The learner deleted the track or its media item during the translation.
     if (hasSaved && !storedTrack) throw new CancellationError();
     const isTrackA = getPlayerPrefs(transaction, mediaId).trackAId === id;
+    if (!hasSaved && !isTrackA) putPlayerPrefs(transaction, mediaId, { trackBId: id });
+    // A repeated translation starts from nothing when the cache has evicted its lines.
+    if (storedTrack && cues.length < storedTrack.cueCount) return;
     transaction.deleteCues(id);
     insertTrack(transaction, {
       id,
@@ -49,7 +52,7 @@ export const createTranslatedTrackWriter = (
       offsetMs: (storedTrack ?? sourceTrack).offsetMs,
       parentTrackId: sourceTrack.id,
       cues,
-      slot: hasSaved || isTrackA ? "none" : "b",
+      slot: "none",
     });
   };
 
