@@ -204,3 +204,14 @@ test("a track that is deleted during its translation stays deleted", async () =>
   );
   expect(context.database.listRecords("tracks")).toEqual([sourceTrack]);
 });
+
+test("a repeated translation that fails keeps the finished track", async () => {
+  const { database } = context;
+  const sourceTrack = await seedTrack(context, ROWS);
+  await translateTrack(context, sourceTrack, "es");
+  await database.runTransaction((transaction) => {
+    for (const name of database.listDocumentNames("translation-cache/")) transaction.deleteDocument(name);
+  });
+  await failThirdBatch(sourceTrack);
+  expect(await loadTrackBLines()).toEqual(TRANSLATED_LINES);
+});
