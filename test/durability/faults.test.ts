@@ -12,6 +12,7 @@ const INPUTS = fc.sample(
   { seed: 1, numRuns: 5 },
 );
 
+const setTimeoutSpy = jest.spyOn(global, "setTimeout");
 let setups;
 
 beforeAll(async () => {
@@ -22,6 +23,9 @@ beforeAll(async () => {
   // Translation saves at a time interval, so a running clock would vary its number of writes.
   jest.spyOn(Date, "now").mockReturnValue(Date.now());
 });
+
+// A killed action never reaches its own clearTimeout call.
+afterAll(() => setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value)));
 
 describe.each([
   ["a kill", "kill"],

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
-import ScreenBoundary from "./ScreenBoundary";
+import ScreenBoundary from "@/src/components/shell/ScreenBoundary";
 
 const Stack = createNativeStackNavigator();
 const readPlayerTitle = jest.fn();
