@@ -117,12 +117,14 @@ export const createBrowserFileStore = (): FileStore => {
         rethrowWriteError,
       );
       if (append) await writable.seek((await getFile(appUri)).size);
+      let lastWrite = Promise.resolve();
       return {
-        writeBytes: (bytes) =>
-          writable
-            .write(bytes as Uint8Array<ArrayBuffer>)
-            .catch(rethrowWriteError),
-        close: () => writable.close().catch(rethrowWriteError),
+        writeBytes(bytes) {
+          lastWrite = writable.write(bytes as Uint8Array<ArrayBuffer>);
+          return lastWrite.catch(rethrowWriteError);
+        },
+        // Closing a stream whose write failed throws a TypeError, which would hide the cause.
+        close: () => lastWrite.then(() => writable.close()).catch(rethrowWriteError),
       };
     },
 
