@@ -6,7 +6,12 @@ import { UserFacingError } from "@/src/domain/errors";
 import type { Services } from "@/src/services/services";
 
 import type { CueStore } from "./cueStore";
-import { parseEntry, readEntries, removeTombstones, writeEntries } from "./entries";
+import {
+  parseEntry,
+  readEntries,
+  removeTombstones,
+  writeEntries,
+} from "./entries";
 import {
   DOCUMENT_KEY_PREFIX,
   type Entries,
@@ -50,7 +55,10 @@ export type Database = RecordReader & {
   ): Promise<Result>;
 };
 
-type DatabaseServices = Pick<Services, "keyValueStore" | "instanceCoordinator" | "system">;
+type DatabaseServices = Pick<
+  Services,
+  "keyValueStore" | "instanceCoordinator" | "system"
+>;
 
 const throwWriteError = (cause: unknown): never => {
   throw new UserFacingError(
@@ -85,7 +93,9 @@ export const openDatabase = async ({
     await registerAsLastWriter().catch(throwWriteError);
   };
 
-  const runExclusively = <Result>(operation: () => Promise<Result>): Promise<Result> =>
+  const runExclusively = <Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> =>
     queue.add(() => instanceCoordinator.runWithWriteLock(operation));
 
   /** An invalid value that `changedEntries` replaces moves to quarantine in the same write. */
@@ -110,7 +120,9 @@ export const openDatabase = async ({
   });
   instanceCoordinator.addChangedKeysListener((keys) => {
     queue
-      .add(async () => cache.applyEntries(await readEntries(keyValueStore, keys)))
+      .add(async () =>
+        cache.applyEntries(await readEntries(keyValueStore, keys)),
+      )
       .catch(console.error);
   });
   await initialLoad;
@@ -142,7 +154,10 @@ export const openDatabase = async ({
 
     loadQuarantinedValues: () =>
       queue.add(async () => {
-        const entries = await readEntries(keyValueStore, cache.listKeys(QUARANTINE_KEY_PREFIX));
+        const entries = await readEntries(
+          keyValueStore,
+          cache.listKeys(QUARANTINE_KEY_PREFIX),
+        );
         return [...entries.values(), ...invalidValues.values()].filter(
           (json) => json !== null,
         );
@@ -151,13 +166,18 @@ export const openDatabase = async ({
     quarantineInvalidValues: () =>
       runExclusively(async () => {
         await reloadStaleCache();
-        await commitEntries(new Map([...invalidValues.keys()].map((key) => [key, null])));
+        await commitEntries(
+          new Map([...invalidValues.keys()].map((key) => [key, null])),
+        );
       }),
 
     runTransaction: (applyChanges) =>
       runExclusively(async () => {
         await reloadStaleCache();
-        const { transaction, entries } = createTransaction(records.getState(), cache.hasKey);
+        const { transaction, entries } = createTransaction(
+          records.getState(),
+          cache.hasKey,
+        );
         const result = applyChanges(transaction);
         await commitEntries(entries);
         return result;

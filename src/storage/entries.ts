@@ -58,7 +58,9 @@ export const parseEntry = <Value>(
 
 /** Removes the tombstones of a `writeEntries` call that was interrupted after its commit. */
 export const removeTombstones = async (store: KeyValueStore): Promise<void> => {
-  const { [TOMBSTONE_INDEX_KEY]: json } = await store.getMany([TOMBSTONE_INDEX_KEY]);
+  const { [TOMBSTONE_INDEX_KEY]: json } = await store.getMany([
+    TOMBSTONE_INDEX_KEY,
+  ]);
   if (!json) return;
   const keys = parseEntry(json, z.array(z.string())) ?? [];
   const values = await store.getMany(keys);

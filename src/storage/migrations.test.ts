@@ -51,6 +51,9 @@ test.each([undefined, "", "abc", "0", "-1", "1.5"])(
     const store = createMemoryKeyValueStore({ a: "value" });
     if (version !== undefined) store.entries.set("format-version", version);
     await migrateStorage(store, [createRenameMigration("a", "b")]);
-    expect(Object.fromEntries(store.entries)).toEqual({ "format-version": "2", b: "value" });
+    expect(Object.fromEntries(store.entries)).toEqual({
+      "format-version": "2",
+      b: "value",
+    });
   },
 );

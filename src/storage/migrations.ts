@@ -21,7 +21,9 @@ export const migrateStorage = async (
   migrations: Migration[],
 ): Promise<void> => {
   const latestVersion = migrations.length + 1;
-  const { [FORMAT_VERSION_KEY]: json } = await store.getMany([FORMAT_VERSION_KEY]);
+  const { [FORMAT_VERSION_KEY]: json } = await store.getMany([
+    FORMAT_VERSION_KEY,
+  ]);
   const storedVersion = parseEntry(json ?? "", z.int().positive());
   if (storedVersion === undefined) {
     const isFreshInstall = (await store.getAllKeys()).length === 0;
@@ -34,11 +36,7 @@ export const migrateStorage = async (
       "Your library was saved by a newer Cuewren. Update the app to open it.",
     );
   }
-  for (
-    let version = storedVersion ?? 1;
-    version < latestVersion;
-    version++
-  ) {
+  for (let version = storedVersion ?? 1; version < latestVersion; version++) {
     const entries = await migrations[version - 1](store);
     await writeEntries(
       store,

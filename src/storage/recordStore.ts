@@ -41,6 +41,7 @@ export const applyRecordEntries = (
     if (json !== null) invalidEntries.set(key, json);
   }
 
-  if (Object.keys(changedTables).length > 0) store.setState(changedTables as Partial<Tables>);
+  if (Object.keys(changedTables).length > 0)
+    store.setState(changedTables as Partial<Tables>);
   return invalidEntries;
 };

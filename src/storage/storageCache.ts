@@ -3,7 +3,11 @@ import type { KeyValueStore } from "@/src/services/keyValueStore";
 import { createCueStore, type CueStore } from "./cueStore";
 import { readEntries } from "./entries";
 import { type Entries, parseRecordKey } from "./keys";
-import { applyRecordEntries, createRecordStore, type RecordStore } from "./recordStore";
+import {
+  applyRecordEntries,
+  createRecordStore,
+  type RecordStore,
+} from "./recordStore";
 
 /** What one instance holds in memory: all keys, all records and recently used cues. */
 type StorageCache = {
@@ -39,7 +43,8 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
 
   const serializeCachedRecord = (key: string): string | null => {
     const recordKey = parseRecordKey(key);
-    const record = recordKey && records.getState()[recordKey.table].get(recordKey.id);
+    const record =
+      recordKey && records.getState()[recordKey.table].get(recordKey.id);
     return record ? JSON.stringify(record) : null;
   };
 
@@ -48,14 +53,20 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
     cueStore,
     invalidValues,
     hasKey,
-    listKeys: (prefix) => [...storedKeys].filter((key) => key.startsWith(prefix)),
+    listKeys: (prefix) =>
+      [...storedKeys].filter((key) => key.startsWith(prefix)),
     applyEntries,
 
     async reloadAll() {
       const keys = new Set(await store.getAllKeys());
-      const recordEntries = await readEntries(store, [...keys].filter(parseRecordKey));
+      const recordEntries = await readEntries(
+        store,
+        [...keys].filter(parseRecordKey),
+      );
       const changedEntries: Entries = new Map(
-        [...recordEntries].filter(([key, json]) => json !== serializeCachedRecord(key)),
+        [...recordEntries].filter(
+          ([key, json]) => json !== serializeCachedRecord(key),
+        ),
       );
       for (const key of storedKeys) {
         if (!keys.has(key)) changedEntries.set(key, null);

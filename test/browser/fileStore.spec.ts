@@ -27,11 +27,16 @@ test("the browser FileStore fulfils the contract", async ({ page }) => {
   }
 });
 
-test("closing a writer after the quota is exceeded reports the full storage", async ({ page }) => {
+test("closing a writer after the quota is exceeded reports the full storage", async ({
+  page,
+}) => {
   await page.goto("/");
   const files = await page.waitForFunction(() => window.services?.files);
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Storage.overrideQuotaForOrigin", { origin: new URL(page.url()).origin, quotaSize: 1_000_000 });
+  await devTools.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(page.url()).origin,
+    quotaSize: 1_000_000,
+  });
   const write = files.evaluate(async (fileStore) => {
     const writer = await fileStore.openWriter("app://models/large.bin");
     try {

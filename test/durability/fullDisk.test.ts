@@ -1,10 +1,15 @@
+import { setImmediate as flushMicrotasks } from "node:timers/promises";
+
 import { deleteClip } from "@/src/actions/clips/deleteClip";
 import { deleteMediaItem } from "@/src/actions/library/deleteMediaItem";
 import { createMemoryKeyValueStore } from "@/test/support/createMemoryKeyValueStore";
 
 import { disableIntervals, launchApp, openApp } from "./support/launchApp";
-import { createPopulatedDisk, generateFilmTrack, getFilm } from "./support/learnerActions";
-import { setImmediate as flushMicrotasks } from "node:timers/promises";
+import {
+  createPopulatedDisk,
+  generateFilmTrack,
+  getFilm,
+} from "./support/learnerActions";
 
 let disk;
 
@@ -14,7 +19,9 @@ beforeEach(async () => {
 });
 
 test("an app that starts on a full disk can delete an item", async () => {
-  const keyValueStore = createMemoryKeyValueStore(Object.fromEntries(disk.entries));
+  const keyValueStore = createMemoryKeyValueStore(
+    Object.fromEntries(disk.entries),
+  );
   keyValueStore.setMany = () => Promise.reject(new Error("SQLITE_FULL"));
   const { context } = await openApp(disk, { keyValueStore });
   await deleteMediaItem(context, getFilm(context).id);
@@ -38,5 +45,7 @@ test("a job that a full disk stopped becomes resumable when the learner frees sp
   faults.injectFault(null);
   await deleteClip(context, context.database.listRecords("clips")[0]);
   await flushMicrotasks();
-  expect(context.database.listRecords("generationJobs")).toMatchObject([{ state: "failed" }]);
+  expect(context.database.listRecords("generationJobs")).toMatchObject([
+    { state: "failed" },
+  ]);
 });

@@ -18,10 +18,14 @@ beforeEach(() => {
     throw new Error("Simulated render failure");
   });
   render(
-    <NavigationContainer initialState={{ routes: [{ name: "Home" }, { name: "Player" }] }}>
+    <NavigationContainer
+      initialState={{ routes: [{ name: "Home" }, { name: "Player" }] }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => (
+          <ScreenBoundary>{children}</ScreenBoundary>
+        )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />

@@ -10,7 +10,13 @@ import { updateSettings } from "@/src/actions/updatePreferences";
 
 import { findIntegrityProblems } from "./support/inspectDisk";
 import { openApp } from "./support/launchApp";
-import { createFilmClip, createPopulatedDisk, editFilmTrack, getFilm, getTrack } from "./support/learnerActions";
+import {
+  createFilmClip,
+  createPopulatedDisk,
+  editFilmTrack,
+  getFilm,
+  getTrack,
+} from "./support/learnerActions";
 
 let disk;
 let firstTab;
@@ -22,7 +28,8 @@ beforeEach(async () => {
   const coordinator = createSingleInstanceCoordinator();
   const instanceCoordinator = {
     ...coordinator,
-    runWithWriteLock: (operation) => coordinator.runWithLock("write", operation),
+    runWithWriteLock: (operation) =>
+      coordinator.runWithLock("write", operation),
   };
   disk = await createPopulatedDisk();
   firstTab = (await openApp(disk, { instanceCoordinator })).context;
@@ -30,11 +37,18 @@ beforeEach(async () => {
   film = getFilm(firstTab);
 });
 
-const loadStoredFilm = async () => (await openApp(disk)).context.database.getRecord("mediaItems", film.id);
+const loadStoredFilm = async () =>
+  (await openApp(disk)).context.database.getRecord("mediaItems", film.id);
 
 test("simultaneous changes to different fields of one record are both kept", async () => {
-  await Promise.all([renameMediaItem(firstTab, film.id, "New"), moveItemToFolder(secondTab, film.id, null)]);
-  expect(await loadStoredFilm()).toMatchObject({ title: "New", folderId: null });
+  await Promise.all([
+    renameMediaItem(firstTab, film.id, "New"),
+    moveItemToFolder(secondTab, film.id, null),
+  ]);
+  expect(await loadStoredFilm()).toMatchObject({
+    title: "New",
+    folderId: null,
+  });
 });
 
 test("an update does not restore a record that the other tab deleted", async () => {
@@ -47,16 +61,21 @@ test.each([
   ["revision", editFilmTrack],
   ["clip", createFilmClip],
   ["converted copy", (tab) => restoreConvertedCopy(tab, film)],
-])("a deletion includes the %s that the other tab added", async (_description, runAction) => {
-  await runAction(firstTab);
-  await deleteMediaItem(secondTab, film.id);
-  expect(findIntegrityProblems(disk)).toEqual([]);
-});
+])(
+  "a deletion includes the %s that the other tab added",
+  async (_description, runAction) => {
+    await runAction(firstTab);
+    await deleteMediaItem(secondTab, film.id);
+    expect(findIntegrityProblems(disk)).toEqual([]);
+  },
+);
 
 test("a track that the other tab removed cannot be selected", async () => {
   const track = getTrack(firstTab, "edited");
   await removeTrack(firstTab, track);
-  await expect(assignTrackSlot(secondTab, film.id, "a", track.id)).rejects.toThrow("have been removed");
+  await expect(
+    assignTrackSlot(secondTab, film.id, "a", track.id),
+  ).rejects.toThrow("have been removed");
 });
 
 test("an item does not move to a folder that the other tab deleted", async () => {
@@ -79,5 +98,7 @@ test("a reload keeps the identity of unchanged records", async () => {
 
 test("a tab stops writing after a newer release has upgraded the format", async () => {
   disk.entries.set("format-version", "99");
-  await expect(renameMediaItem(firstTab, film.id, "New")).rejects.toThrow("newer Cuewren");
+  await expect(renameMediaItem(firstTab, film.id, "New")).rejects.toThrow(
+    "newer Cuewren",
+  );
 });

@@ -2,8 +2,8 @@ import { writeFileSync } from "node:fs";
 import { gzipSync } from "node:zlib";
 
 import { openLesson } from "@/src/actions/practice/openLesson";
-import { FORMAT_VERSION_KEY } from "@/src/storage/keys";
 import { isAppUri } from "@/src/domain/files/appUri";
+import { FORMAT_VERSION_KEY } from "@/src/storage/keys";
 
 import { openApp } from "./support/launchApp";
 import { createPopulatedDisk } from "./support/learnerActions";
@@ -13,12 +13,17 @@ const writeSnapshot = async () => {
   const disk = await createPopulatedDisk();
   const { context } = await openApp(disk);
   const lessons = await context.services.api.listPracticeVideos({});
-  await openLesson(context, lessons.find(({ sourceLang }) => sourceLang !== "en"));
+  await openLesson(
+    context,
+    lessons.find(({ sourceLang }) => sourceLang !== "en"),
+  );
 
   const snapshot = {
     entries: Object.fromEntries(disk.entries),
     gzippedFiles: Object.fromEntries(
-      [...disk.files].filter(([uri]) => isAppUri(uri)).map(([uri, bytes]) => [uri, gzipSync(bytes).toString("base64")]),
+      [...disk.files]
+        .filter(([uri]) => isAppUri(uri))
+        .map(([uri, bytes]) => [uri, gzipSync(bytes).toString("base64")]),
     ),
   };
   writeFileSync(

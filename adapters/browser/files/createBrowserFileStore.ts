@@ -124,7 +124,8 @@ export const createBrowserFileStore = (): FileStore => {
           return lastWrite.catch(rethrowWriteError);
         },
         // Closing a stream whose write failed throws a TypeError, which would hide the cause.
-        close: () => lastWrite.then(() => writable.close()).catch(rethrowWriteError),
+        close: () =>
+          lastWrite.then(() => writable.close()).catch(rethrowWriteError),
       };
     },
 

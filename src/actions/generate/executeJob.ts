@@ -2,6 +2,7 @@ import type { GenerationJob } from "@/src/data/generationJob";
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import { UserFacingError } from "@/src/domain/errors";
 import { getPlayableUri } from "@/src/domain/media/playableUri";
+import { assertTranscribable } from "@/src/domain/speech/generationLimits";
 import { NO_SPEECH_MESSAGE } from "@/src/domain/speech/jobState";
 import type { ModelDownloadStage } from "@/src/services/speechModels";
 import type { TranscriptionCheckpoint } from "@/src/services/transcriber";
@@ -106,6 +107,9 @@ export const executeJob = async (
   job: GenerationJob,
   controls: TaskControls,
 ): Promise<void> => {
+  // A local file was probed on import, so it can be refused before the model download.
+  const item = context.database.getRecord("mediaItems", job.mediaId);
+  if (item?.source === "local") assertTranscribable(item.uri, item);
   await downloadMissingModel(context, job, controls);
   await transcribeMedia(context, job, controls);
   await saveTrack(context, job.id);

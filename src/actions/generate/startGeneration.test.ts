@@ -250,3 +250,13 @@ test("a model cannot be deleted while a job uses it", async () => {
     "is generating subtitles",
   );
 });
+
+test("an item over 48 hours is refused before the model download", async () => {
+  const context = await createContext();
+  await seedMediaItem(context, { durationMs: 49 * 3_600_000 });
+  const download = jest.spyOn(context.services.speechModels, "downloadModel");
+  await expect(
+    startGeneration(context, { ...REQUEST, model: "accurate" }),
+  ).rejects.toThrow("up to 48 hours");
+  expect(download).not.toHaveBeenCalled();
+});

@@ -31,7 +31,10 @@ export const deleteMediaItem = async (
     const clips = database.listRecords("clips").filter(belongsToItem);
     for (const clip of clips) transaction.deleteRecord("clips", clip.id);
     return {
-      ownedUris: [...listItemFileUris(item), ...clips.flatMap(listClipFileUris)],
+      ownedUris: [
+        ...listItemFileUris(item),
+        ...clips.flatMap(listClipFileUris),
+      ],
       pickedUris: item.source === "local" ? [item.uri] : [],
     };
   });

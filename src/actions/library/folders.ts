@@ -62,7 +62,10 @@ export const deleteFolder = (
   });
 
 /** Returns null, the top level of the library, when the folder has been deleted. */
-export const resolveFolderId = (reader: RecordReader, folderId: string | null): string | null =>
+export const resolveFolderId = (
+  reader: RecordReader,
+  folderId: string | null,
+): string | null =>
   folderId !== null && reader.getRecord("folders", folderId) ? folderId : null;
 
 export const moveItemToFolder = (
@@ -71,5 +74,7 @@ export const moveItemToFolder = (
   folderId: string | null,
 ): Promise<void> =>
   database.runTransaction((transaction) =>
-    transaction.updateRecord("mediaItems", mediaId, { folderId: resolveFolderId(transaction, folderId) }),
+    transaction.updateRecord("mediaItems", mediaId, {
+      folderId: resolveFolderId(transaction, folderId),
+    }),
   );

@@ -62,7 +62,10 @@ const createMediaItem = async (
     ];
     throwIfCancelled(controls.signal);
     await context.database.runTransaction((transaction) => {
-      transaction.putRecord("mediaItems", id, { ...item, folderId: resolveFolderId(transaction, folderId) });
+      transaction.putRecord("mediaItems", id, {
+        ...item,
+        folderId: resolveFolderId(transaction, folderId),
+      });
       insertImportedTracks(context, transaction, id, tracks);
     });
   } catch (error) {

@@ -33,7 +33,11 @@ export const locateMediaFile = async (
     if (files.length > 1) throw new UserFacingError("Choose just one file");
     await runTask(
       context,
-      { key: getRestoreTaskKey(mediaId), label: `Opening ${files[0].name}`, mediaId },
+      {
+        key: getRestoreTaskKey(mediaId),
+        label: `Opening ${files[0].name}`,
+        mediaId,
+      },
       (controls) => replaceMediaFile(context, item, files[0], controls),
     );
   } finally {

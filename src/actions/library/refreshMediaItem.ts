@@ -32,7 +32,10 @@ export const refreshMediaItem = async (
       candidateUris.push(...listItemFileUris(currentItem));
       transaction.updateRecord("mediaItems", item.id, {
         ...changes,
-        lastPositionMs: Math.min(currentItem.lastPositionMs, prepared.durationMs),
+        lastPositionMs: Math.min(
+          currentItem.lastPositionMs,
+          prepared.durationMs,
+        ),
       });
     });
   } finally {

@@ -21,10 +21,15 @@ export const deleteOrphanFiles = async (context: AppContext): Promise<void> => {
 
   // A transaction also sees the last commit of an instance that has just closed.
   const recordValues = await database.runTransaction(() =>
-    Object.values(database.records.getState()).map((table) => JSON.stringify([...table.values()])),
+    Object.values(database.records.getState()).map((table) =>
+      JSON.stringify([...table.values()]),
+    ),
   );
   const referencedUris = new Set(
     [...recordValues, ...quarantinedValues].flatMap(findAppUris),
   );
-  await deletePrivateFiles(context, storedUris.filter((uri) => !referencedUris.has(uri)));
+  await deletePrivateFiles(
+    context,
+    storedUris.filter((uri) => !referencedUris.has(uri)),
+  );
 };

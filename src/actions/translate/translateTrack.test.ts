@@ -210,7 +210,8 @@ test("a repeated translation that fails keeps the finished track", async () => {
   const sourceTrack = await seedTrack(context, ROWS);
   await translateTrack(context, sourceTrack, "es");
   await database.runTransaction((transaction) => {
-    for (const name of database.listDocumentNames("translation-cache/")) transaction.deleteDocument(name);
+    for (const name of database.listDocumentNames("translation-cache/"))
+      transaction.deleteDocument(name);
   });
   await failThirdBatch(sourceTrack);
   expect(await loadTrackBLines()).toEqual(TRANSLATED_LINES);

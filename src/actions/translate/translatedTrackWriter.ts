@@ -39,7 +39,8 @@ export const createTranslatedTrackWriter = (
     // The learner deleted the track or its media item during the translation.
     if (hasSaved && !storedTrack) throw new CancellationError();
     const isTrackA = getPlayerPrefs(transaction, mediaId).trackAId === id;
-    if (!hasSaved && !isTrackA) putPlayerPrefs(transaction, mediaId, { trackBId: id });
+    if (!hasSaved && !isTrackA)
+      putPlayerPrefs(transaction, mediaId, { trackBId: id });
     // A repeated translation starts from nothing when the cache has evicted its lines.
     if (storedTrack && cues.length < storedTrack.cueCount) return;
     transaction.deleteCues(id);

@@ -1,5 +1,4 @@
 import { UserFacingError } from "../errors";
-import type { MediaProbe } from "../media/mediaProbe";
 import { isRemoteUri } from "../media/remoteUri";
 
 const MAX_DURATION_HOURS = 48;
@@ -7,7 +6,10 @@ const HOUR_MS = 3_600_000;
 
 export const assertTranscribable = (
   mediaUri: string,
-  { durationMs, audioTracks }: MediaProbe,
+  {
+    durationMs,
+    audioTracks,
+  }: { durationMs: number; audioTracks: readonly unknown[] },
 ): void => {
   if (audioTracks.length === 0)
     throw new UserFacingError("This item has no sound.");

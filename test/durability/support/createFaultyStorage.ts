@@ -24,7 +24,8 @@ const createFaultInjector = () => {
     },
     async runWrite(applyWrite, { needsSpace = true } = {}) {
       const writeIndex = writeCount++;
-      const faultType = fault && writeIndex >= fault.writeIndex ? fault.type : null;
+      const faultType =
+        fault && writeIndex >= fault.writeIndex ? fault.type : null;
       if (faultType === "kill") {
         reportKill();
         await new Promise(() => {});
@@ -37,15 +38,21 @@ const createFaultInjector = () => {
 
 const createKeyValueStore = (entries, runWrite) => ({
   getAllKeys: async () => [...entries.keys()],
-  getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+  getMany: async (keys) =>
+    Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
   setMany: (values) =>
-    runWrite(() => Object.keys(values).forEach((key) => entries.set(key, values[key]))),
+    runWrite(() =>
+      Object.keys(values).forEach((key) => entries.set(key, values[key])),
+    ),
   removeMany: (keys) =>
-    runWrite(() => keys.forEach((key) => entries.delete(key)), { needsSpace: false }),
+    runWrite(() => keys.forEach((key) => entries.delete(key)), {
+      needsSpace: false,
+    }),
 });
 
 const createFileStore = (files, runWrite, chunkCount) => {
-  const deleteFile = (uri) => runWrite(() => files.delete(uri), { needsSpace: false });
+  const deleteFile = (uri) =>
+    runWrite(() => files.delete(uri), { needsSpace: false });
 
   const openWriter = async (uri) => {
     await runWrite(() => files.set(uri, Buffer.alloc(0)));
@@ -54,7 +61,9 @@ const createFileStore = (files, runWrite, chunkCount) => {
         const chunkSize = Math.ceil(bytes.length / chunkCount);
         for (let offset = 0; offset < bytes.length; offset += chunkSize) {
           const chunk = bytes.subarray(offset, offset + chunkSize);
-          await runWrite(() => files.set(uri, Buffer.concat([files.get(uri), chunk])));
+          await runWrite(() =>
+            files.set(uri, Buffer.concat([files.get(uri), chunk])),
+          );
         }
       },
       close: async () => {},
@@ -78,12 +87,14 @@ const createFileStore = (files, runWrite, chunkCount) => {
     importFile: (sourceUri, uri) => writeFile(uri, files.get(sourceUri)),
     readFile: async (uri) => Uint8Array.from(files.get(uri)),
     getFileSize: async (uri) => files.get(uri)?.length ?? null,
-    listFiles: async (directory) => [...files.keys()].filter((uri) => uri.startsWith(`app://${directory}/`)),
+    listFiles: async (directory) =>
+      [...files.keys()].filter((uri) => uri.startsWith(`app://${directory}/`)),
     // The disk fills after an action's own check of the free space.
     getFreeBytes: async () => Number.MAX_SAFE_INTEGER,
     openReader: async (uri) => ({
       sizeBytes: files.get(uri).length,
-      readBytes: async (offset, length) => Uint8Array.from(files.get(uri).subarray(offset, offset + length)),
+      readBytes: async (offset, length) =>
+        Uint8Array.from(files.get(uri).subarray(offset, offset + length)),
       close: () => {},
     }),
   };

@@ -1,6 +1,5 @@
-import { createHash } from "node:crypto";
-
 import memoize from "lodash/memoize";
+import { createHash } from "node:crypto";
 
 import { findAppUris, isAppUri } from "@/src/domain/files/appUri";
 import { parseCueOwnerId, parseRecordKey } from "@/src/storage/keys";
@@ -14,12 +13,17 @@ const TABLES_BY_REFERENCE_FIELD = {
 const NONDETERMINISTIC_FIELD = /^(id|elapsedMs|clockHighWaterMark|\w+At)$/;
 
 // Copies of a disk share their unchanged buffers.
-const hashBytes = memoize((bytes) => createHash("sha256").update(bytes).digest("hex"));
+const hashBytes = memoize((bytes) =>
+  createHash("sha256").update(bytes).digest("hex"),
+);
 
 export const listStoredRecords = ({ entries }) =>
   [...entries]
     .filter(([key, json]) => parseRecordKey(key) && json !== "")
-    .map(([key, json]) => ({ ...parseRecordKey(key), record: JSON.parse(json) }));
+    .map(([key, json]) => ({
+      ...parseRecordKey(key),
+      record: JSON.parse(json),
+    }));
 
 export const readStoredCues = ({ entries }, ownerId) => {
   const cues = [];
@@ -31,24 +35,38 @@ export const readStoredCues = ({ entries }, ownerId) => {
 const findFileProblems = (disk, records) => {
   const referencedUris = findAppUris(JSON.stringify(records));
   return [
-    ...[...disk.files.keys()].filter((uri) => isAppUri(uri) && !referencedUris.includes(uri)).map((uri) => `Orphan file ${uri}`),
-    ...referencedUris.filter((uri) => !disk.files.has(uri)).map((uri) => `Missing file ${uri}`),
+    ...[...disk.files.keys()]
+      .filter((uri) => isAppUri(uri) && !referencedUris.includes(uri))
+      .map((uri) => `Orphan file ${uri}`),
+    ...referencedUris
+      .filter((uri) => !disk.files.has(uri))
+      .map((uri) => `Missing file ${uri}`),
   ];
 };
 
 const findKeyProblems = (disk, records) => {
-  const cueOwnerIds = records.filter(({ table, record }) => table === "tracks" || record.state === "failed").map(({ id }) => id);
+  const cueOwnerIds = records
+    .filter(
+      ({ table, record }) => table === "tracks" || record.state === "failed",
+    )
+    .map(({ id }) => id);
   return [...disk.entries].flatMap(([key, json]) => {
     if (json === "") return [`Tombstone ${key}`];
     if (key.startsWith("quarantine/")) return [`Invalid value ${key}`];
     const ownerId = parseCueOwnerId(key);
-    return ownerId && !cueOwnerIds.includes(ownerId) ? [`Orphan cue page ${key}`] : [];
+    return ownerId && !cueOwnerIds.includes(ownerId)
+      ? [`Orphan cue page ${key}`]
+      : [];
   });
 };
 
 const findRecordProblems = (disk, { table, id, record }) => {
   const problems = Object.entries(TABLES_BY_REFERENCE_FIELD)
-    .filter(([field, targetTable]) => record[field] && !disk.entries.get(`record/${targetTable}/${record[field]}`))
+    .filter(
+      ([field, targetTable]) =>
+        record[field] &&
+        !disk.entries.get(`record/${targetTable}/${record[field]}`),
+    )
     .map(([field]) => `Dangling reference ${table}.${field}`);
   if (table === "tracks" && readStoredCues(disk, id).length !== record.cueCount)
     problems.push(`Wrong cue count in track ${id}`);
@@ -73,8 +91,17 @@ export const serializeState = (disk) => {
   const records = listStoredRecords(disk);
   const describeTarget = (targetId) =>
     records
-      .filter(({ table, id }) => id === targetId && Object.values(TABLES_BY_REFERENCE_FIELD).includes(table))
-      .map(({ record }) => record.title ?? record.name ?? `${record.origin} ${record.language} ${record.revision}`);
+      .filter(
+        ({ table, id }) =>
+          id === targetId &&
+          Object.values(TABLES_BY_REFERENCE_FIELD).includes(table),
+      )
+      .map(
+        ({ record }) =>
+          record.title ??
+          record.name ??
+          `${record.origin} ${record.language} ${record.revision}`,
+      );
   const normalizeValue = (field, value) => {
     if (NONDETERMINISTIC_FIELD.test(field)) return undefined;
     if (field.endsWith("Id")) return describeTarget(value);
@@ -82,6 +109,11 @@ export const serializeState = (disk) => {
     return value;
   };
   return records
-    .map(({ table, id, record }) => JSON.stringify({ table, record, cues: readStoredCues(disk, id) }, normalizeValue))
+    .map(({ table, id, record }) =>
+      JSON.stringify(
+        { table, record, cues: readStoredCues(disk, id) },
+        normalizeValue,
+      ),
+    )
     .sort();
 };

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createSingleInstanceCoordinator } from "@/adapters/phone/createSingleInstanceCoordinator";
 import { IOS_CAPABILITIES } from "@/adapters/phone/media/playbackCapabilities";
 import { createFakeApi } from "@/dev/stand-ins/createFakeApi";
@@ -7,16 +9,22 @@ import { createAppContext } from "@/src/actions/appContext";
 import { runStartupActions } from "@/src/actions/startup/runStartupActions";
 import { createMemoryKeyValueStore } from "@/test/support/createMemoryKeyValueStore";
 import { buildProbe } from "@/test/support/mediaProbes";
-import { randomUUID } from "node:crypto";
 
 import { createFaultyStorage } from "./createFaultyStorage";
 
 /** Writes placeholder bytes. A Matroska source needs a conversion, as on iOS. */
 const createFakeMediaToolkit = (files) => {
-  const createOutputWriter = (content) => ({ outputUri }) => files.writeFile(outputUri, Buffer.from(content));
+  const createOutputWriter =
+    (content) =>
+    ({ outputUri }) =>
+      files.writeFile(outputUri, Buffer.from(content));
   return {
     getPlaybackCapabilities: async () => IOS_CAPABILITIES,
-    probeMedia: async (uri) => buildProbe(uri.endsWith(".mkv") ? "matroska" : "mp4", "h264", ["aac", "aac"]),
+    probeMedia: async (uri) =>
+      buildProbe(uri.endsWith(".mkv") ? "matroska" : "mp4", "h264", [
+        "aac",
+        "aac",
+      ]),
     decodeAudio: () => [new Float32Array(1)],
     convertMedia: createOutputWriter("converted video"),
     captureFrame: createOutputWriter("captured frame"),
@@ -26,8 +34,14 @@ const createFakeMediaToolkit = (files) => {
 };
 
 /** Opens `disk` as a new process would, without the start-up actions. */
-export const openApp = async (disk, { chunkCount = 1, ...serviceOverrides } = {}) => {
-  const { faults, files, keyValueStore } = createFaultyStorage(disk, chunkCount);
+export const openApp = async (
+  disk,
+  { chunkCount = 1, ...serviceOverrides } = {},
+) => {
+  const { faults, files, keyValueStore } = createFaultyStorage(
+    disk,
+    chunkCount,
+  );
   const system = {
     createId: randomUUID,
     getDeviceLanguage: () => "en-US",
@@ -36,7 +50,10 @@ export const openApp = async (disk, { chunkCount = 1, ...serviceOverrides } = {}
   const context = await createAppContext({
     ...createFakeSpeechServices(0),
     api: createFakeApi(),
-    billing: createFakeBilling({ keyValueStore: createMemoryKeyValueStore(), system }),
+    billing: createFakeBilling({
+      keyValueStore: createMemoryKeyValueStore(),
+      system,
+    }),
     display: { keepScreenAwake: () => () => {} },
     filePicker: { releaseFile: async () => {} },
     files,
@@ -56,4 +73,5 @@ export const launchApp = async (disk, options?) => {
 };
 
 /** The start-up actions set intervals for the lifetime of the process, which would keep Jest running. */
-export const disableIntervals = () => jest.spyOn(global, "setInterval").mockImplementation(() => 0);
+export const disableIntervals = () =>
+  jest.spyOn(global, "setInterval").mockImplementation(() => 0);

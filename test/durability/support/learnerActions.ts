@@ -1,10 +1,16 @@
 import range from "lodash/range";
 
-import { buildTermRow, buildYomitanZip } from "@/dev/dictionary/buildYomitanZip";
+import {
+  buildTermRow,
+  buildYomitanZip,
+} from "@/dev/dictionary/buildYomitanZip";
 import { createClip } from "@/src/actions/clips/createClip";
 import { importDictionary } from "@/src/actions/dictionary/importDictionary";
 import { saveDraft } from "@/src/actions/editor/saveDraft";
-import { resumeGeneration, startGeneration } from "@/src/actions/generate/startGeneration";
+import {
+  resumeGeneration,
+  startGeneration,
+} from "@/src/actions/generate/startGeneration";
 import { createFolder } from "@/src/actions/library/folders";
 import { pickAndImportFiles } from "@/src/actions/library/importFiles";
 import { prepareAudioTrack } from "@/src/actions/media/prepareAudioTrack";
@@ -26,7 +32,10 @@ import { openApp } from "./launchApp";
 /** Two lines fill a translation batch. `cueCount` is at most 10. */
 const buildSrt = (cueCount) =>
   range(cueCount)
-    .map((index) => `${index + 1}\n00:00:0${index},000 --> 00:00:0${index},900\n${index}${" Mañana hablamos.".repeat(12)}\n`)
+    .map(
+      (index) =>
+        `${index + 1}\n00:00:0${index},000 --> 00:00:0${index},900\n${index}${" Mañana hablamos.".repeat(12)}\n`,
+    )
     .join("\n");
 
 const buildLearnerFiles = (cueCount) =>
@@ -36,24 +45,38 @@ const buildLearnerFiles = (cueCount) =>
     "picked://Film.pt.srt": Buffer.from(buildSrt(cueCount)),
     "picked://Sequel.mkv": Buffer.from("the second film"),
     "picked://Sequel.it.srt": Buffer.from(buildSrt(cueCount)),
-    "picked://Spanish 1.zip": buildYomitanZip([buildTermRow("mañana", ["tomorrow"])]),
-"picked://Spanish 2.zip": buildYomitanZip([buildTermRow("mañana", ["tomorrow", "morning"])]),
+    "picked://Spanish 1.zip": buildYomitanZip([
+      buildTermRow("mañana", ["tomorrow"]),
+    ]),
+    "picked://Spanish 2.zip": buildYomitanZip([
+      buildTermRow("mañana", ["tomorrow", "morning"]),
+    ]),
   });
 
-export const getFilm = ({ database }) => database.listRecords("mediaItems").find((item) => item.title === "Film");
+export const getFilm = ({ database }) =>
+  database.listRecords("mediaItems").find((item) => item.title === "Film");
 
-export const getTrack = ({ database }, origin) => database.listRecords("tracks").find((track) => track.origin === origin);
+export const getTrack = ({ database }, origin) =>
+  database.listRecords("tracks").find((track) => track.origin === origin);
 
 /** Rejects with the first problem that the Library would display as an error. */
 export const importFiles = async (context, names, folderId = null) => {
   const { filePicker, files } = context.services;
   const pickFile = async (name) => {
     const uri = `picked://${name}`;
-    return { uri, name, sizeBytes: await files.getFileSize(uri), isPersistent: false };
+    return {
+      uri,
+      name,
+      sizeBytes: await files.getFileSize(uri),
+      isPersistent: false,
+    };
   };
   filePicker.pickMediaFiles = () => Promise.all(names.map(pickFile));
   const problems = [];
-  await pickAndImportFiles(context, { folderId, onProblem: (problem) => problems.push(problem) });
+  await pickAndImportFiles(context, {
+    folderId,
+    onProblem: (problem) => problems.push(problem),
+  });
   const failure = problems.find(({ severity }) => severity === "error");
   if (failure) throw new UserFacingError(failure.message);
 };
@@ -62,22 +85,37 @@ export const editFilmTrack = async (context) => {
   const track = getTrack(context, "file");
   const cues = await context.database.loadCues(track.id);
   const rows = cues.map(({ startMs, endMs, text }) => [startMs, endMs, text]);
-  await saveDraft(context, track, runEditorCommands(rows, typeText("Hoy no.")).draft);
+  await saveDraft(
+    context,
+    track,
+    runEditorCommands(rows, typeText("Hoy no.")).draft,
+  );
 };
 
-export const translateFilmTrack = (context, language) => translateTrack(context, getTrack(context, "file"), language);
+export const translateFilmTrack = (context, language) =>
+  translateTrack(context, getTrack(context, "file"), language);
 
 /** Resumes the failed job when there is one. */
 export const generateFilmTrack = (context) => {
   const [job] = context.database.listRecords("generationJobs");
   return job?.state === "failed"
     ? resumeGeneration(context, job.id)
-    : startGeneration(context, { mediaId: getFilm(context).id, model: "fast", language: "auto", audioTrackIndex: 0 });
+    : startGeneration(context, {
+        mediaId: getFilm(context).id,
+        model: "fast",
+        language: "auto",
+        audioTrackIndex: 0,
+      });
 };
 
 export const createFilmClip = (context) => {
   const { id, convertedUri } = getFilm(context);
-  return createClip(context, { mediaId: id, sourceUri: convertedUri, plan: buildClipPlan(), excerpt: "Mañana" });
+  return createClip(context, {
+    mediaId: id,
+    sourceUri: convertedUri,
+    plan: buildClipPlan(),
+    excerpt: "Mañana",
+  });
 };
 
 export const saveFilmLine = async (context, cueIndex) => {

@@ -11,22 +11,38 @@ const runScenario = async (scenario, { initialDisk, chunkCount }, fault) => {
   const disk = createDisk(initialDisk);
   const { context, faults } = await launchApp(disk, { chunkCount });
   faults.injectFault(fault);
-  await Promise.race([scenario.runAction(context).catch((error) => showError(context, error)), faults.killed]);
-  return { disk, toast: context.toasts.getState().toast, writeCount: faults.getWriteCount() };
+  await Promise.race([
+    scenario.runAction(context).catch((error) => showError(context, error)),
+    faults.killed,
+  ]);
+  return {
+    disk,
+    toast: context.toasts.getState().toast,
+    writeCount: faults.getWriteCount(),
+  };
 };
 
 /** Restarts on `disk`, checks the state, then repeats an unfinished action, which must now complete. */
-const findRecoveryProblems = async (scenario, disk, { stateBefore, stateAfter }) => {
+const findRecoveryProblems = async (
+  scenario,
+  disk,
+  { stateBefore, stateAfter },
+) => {
   const { context } = await launchApp(disk);
   const problems = findIntegrityProblems(disk);
-  if (context.toasts.getState().toast) problems.push("Start-up displayed an error");
+  if (context.toasts.getState().toast)
+    problems.push("Start-up displayed an error");
   const state = serializeState(disk);
   if (isEqual(state, stateAfter)) return problems;
   if (!isEqual(state, stateBefore) && !scenario.isResumable?.(context))
-    return [...problems, "The state is neither the one before nor the one after"];
+    return [
+      ...problems,
+      "The state is neither the one before nor the one after",
+    ];
 
   await scenario.runAction(context);
-  if (!isEqual(serializeState(disk), stateAfter)) problems.push("Repeating the action gave a different state");
+  if (!isEqual(serializeState(disk), stateAfter))
+    problems.push("Repeating the action gave a different state");
   return [...problems, ...findIntegrityProblems(disk)];
 };
 
@@ -35,7 +51,8 @@ const findReportingProblems = ({ disk, toast }, { stateAfter }) =>
     ? []
     : ["The learner was not told of the failed write"];
 
-export const countWrites = async (scenario, setup) => (await runScenario(scenario, setup, null)).writeCount;
+export const countWrites = async (scenario, setup) =>
+  (await runScenario(scenario, setup, null)).writeCount;
 
 /** Injects a fault of `type` at each write of `scenario` in turn. Returns all problems. */
 export const runWithFaults = async (scenario, setup, type) => {
@@ -46,7 +63,9 @@ export const runWithFaults = async (scenario, setup, type) => {
   };
   const problems = findIntegrityProblems(referenceRun.disk);
   if (referenceRun.writeCount === 0 || referenceRun.toast?.severity === "error")
-    problems.push(`The action fails without a fault: ${referenceRun.toast?.message}`);
+    problems.push(
+      `The action fails without a fault: ${referenceRun.toast?.message}`,
+    );
 
   for (let writeIndex = 0; writeIndex < referenceRun.writeCount; writeIndex++) {
     const run = await runScenario(scenario, setup, { type, writeIndex });
@@ -54,7 +73,9 @@ export const runWithFaults = async (scenario, setup, type) => {
       ...(type === "diskFull" ? findReportingProblems(run, states) : []),
       ...(await findRecoveryProblems(scenario, run.disk, states)),
     ];
-    problems.push(...runProblems.map((problem) => `Write ${writeIndex}: ${problem}`));
+    problems.push(
+      ...runProblems.map((problem) => `Write ${writeIndex}: ${problem}`),
+    );
   }
   return problems;
 };
