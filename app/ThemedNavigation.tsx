@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 
 import ToastHost from "@/src/components/ui/ToastHost";
 import { useSettings } from "@/src/hooks/useSettings";
+import { useSystemControlsTheme } from "@/src/hooks/useSystemControlsTheme";
 import { PALETTES, type ThemeName } from "@/src/theme/colors";
 import { ThemeProvider } from "@/src/theme/usePalette";
 
@@ -18,6 +19,7 @@ type Props = { systemThemeName: ThemeName };
 
 const ThemedNavigation = ({ systemThemeName }: Props): ReactNode => {
   const { theme } = useSettings();
+  useSystemControlsTheme();
   const themeName = theme === "system" ? systemThemeName : theme;
   const baseTheme = themeName === "dark" ? DarkTheme : DefaultTheme;
   const navigationTheme = {
