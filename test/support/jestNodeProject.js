@@ -13,5 +13,7 @@ module.exports = {
   transformIgnorePatterns: [
     "/node_modules/(@babel|@googleapis|@swc|esbuild|lodash|typescript)/",
   ],
+  // Global lookups are slow in the Jest sandbox, which dominates numeric tests.
+  sandboxInjectedGlobals: ["Math"],
   setupFiles: ["<rootDir>/test/support/seedPropertyTests.ts"],
 };
