@@ -6,10 +6,9 @@ import { useRecord } from "@/src/hooks/useRecords";
 
 import ClipLoader from "./ClipLoader";
 import MediaFileGate from "../library/MediaFileGate";
-import Button from "../ui/Button";
+import MissingItemScreen from "../library/MissingItemScreen";
 import IconButton from "../ui/IconButton";
 import ScreenLayout from "../ui/ScreenLayout";
-import StatusView from "../ui/StatusView";
 
 type Props = ScreenProps<"Clip">;
 
@@ -17,18 +16,7 @@ const ClipScreen = ({ navigation, route }: Props): ReactNode => {
   const { mediaId, slot, cueIndex } = route.params;
   const item = useRecord("mediaItems", mediaId);
 
-  if (!item) {
-    return (
-      <ScreenLayout title="Clip">
-        <StatusView
-          icon="search-off"
-          title="This item is no longer in your library"
-        >
-          <Button label="Go back" onPress={() => navigation.goBack()} />
-        </StatusView>
-      </ScreenLayout>
-    );
-  }
+  if (!item) return <MissingItemScreen title="Clip" />;
   return (
     <MediaFileGate item={item}>
       <ScreenLayout

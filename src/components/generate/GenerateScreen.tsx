@@ -9,10 +9,9 @@ import GenerateForm from "./GenerateForm";
 import JobOutcome from "./JobOutcome";
 import JobProgress from "./JobProgress";
 import AppText from "../ui/AppText";
-import Button from "../ui/Button";
+import MissingItemScreen from "../library/MissingItemScreen";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
-import StatusView from "../ui/StatusView";
 
 const GenerateScreen = ({
   navigation,
@@ -24,21 +23,7 @@ const GenerateScreen = ({
   const isActive = isJobActive(job);
   const openPlayer = (): void => navigation.popTo("Player", { mediaId });
 
-  if (!item) {
-    return (
-      <ScreenLayout title="Generate subtitles">
-        <StatusView
-          icon="search-off"
-          title="This item is no longer in your library"
-        >
-          <Button
-            label="Go to Library"
-            onPress={() => navigation.popTo("Home", { screen: "Library" })}
-          />
-        </StatusView>
-      </ScreenLayout>
-    );
-  }
+  if (!item) return <MissingItemScreen title="Generate subtitles" />;
 
   return (
     <ScreenLayout title="Generate subtitles">

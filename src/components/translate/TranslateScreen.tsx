@@ -6,6 +6,7 @@ import { useRecord } from "@/src/hooks/useRecords";
 
 import TranslateForm from "./TranslateForm";
 import PremiumGuard from "../premium/PremiumGuard";
+import MissingItemScreen from "../library/MissingItemScreen";
 import Button from "../ui/Button";
 import ScreenLayout from "../ui/ScreenLayout";
 import StatusView from "../ui/StatusView";
@@ -17,18 +18,12 @@ const TranslateScreen = ({ navigation, route }: Props): ReactNode => {
   const item = useRecord("mediaItems", mediaId);
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
 
+  if (!item) return <MissingItemScreen title="Translate" />;
+
   return (
     <ScreenLayout title="Translate">
       <PremiumGuard feature="translation">
-        {!item && (
-          <StatusView
-            icon="search-off"
-            title="This item is no longer in your library"
-          >
-            <Button label="Go back" onPress={() => navigation.goBack()} />
-          </StatusView>
-        )}
-        {item && tracks.length === 0 && (
+        {tracks.length === 0 && (
           <StatusView
             icon="subtitles-off"
             title="No subtitles to translate"
