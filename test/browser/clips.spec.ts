@@ -73,6 +73,23 @@ test("a 0.6 s line is rendered as 1 s, shared, listed and deleted", async ({
   await expect.poll(() => listStoredFiles(page, "clips")).toEqual([]);
 });
 
+test("a listed clip plays its rendered file", async ({ page }) => {
+  await openClipScreen(page, { trackA: [[2500, 3100, "Zeile 1"]] });
+  await pressButton(page, "Render");
+  await getButton(page, "Share").waitFor();
+  await pressButton(page, "Clips");
+
+  await pressButton(page, "Play Film at 0:02");
+
+  const getPlayedFraction = () =>
+    getSheet(page)
+      .locator("video")
+      .evaluate(
+        (video: HTMLVideoElement) => video.currentTime / video.duration,
+      );
+  await expect.poll(getPlayedFraction).toBeGreaterThan(0.8);
+});
+
 test("Cancel leaves no clip", async ({ page }) => {
   await openClipScreen(page, { trackA: [[0, 60_000, "Zeile 1"]] });
   await pressButton(page, "Render");

@@ -49,10 +49,14 @@ const createTrack = (
   return { id, language: UNDETERMINED_LANGUAGE, offsetMs, cues };
 };
 
-/** Loads the media on the first command. Failures are shown as toasts. */
+/**
+ * Loads the media on the first command. Failures are shown as toasts. With `clipUri`, it plays that
+ * rendered clip of the item instead of the item's own file.
+ */
 export const createRangePreview = (
   context: AppContext,
   mediaId: string,
+  clipUri?: string,
 ): RangePreview => {
   const store = createPlaybackStore();
   let playback: { player: Player; driver: PlaybackDriver } | undefined;
@@ -80,9 +84,12 @@ export const createRangePreview = (
   const openMedia = (): void => {
     const item = context.database.getRecord("mediaItems", mediaId);
     if (!item) return handleError("missingFile");
-    const player = openPlayer(context, item, {
+    const source = clipUri
+      ? { ...item, uri: clipUri, convertedUri: null, audioTracks: [] }
+      : item;
+    const player = openPlayer(context, source, {
       onLoaded(info) {
-        if (store.getState().status === "loading")
+        if (!clipUri && store.getState().status === "loading")
           player.selectAudioTrack?.(
             getPlayerPrefs(context.database, mediaId).audioTrackIndex,
           );

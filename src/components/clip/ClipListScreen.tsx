@@ -12,6 +12,7 @@ import { useRecords } from "@/src/hooks/useRecords";
 import { useTask } from "@/src/hooks/useTask";
 import { CONTENT_COLUMN, SPACING } from "@/src/theme/metrics";
 
+import ClipPlayerSheet from "./ClipPlayerSheet";
 import ClipRow from "./ClipRow";
 import Button from "../ui/Button";
 import ConfirmSheet from "../ui/ConfirmSheet";
@@ -28,6 +29,7 @@ const ClipListScreen = ({ navigation, route }: Props): ReactNode => {
   const allClips = useRecords("clips");
   const task = useTask(CLIP_TASK_KEY);
   const runDeleteClip = useAction(deleteClip);
+  const [clipToPlay, setClipToPlay] = useState<Clip | null>(null);
   const [clipToDelete, setClipToDelete] = useState<Clip | null>(null);
   const clips = orderBy(
     allClips.filter((clip) => !mediaId || clip.mediaId === mediaId),
@@ -67,8 +69,18 @@ const ClipListScreen = ({ navigation, route }: Props): ReactNode => {
           }
           ListFooterComponent={showAllButton}
           renderItem={({ item: clip }) => (
-            <ClipRow clip={clip} onDelete={() => setClipToDelete(clip)} />
+            <ClipRow
+              clip={clip}
+              onPlay={() => setClipToPlay(clip)}
+              onDelete={() => setClipToDelete(clip)}
+            />
           )}
+        />
+      )}
+      {clipToPlay && (
+        <ClipPlayerSheet
+          clip={clipToPlay}
+          onClose={() => setClipToPlay(null)}
         />
       )}
       {clipToDelete && (

@@ -60,6 +60,7 @@ const ClipPreview = ({ mediaId, plan, posterMs }: Props): ReactNode => {
         </View>
         {captions.length > 0 && (
           <PreviewControls
+            playLabel="Preview"
             progress={isPlaying ? elapsedMs / getDurationMs(range) : null}
             onPlay={() => preview.playRange(range, captions)}
             onStop={preview.pause}

@@ -9,16 +9,19 @@ import { useAction } from "@/src/hooks/useAction";
 import { useRecord } from "@/src/hooks/useRecords";
 import { MEDIA_COLORS } from "@/src/theme/colors";
 import { RADII, SPACING } from "@/src/theme/metrics";
+import { ThemeProvider } from "@/src/theme/usePalette";
 
 import ExcerptText from "./ExcerptText";
+import AppIcon from "../ui/AppIcon";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import StoredImage from "../ui/StoredImage";
+import Touchable from "../ui/Touchable";
 
-type Props = { clip: Clip; onDelete: () => void };
+type Props = { clip: Clip; onPlay: () => void; onDelete: () => void };
 
-const ClipRow = ({ clip, onDelete }: Props): ReactNode => {
+const ClipRow = ({ clip, onPlay, onDelete }: Props): ReactNode => {
   const title = useRecord("mediaItems", clip.mediaId)?.title ?? "Clip";
   const runShareClip = useAction(shareClip);
   const startTime = formatDuration(clip.startMs);
@@ -26,7 +29,11 @@ const ClipRow = ({ clip, onDelete }: Props): ReactNode => {
 
   return (
     <Card testID="clip-row" style={styles.card}>
-      <View style={styles.thumbnail}>
+      <Touchable
+        aria-label={`Play ${clipName}`}
+        onPress={onPlay}
+        style={styles.thumbnail}
+      >
         {clip.thumbnailUri && (
           <StoredImage
             uri={clip.thumbnailUri}
@@ -34,13 +41,18 @@ const ClipRow = ({ clip, onDelete }: Props): ReactNode => {
             style={StyleSheet.absoluteFill}
           />
         )}
-      </View>
+        <ThemeProvider value="dark">
+          <View style={styles.playBadge}>
+            <AppIcon name="play-arrow" />
+          </View>
+        </ThemeProvider>
+      </Touchable>
       <View style={styles.fill}>
         <View style={styles.excerpt}>
           <ExcerptText text={clip.excerpt || title} numberOfLines={2} />
         </View>
         <View style={styles.footer}>
-          <View style={styles.fill}>
+          <View style={styles.details}>
             <AppText
               variant="secondary"
               color="textSecondary"
@@ -48,7 +60,11 @@ const ClipRow = ({ clip, onDelete }: Props): ReactNode => {
             >
               {title}
             </AppText>
-            <AppText variant="time" color="textSecondary">
+            <AppText
+              variant="time"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >
               {startTime} · {formatClipDuration(clip)}
             </AppText>
           </View>
@@ -80,15 +96,29 @@ const styles = StyleSheet.create({
   },
   thumbnail: {
     width: 120,
+    maxWidth: "35%",
     height: 68,
     alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: RADII.small,
     overflow: "hidden",
     backgroundColor: MEDIA_COLORS.videoBackdrop,
   },
+  playBadge: {
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: MEDIA_COLORS.scrim,
+  },
   fill: { flex: 1 },
   excerpt: { flexGrow: 1, paddingRight: SPACING.sm },
-  footer: { flexDirection: "row", alignItems: "center" },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  details: { flexGrow: 1, flexBasis: 100 },
 });
 
 export default ClipRow;

@@ -10,15 +10,21 @@ import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 
 type Props = {
+  playLabel: string;
   /** The played fraction, or null while stopped. */
   progress: number | null;
   onPlay: () => void;
   onStop: () => void;
 };
 
-const PreviewControls = ({ progress, onPlay, onStop }: Props): ReactNode => {
+const PreviewControls = ({
+  playLabel,
+  progress,
+  onPlay,
+  onStop,
+}: Props): ReactNode => {
   const isPlaying = progress !== null;
-  const label = isPlaying ? "Stop" : "Preview";
+  const label = isPlaying ? "Stop" : playLabel;
   return (
     <ThemeProvider value="dark">
       <Touchable

@@ -18,7 +18,7 @@ const GeneralGroup = (): ReactNode => {
       <Card>
         <ListRow
           title="Clips"
-          detail="Share or delete the clips you made"
+          detail="Play, share or delete your clips"
           icon="chevron-right"
           onPress={() => navigation.navigate("Clips", {})}
         />

@@ -10,11 +10,14 @@ import { useAppContext } from "../useAppContext";
 import { useAppHiddenListener } from "./useAppHiddenListener";
 
 /** Plays ranges of `mediaId` on a screen other than the Player. VideoSurface and `usePlaybackState` accept the result. */
-export const useRangePreview = (mediaId: string): RangePreview => {
+export const useRangePreview = (
+  mediaId: string,
+  clipUri?: string,
+): RangePreview => {
   const context = useAppContext();
   const preview = useMemo(
-    () => createRangePreview(context, mediaId),
-    [context, mediaId],
+    () => createRangePreview(context, mediaId, clipUri),
+    [context, mediaId, clipUri],
   );
   const isFocused = useIsFocused();
 
