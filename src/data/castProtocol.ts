@@ -107,6 +107,7 @@ export const tvMessageSchema = z.discriminatedUnion("type", [
       isSeekable: z.boolean(),
       isBuffering: z.boolean(),
       isAutoplayBlocked: z.boolean(),
+      isSilent: z.optional(z.boolean()),
     }),
   }),
   z.object({ type: z.literal("failed"), loadId: countSchema }),

@@ -6,6 +6,7 @@ import {
 import type { Clock } from "@/src/domain/playback/transport";
 import type { MediaInfo, PlayerEvent } from "@/src/services/player";
 
+import { isDecodingVideoOnly } from "./isDecodingVideoOnly";
 import type { TvStore } from "./tvStore";
 import type { MediaLoader } from "../media/mediaLoader";
 import { setChildren } from "../view/elements";
@@ -99,6 +100,10 @@ export const openTvPlayer = ({
   element.addEventListener("play", () =>
     store.setState({ isAutoplayBlocked: false }),
   );
+  element.addEventListener("timeupdate", () => {
+    const isSilent = isDecodingVideoOnly(element);
+    if (isSilent !== store.getState().isSilent) store.setState({ isSilent });
+  });
   setChildren("picture", [element]);
   loadMedia({ element, signal, onError }).then((url) => {
     const source = { url, title: store.getState().title, artworkUrl: null };

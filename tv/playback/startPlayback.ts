@@ -52,7 +52,7 @@ export const startPlayback = (request: PlaybackRequest): TvPlayback => {
   let player = openPlayer(0);
 
   const reportStatus = (): void => {
-    const { view, mediaInfo, isBuffering, isAutoplayBlocked } =
+    const { view, mediaInfo, isBuffering, isAutoplayBlocked, isSilent } =
       store.getState();
     if (!mediaInfo) return;
     request.onStatus({
@@ -61,6 +61,7 @@ export const startPlayback = (request: PlaybackRequest): TvPlayback => {
       isSeekable: mediaInfo.isSeekable,
       isBuffering,
       isAutoplayBlocked,
+      isSilent,
     });
   };
 

@@ -19,6 +19,7 @@ export type TvState = {
   mediaInfo: MediaInfo | null;
   isBuffering: boolean;
   isAutoplayBlocked: boolean;
+  isSilent: boolean;
   /** True for a few seconds after a command. */
   isInfoRequested: boolean;
   notice: string;
@@ -42,6 +43,7 @@ export const createTvStore = ({
     mediaInfo: null,
     isBuffering: false,
     isAutoplayBlocked: false,
+    isSilent: false,
     isInfoRequested: false,
     notice: "",
   }));

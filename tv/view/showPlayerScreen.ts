@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 
 import type { TrackSlot } from "@/src/data/subtitleTrack";
+import { SILENT_TV_MESSAGE } from "@/src/domain/cast/castStatus";
 import { getAudioStyles } from "@/src/domain/subtitle-layout/audioStyles";
 
 import { getElement, setChildren, setText, showScreen } from "./elements";
@@ -15,11 +16,13 @@ import type { TvState, TvStore } from "../playback/tvStore";
 const isAudioOnly = ({ mediaInfo }: TvState): boolean =>
   mediaInfo?.aspectRatio === null;
 
-/** A browser that lacks the video codec plays the sound and reports no error. */
-const getNotice = (state: TvState): string =>
-  state.hasVideo && isAudioOnly(state) && !state.notice
-    ? "This TV can't show this video's picture"
-    : state.notice;
+const getNotice = (state: TvState): string => {
+  if (state.notice) return state.notice;
+  // A browser that lacks the video codec plays the sound and reports no error.
+  if (state.hasVideo && isAudioOnly(state))
+    return "This TV can't show this video's picture";
+  return state.isSilent ? SILENT_TV_MESSAGE : "";
+};
 
 /** Applies the listen-first modes. */
 const getDisplayedTrack = (

@@ -16,7 +16,12 @@ export type CastStatus = ViewStatus & {
   isBuffering: boolean;
   /** True while the TV's browser refuses to play until a key is pressed on the TV. */
   isAutoplayBlocked: boolean;
+  /** True while the TV decodes a picture and no sound. Absent where the protocol cannot report it. */
+  isSilent?: boolean;
 };
+
+export const SILENT_TV_MESSAGE =
+  "No sound. This TV may not support the video's audio format.";
 
 /** Returns the fields of a CastStatus that come from the playback driver. */
 export const getViewStatus = (view: PlaybackView): ViewStatus => ({

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { stopCasting } from "@/src/actions/cast/stopCasting";
+import { SILENT_TV_MESSAGE } from "@/src/domain/cast/castStatus";
+import { useIsTvSilent } from "@/src/hooks/cast/useIsTvSilent";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
@@ -15,6 +17,7 @@ import { TRANSLUCENT_CONTROL_COLOR } from "@/src/theme/playerColors";
 import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
 import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
+import Banner from "../../ui/Banner";
 import IconButton from "../../ui/IconButton";
 import Touchable from "../../ui/Touchable";
 
@@ -31,6 +34,7 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const disconnect = useAction(stopCasting);
   const playbackText = usePlaybackState(session, describePlayback);
+  const isSilent = useIsTvSilent(session.connection);
   const isAutoplayBlocked = useStore(
     useAppContext().cast,
     (state) => state.isAutoplayBlocked,
@@ -75,6 +79,15 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
           </AppText>
         </Touchable>
       </View>
+      {isSilent && (
+        <View style={styles.warning}>
+          <Banner
+            severity="warning"
+            icon="volume-off"
+            message={SILENT_TV_MESSAGE}
+          />
+        </View>
+      )}
       {isMenuOpen && (
         <SubtitleMenuSheet
           mediaId={session.mediaId}
@@ -103,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: TRANSLUCENT_CONTROL_COLOR,
   },
+  warning: { marginTop: SPACING.sm },
   disconnect: { justifyContent: "center" },
 });
 
