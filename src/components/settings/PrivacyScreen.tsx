@@ -35,7 +35,9 @@ const PRIVACY_TOPICS: {
     title: "Streams and TVs",
     paragraphs: [
       "A stream loads straight from its own website, which sees your IP address.",
-      "Casting sends the media and its subtitles to the TV you choose. When you pair with a TV code, our server connects the two devices.",
+      "Casting sends the media, its title and its subtitles straight to the TV you choose. They never pass through our server.",
+      "The Cast screen asks our server for waiting TVs that share your IP address. When you enter a TV code, it passes on the two devices' network addresses, then deletes them. That connection is encrypted.",
+      "On a phone, the Cast screen also searches your network for TVs that need no code. What you send to those is not encrypted.",
     ],
   },
   {
