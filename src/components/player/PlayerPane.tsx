@@ -110,7 +110,11 @@ const PlayerPane = ({
               onLayout={handlePanelLayout}
               {...barProps}
             >
-              <ControlPanel {...partProps} isCompact={!areControlsDocked} />
+              <ControlPanel
+                {...partProps}
+                isCompact={!areControlsDocked}
+                areStudyModesCollapsed={layout.areStudyModesCollapsed}
+              />
             </ControlBar>
           )}
           {view.isLocked && (

@@ -58,11 +58,15 @@ const SubtitleRow = ({
           <CueText
             cue={cue}
             isConcealed={isConcealed}
-            textStyle={{
-              ...TYPOGRAPHY.title,
-              fontWeight: "500",
-              color: palette.textPrimary,
-            }}
+            textStyle={
+              cue.isSign
+                ? { ...TYPOGRAPHY.body, color: palette.textSecondary }
+                : {
+                    ...TYPOGRAPHY.title,
+                    fontWeight: "500",
+                    color: palette.textPrimary,
+                  }
+            }
           />
           {pairedCues?.map((pairedCue, index) => (
             <CueText

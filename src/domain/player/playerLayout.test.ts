@@ -16,6 +16,7 @@ test("portrait gives the video its own height above the list", () => {
     listWidth: 0,
     pictureHeight: 219,
     areControlsDocked: true,
+    areStudyModesCollapsed: false,
   });
 });
 
@@ -29,7 +30,14 @@ test("a phone in landscape has the list beside the picture and controls over it"
     listWidth: 304,
     pictureHeight: null,
     areControlsDocked: false,
+    areStudyModesCollapsed: true,
   });
+});
+
+test("a phone in landscape has room for the study switches when the list is closed", () => {
+  expect(
+    getLayout(844, 390, { isListOpen: false }).areStudyModesCollapsed,
+  ).toBe(false);
 });
 
 test("a large window docks the controls", () => {

@@ -5,6 +5,8 @@ import type { Size } from "../subtitle-layout/subtitleMetrics";
 const WIDESCREEN_ASPECT_RATIO = 16 / 9;
 /** The top bar and the control panel together, at the default font scale. */
 const DOCKED_CONTROLS_HEIGHT = 220;
+/** The transport controls and the study switches side by side. */
+const SINGLE_ROW_CONTROLS_WIDTH = 728;
 const LIST_WIDTH = { windowFraction: 0.36, minimum: 220, maximum: 420 };
 const PICTURE_HEIGHT_FRACTION = { videoMaximum: 0.36, audio: 0.28 };
 
@@ -25,6 +27,8 @@ export type PlayerLayout = {
   pictureHeight: number | null;
   /** Docked controls are above and below the picture; otherwise they are drawn over it. */
   areControlsDocked: boolean;
+  /** True when one button replaces the study switches, which would need a second row over the picture. */
+  areStudyModesCollapsed: boolean;
 };
 
 const getHeightAboveList = ({
@@ -55,18 +59,20 @@ export const getPlayerLayout = (input: LayoutInput): PlayerLayout => {
           LIST_WIDTH.maximum,
         )
       : 0;
-  const unusedHeight =
-    windowSize.height -
-    (windowSize.width - listWidth) / WIDESCREEN_ASPECT_RATIO;
+  const paneWidth = windowSize.width - listWidth;
+  const unusedHeight = windowSize.height - paneWidth / WIDESCREEN_ASPECT_RATIO;
+  const areControlsDocked =
+    !hasVideo ||
+    !isLandscape ||
+    (!isFullScreen && unusedHeight >= DOCKED_CONTROLS_HEIGHT);
 
   return {
     isLandscape,
     listWidth: Math.round(listWidth),
     pictureHeight:
       !isLandscape && isListOpen ? Math.round(getHeightAboveList(input)) : null,
-    areControlsDocked:
-      !hasVideo ||
-      !isLandscape ||
-      (!isFullScreen && unusedHeight >= DOCKED_CONTROLS_HEIGHT),
+    areControlsDocked,
+    areStudyModesCollapsed:
+      !areControlsDocked && paneWidth < SINGLE_ROW_CONTROLS_WIDTH,
   };
 };

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { useDisplay } from "../playback/useDisplay";
 
-export type PlayerSheetName = "subtitles" | "repeat" | "options" | "shortcuts";
+export type PlayerSheetName =
+  "subtitles" | "studyModes" | "repeat" | "options" | "shortcuts";
 
 export type PlayerViewState = ReturnType<typeof useDisplay> & {
   zoom: number;

@@ -6,10 +6,14 @@ import { SPACING } from "@/src/theme/metrics";
 import IconButton from "../../ui/IconButton";
 import type { PlayerPartProps } from "../playerPartProps";
 import SeekBar from "./SeekBar";
+import StudyModesButton from "./StudyModesButton";
 import StudySwitches from "./StudySwitches";
 import TransportControls from "./TransportControls";
 
-type Props = PlayerPartProps & { isCompact: boolean };
+type Props = PlayerPartProps & {
+  isCompact: boolean;
+  areStudyModesCollapsed: boolean;
+};
 
 /** The transport controls and the study switches share a row where the width allows. */
 const ControlPanel = ({
@@ -18,6 +22,7 @@ const ControlPanel = ({
   tracks,
   view,
   isCompact,
+  areStudyModesCollapsed,
 }: Props): ReactNode => (
   <View style={[styles.panel, !isCompact && styles.spacious]}>
     <View style={styles.seekRow}>
@@ -40,12 +45,19 @@ const ControlPanel = ({
           onLock={() => view.setIsLocked(true)}
         />
       </View>
-      <View style={styles.group}>
-        <StudySwitches
+      {areStudyModesCollapsed ? (
+        <StudyModesButton
           mediaId={mediaId}
-          onOpenRepeatOptions={() => view.setSheetName("repeat")}
+          onPress={() => view.setSheetName("studyModes")}
         />
-      </View>
+      ) : (
+        <View style={styles.group}>
+          <StudySwitches
+            mediaId={mediaId}
+            onOpenRepeatOptions={() => view.setSheetName("repeat")}
+          />
+        </View>
+      )}
     </View>
   </View>
 );

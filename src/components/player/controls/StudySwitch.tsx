@@ -36,7 +36,7 @@ const StudySwitch = ({ mediaId, mode, label, disabled }: Props): ReactNode => {
         <AppText
           variant="secondary"
           color={isEnabled ? "onBrand" : "textPrimary"}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.2}
           style={styles.label}
         >
           {label}
@@ -52,7 +52,7 @@ const StudySwitch = ({ mediaId, mode, label, disabled }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, justifyContent: "center" },
+  target: { flexGrow: 1, justifyContent: "center", paddingVertical: 3 },
   pill: {
     flexDirection: "row",
     alignItems: "center",

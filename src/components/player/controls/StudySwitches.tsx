@@ -49,7 +49,9 @@ const StudySwitches = ({
           onPress={onOpenRepeatOptions}
           style={styles.repeatOptions}
         >
-          <AppText variant="label">×{repeatCount}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={1.2}>
+            ×{repeatCount}
+          </AppText>
           <AppIcon name="expand-more" size={18} />
         </Touchable>
       )}

@@ -27,6 +27,8 @@ const TopBar = ({ mediaId, title, onOpenSheet }: Props): ReactNode => {
         role="heading"
         variant="title"
         numberOfLines={1}
+        // An episode number is usually at the end of its title.
+        ellipsizeMode="middle"
         style={styles.title}
       >
         {title}

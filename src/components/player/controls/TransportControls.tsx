@@ -2,10 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
+import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
 import { SPACING } from "@/src/theme/metrics";
 
 import LineStepButton from "./LineStepButton";
 import PlayPauseButton from "./PlayPauseButton";
+import SeekStepButton from "./SeekStepButton";
 import SpeedButton from "./SpeedButton";
 import IconButton from "../../ui/IconButton";
 
@@ -26,15 +28,23 @@ const TransportControls = ({
   onToggleList,
   onLock,
 }: Props): ReactNode => {
+  const { tracksBySlot } = useMediaTracks(mediaId);
   const lineButtonProps = { session, disabled: !hasLines };
+
+  const renderStepButton = (step: "previous" | "next"): ReactNode =>
+    tracksBySlot.a ? (
+      <LineStepButton step={step} size={32} {...lineButtonProps} />
+    ) : (
+      <SeekStepButton session={session} step={step} size={32} />
+    );
 
   return (
     <View style={styles.row}>
       <IconButton icon="screen-lock-portrait" label="Lock" onPress={onLock} />
       <SpeedButton mediaId={mediaId} />
-      <LineStepButton step="previous" size={32} {...lineButtonProps} />
+      {renderStepButton("previous")}
       <PlayPauseButton session={session} size={48} />
-      <LineStepButton step="next" size={32} {...lineButtonProps} />
+      {renderStepButton("next")}
       <LineStepButton step="repeat" size={28} {...lineButtonProps} />
       <IconButton
         icon="format-list-bulleted"

@@ -24,6 +24,7 @@ import VideoSurface from "../../playback/VideoSurface";
 import type { PlayerPartProps } from "../playerPartProps";
 import AudioArtwork from "./AudioArtwork";
 import BufferingIndicator from "./BufferingIndicator";
+import NextEpisodePrompt from "./NextEpisodePrompt";
 import ReadoutBadge from "./ReadoutBadge";
 import SubtitleLayer from "./SubtitleLayer";
 
@@ -45,6 +46,7 @@ const Picture = ({
   const [readout, showReadout] = useReadout();
   const [tracker] = useState(() => createGestureTracker(showReadout));
   const isSeekable = usePlaybackState(session, (state) => state.isSeekable);
+  const hasEnded = usePlaybackState(session, (state) => state.hasEnded);
   const saveStyle = useAction(updateTrackStyle);
   const styleDraft = useStyleDraft(useTrackStyles(mediaId), (slot, changes) =>
     saveStyle(mediaId, slot, changes),
@@ -103,6 +105,7 @@ const Picture = ({
           tracker={tracker}
         />
         <BufferingIndicator session={session} />
+        {hasEnded && <NextEpisodePrompt mediaId={mediaId} />}
         {readout && <ReadoutBadge readout={readout} top={insets.top} />}
       </View>
     </GestureDetector>

@@ -5,6 +5,7 @@ import type { PlayerPartProps } from "../playerPartProps";
 import RepeatSheet from "./RepeatSheet";
 import ShortcutsSheet from "./ShortcutsSheet";
 import SoundAndPictureSheet from "./SoundAndPictureSheet";
+import StudyModesSheet from "./StudyModesSheet";
 
 const PlayerSheets = (props: PlayerPartProps): ReactNode => {
   const { mediaId, view } = props;
@@ -13,6 +14,14 @@ const PlayerSheets = (props: PlayerPartProps): ReactNode => {
   switch (view.sheetName) {
     case "subtitles":
       return <SubtitleMenuSheet mediaId={mediaId} onClose={closeSheet} />;
+    case "studyModes":
+      return (
+        <StudyModesSheet
+          mediaId={mediaId}
+          onOpenRepeatOptions={() => view.setSheetName("repeat")}
+          onClose={closeSheet}
+        />
+      );
     case "repeat":
       return <RepeatSheet mediaId={mediaId} onClose={closeSheet} />;
     case "options":

@@ -27,6 +27,7 @@ const SoundAndPictureSheet = ({
   const { volume, maximumVolume, setVolume } = useVolume(session);
   return (
     <BottomSheet title="Sound and picture" layout="form" onClose={onClose}>
+      <AudioTrackPicker session={session} mediaId={mediaId} />
       <SliderField
         label="Volume"
         value={volume}
@@ -59,7 +60,6 @@ const SoundAndPictureSheet = ({
           onChange={view.setZoom}
         />
       )}
-      <AudioTrackPicker session={session} mediaId={mediaId} />
       {HAS_KEYBOARD_EVENTS && (
         <Button
           label="Keyboard shortcuts"

@@ -1,0 +1,37 @@
+import { buildMediaItem } from "@/test/support/records";
+
+import { findNextEpisode } from "./findNextEpisode";
+
+const findNextTitle = (currentTitle: string, titles: string[]) =>
+  findNextEpisode(
+    buildMediaItem({ title: currentTitle }),
+    [currentTitle, ...titles].map((title) => buildMediaItem({ title })),
+  )?.title;
+
+test.each([
+  ["Ep 9", ["Ep 11", "Ep 10", "Ep 8"], "Ep 10"],
+  ["Dark.S01E10.Alpha", ["Dark.S02E01.Anfang"], "Dark.S02E01.Anfang"],
+  ["[G1] Show - 01 [9F3A]", ["[G2] Show - 02 [11BC]"], "[G2] Show - 02 [11BC]"],
+  ["01 Ankunft", ["02 Im Restaurant"], "02 Im Restaurant"],
+  ["第１話", ["第２話"], "第２話"],
+])("%s is followed by its next episode", (current, titles, expected) => {
+  expect(findNextTitle(current, titles)).toBe(expected);
+});
+
+test("the last episode is not followed by another series", () => {
+  expect(findNextTitle("Dark 8", ["Dark 7", "Lupin 1"])).toBeUndefined();
+});
+
+test("a title without a number belongs to no series", () => {
+  expect(findNextTitle("Amélie", ["Roma"])).toBeUndefined();
+});
+
+test.each([{ folderId: "other" }, { source: "stream" as const }])(
+  "an item with %o is not in the series",
+  (fields) => {
+    const candidate = buildMediaItem({ title: "Ep 2", ...fields });
+    expect(
+      findNextEpisode(buildMediaItem({ title: "Ep 1" }), [candidate]),
+    ).toBeUndefined();
+  },
+);

@@ -1,0 +1,36 @@
+import minBy from "lodash/minBy";
+
+import type { MediaItem } from "@/src/data/mediaItem";
+
+import { createNaturalSortKey } from "./naturalSortKey";
+
+/** Release groups, resolutions and checksums, whose digits are not episode numbers. */
+const BRACKETED_TAG = /\[[^[\]]*\]/g;
+const TEXT_BEFORE_FIRST_NUMBER = /^\D*(?=\d)/;
+
+const getEpisodeKey = ({ title }: MediaItem): string =>
+  createNaturalSortKey(title.replace(BRACKETED_TAG, "")).trim();
+
+const getSeriesKey = (item: MediaItem): string | undefined =>
+  TEXT_BEFORE_FIRST_NUMBER.exec(getEpisodeKey(item))?.[0];
+
+/**
+ * Returns the item that follows `current` in its series: the local items of one folder whose titles
+ * are equal up to their first number.
+ */
+export const findNextEpisode = (
+  current: MediaItem,
+  items: readonly MediaItem[],
+): MediaItem | undefined => {
+  const seriesKey = getSeriesKey(current);
+  if (current.source !== "local" || seriesKey === undefined) return undefined;
+  const currentKey = getEpisodeKey(current);
+  const laterEpisodes = items.filter(
+    (item) =>
+      item.source === "local" &&
+      item.folderId === current.folderId &&
+      getSeriesKey(item) === seriesKey &&
+      getEpisodeKey(item) > currentKey,
+  );
+  return minBy(laterEpisodes, getEpisodeKey);
+};
