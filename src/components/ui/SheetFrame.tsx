@@ -1,12 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { type ReactNode, useCallback, useEffect, useRef } from "react";
+import { type ReactNode, useCallback, useRef } from "react";
 import { BackHandler, Pressable, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "@/src/theme/metrics";
@@ -15,9 +12,7 @@ import { usePalette } from "@/src/theme/usePalette";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import { useDialogFocus } from "./useDialogFocus";
-
-const ENTRANCE_DISTANCE = 48;
-const ENTRANCE_DURATION_MS = 160;
+import { useSheetMotion } from "./useSheetMotion";
 
 type Props = {
   title: string;
@@ -38,14 +33,7 @@ const SheetFrame = ({
   const dialogRef = useRef<View>(null);
   useDialogFocus(dialogRef);
 
-  const translateY = useSharedValue(ENTRANCE_DISTANCE);
-  const entranceStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: translateY.get() }],
-  }));
-  useEffect(
-    () => translateY.set(withTiming(0, { duration: ENTRANCE_DURATION_MS })),
-    [translateY],
-  );
+  const { panelStyle, dragGesture } = useSheetMotion(onClose);
 
   useFocusEffect(
     useCallback(() => {
@@ -98,26 +86,32 @@ const SheetFrame = ({
             styles.panel,
             isFullHeight && styles.fill,
             { backgroundColor: palette.surface, paddingBottom: insets.bottom },
-            entranceStyle,
+            panelStyle,
           ]}
         >
-          <View style={[styles.grip, { backgroundColor: palette.divider }]} />
-          <View style={styles.header}>
-            <AppText
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              style={styles.fill}
-            >
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close"
-              color="textSecondary"
-              onPress={onClose}
-            />
-          </View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View
+                style={[styles.grip, { backgroundColor: palette.divider }]}
+              />
+              <View style={styles.header}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  style={styles.fill}
+                >
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="textSecondary"
+                  onPress={onClose}
+                />
+              </View>
+            </View>
+          </GestureDetector>
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
