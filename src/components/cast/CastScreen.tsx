@@ -13,7 +13,6 @@ import ConnectedTvCard from "./ConnectedTvCard";
 import DeviceList from "./DeviceList";
 import TvCodeCard from "./TvCodeCard";
 import MissingItemScreen from "../library/MissingItemScreen";
-import Card from "../ui/Card";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
 import TaskProgress from "../ui/TaskProgress";
@@ -38,11 +37,7 @@ const CastScreen = ({ route }: ScreenProps<"Cast">): ReactNode => {
   return (
     <ScreenLayout title="Cast">
       <ScrollContent>
-        {task && (
-          <Card isPadded>
-            <TaskProgress task={task} detail={item.title} />
-          </Card>
-        )}
+        {task && <TaskProgress task={task} detail={item.title} />}
         {session && !task && (
           <ConnectedTvCard
             session={session}

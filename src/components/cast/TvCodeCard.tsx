@@ -62,6 +62,7 @@ const TvCodeCard = ({
         <View style={[styles.address, { backgroundColor: palette.brandMuted }]}>
           <AppText
             selectable
+            maxFontSizeMultiplier={1.4}
             variant="title"
             color="brand"
             style={styles.centered}

@@ -44,7 +44,7 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
       >
         <MediaThumbnail item={item} />
         <View style={styles.text}>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={3}>
             {item.title}
           </AppText>
           <AppText variant="time" color="textSecondary">
@@ -80,8 +80,9 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingRight: 0,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: "flex-start" },
   badges: {
+    alignSelf: "stretch",
     flexDirection: "row",
     flexWrap: "wrap",
     gap: SPACING.xs,

@@ -52,16 +52,22 @@ const LessonFilters = ({ lessons, filter, onChange }: Props): ReactNode => {
             />
           )}
         </View>
-        <View role="radiogroup" aria-label="Level" style={styles.levels}>
-          {["", ...PRACTICE_LEVELS].map((level) => (
-            <LevelChip
-              key={level}
-              level={level}
-              isSelected={level === filter.level}
-              onPress={() => onChange({ ...filter, level })}
-            />
-          ))}
-        </View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.levelScroller}
+        >
+          <View role="radiogroup" aria-label="Level" style={styles.levels}>
+            {["", ...PRACTICE_LEVELS].map((level) => (
+              <LevelChip
+                key={level}
+                level={level}
+                isSelected={level === filter.level}
+                onPress={() => onChange({ ...filter, level })}
+              />
+            ))}
+          </View>
+        </ScrollView>
       </View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View role="radiogroup" aria-label="Topic" style={styles.topics}>
@@ -86,18 +92,15 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     rowGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
   },
-  languages: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap" },
-  // The gaps shrink, so that the seven chips share one row on a 360-point screen.
-  levels: {
-    width: 350,
+  languages: {
     maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
-    rowGap: SPACING.xs,
+    paddingLeft: SPACING.lg,
   },
+  levelScroller: { flexGrow: 0, maxWidth: "100%" },
+  levels: { flexDirection: "row", gap: 7, paddingHorizontal: SPACING.lg },
   topics: {
     flexDirection: "row",
     gap: SPACING.sm,

@@ -62,6 +62,7 @@ const HomeHeader = ({ state, navigation }: BottomTabBarProps): ReactNode => {
           role="heading"
           variant="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           Cuewren

@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", marginTop: SPACING.sm },
   content: {
     flex: 1,
+    alignItems: "flex-start",
     justifyContent: "center",
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SUBTITLE_COLORS } from "@/src/theme/colors";
-import { RADII, SPACING } from "@/src/theme/metrics";
+import { RADII } from "@/src/theme/metrics";
 import { ThemeProvider, usePalette } from "@/src/theme/usePalette";
 
 import AppIcon from "../ui/AppIcon";
@@ -37,7 +37,12 @@ const ColorSwatches = ({ value, onChange }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  // The gaps shrink, so that the swatches share one row on a 320-point screen.
+  group: {
+    maxWidth: 304,
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
   swatch: {
     alignItems: "center",
     justifyContent: "center",

@@ -43,7 +43,7 @@ const ListRow = ({
         <AppText variant="title" color={color}>
           {title}
         </AppText>
-        {detail ? (
+        {detail && detail !== title ? (
           <AppText variant="secondary" color="textSecondary">
             {detail}
           </AppText>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, use, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { dismissToast } from "@/src/actions/toasts";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { CONTENT_COLUMN, RADII, TOAST_SHADOW } from "@/src/theme/metrics";
+import { ThemeProvider } from "@/src/theme/usePalette";
 
 import Banner from "./Banner";
 import { HEADER_HEIGHT } from "./ScreenLayout";
@@ -15,6 +16,7 @@ const DURATION_MS = { info: 3000, error: 10_000 };
 /** Displays the current toast below the header, where neither a sheet nor the keyboard covers it. */
 const ToastHost = (): ReactNode => {
   const context = useAppContext();
+  const themeName = use(ThemeProvider);
   const insets = useSafeAreaInsets();
   const toast = useStore(context.toasts, (state) => state.toast);
 
@@ -32,11 +34,14 @@ const ToastHost = (): ReactNode => {
   return (
     <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
       <View style={styles.toast}>
-        <Banner
-          severity={toast.severity}
-          message={toast.message}
-          action={{ label: "Dismiss", onPress: () => dismissToast(context) }}
-        />
+        {/* The opposite theme separates the toast from the cards beneath it. */}
+        <ThemeProvider value={themeName === "light" ? "dark" : "light"}>
+          <Banner
+            severity={toast.severity}
+            message={toast.message}
+            action={{ label: "Dismiss", onPress: () => dismissToast(context) }}
+          />
+        </ThemeProvider>
       </View>
     </View>
   );
@@ -45,6 +50,7 @@ const ToastHost = (): ReactNode => {
 const styles = StyleSheet.create({
   container: {
     ...CONTENT_COLUMN,
+    maxWidth: 480,
     position: "absolute",
     pointerEvents: "box-none",
   },

@@ -19,7 +19,7 @@ export const describeLastPosition = ({
   lastPlayedAt,
 }: MediaItem): string => {
   if (lastPositionMs < MIN_DISPLAYED_POSITION_MS)
-    return lastPlayedAt ? "Played" : "Not started";
+    return lastPlayedAt ? "Started" : "Not started";
   if (durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS)
     return "Finished";
   return `Stopped at ${formatDuration(lastPositionMs)}`;
