@@ -13,7 +13,7 @@ const STALL_FRACTION = 0.5;
  * - `/no-range/film.mp4` ignores Range headers.
  * - `/stall/film.mp4` stops sending halfway through the file until `restoreService` is called.
  * - `/unavailable/film.mp4` answers 404 until `restoreService` is called.
- * - `/redirect` redirects to the film, and `/page` is an HTML document.
+ * - `/redirect` redirects to the film and `/episode` to the podcast, and `/page` is an HTML document.
  * Only `/hls` and `/cors` send CORS headers, as most servers of media files send none.
  */
 export const startStreamServer = async () => {
@@ -28,6 +28,9 @@ export const startStreamServer = async () => {
   });
   app.use(["/hls", "/cors"], cors());
   app.get("/redirect", (_request, response) => response.redirect("/film.mp4"));
+  app.get("/episode", (_request, response) =>
+    response.redirect("/podcast.mp3"),
+  );
   app.get("/page", (_request, response) =>
     response.send("<!doctype html><title>Watch</title>"),
   );
