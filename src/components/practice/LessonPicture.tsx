@@ -28,7 +28,7 @@ const LessonPicture = ({ lesson, isOpening }: Props): ReactNode => {
       <AppIcon name="forum" size={36} color="outline" />
       {lesson.thumbnailRef && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri: lesson.thumbnailRef }}
           style={StyleSheet.absoluteFill}
         />

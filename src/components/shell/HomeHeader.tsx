@@ -54,7 +54,7 @@ const HomeHeader = ({ state, navigation }: BottomTabBarProps): ReactNode => {
     >
       <View style={styles.titleRow}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={require("@/assets/icon.png")}
           style={styles.logo}
         />

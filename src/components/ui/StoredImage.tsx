@@ -17,7 +17,7 @@ const StoredImage = ({ uri, ...imageProps }: Props): ReactNode => {
   );
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       // A disk cache would duplicate files that are already on disk.
       cachePolicy="memory"
       recyclingKey={uri}
