@@ -1,3 +1,9 @@
+import {
+  buildSeries,
+  generateAudiobook,
+  generateDubbedFilm,
+  readSampleAs,
+} from "./support/journeyMedia";
 import { getButton, pickFiles, pressButton } from "../browser/support/controls";
 import { expect, test } from "../browser/support/fixtures";
 import {
@@ -16,12 +22,6 @@ import {
 } from "../browser/support/player";
 import { subscribeToPremium } from "../browser/support/premium";
 import { startStreamServer } from "../browser/support/streamServer";
-import {
-  buildSeries,
-  generateAudiobook,
-  generateDubbedFilm,
-  readSampleAs,
-} from "./support/journeyMedia";
 
 test("a Spanish film with two audio tracks takes a downloaded SRT and keeps its line when the audio changes", async ({
   page,

@@ -8,8 +8,8 @@ import { useRecord } from "@/src/hooks/useRecords";
 import GenerateForm from "./GenerateForm";
 import JobOutcome from "./JobOutcome";
 import JobProgress from "./JobProgress";
-import AppText from "../ui/AppText";
 import MissingItemScreen from "../library/MissingItemScreen";
+import AppText from "../ui/AppText";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
 

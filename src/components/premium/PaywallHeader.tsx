@@ -17,7 +17,11 @@ const PaywallHeader = (): ReactNode => (
         Stop, repeat and translate until you catch every word.
       </AppText>
     </View>
-    <Image accessibilityLabel="" source={require("@/assets/icon.png")} style={styles.logo} />
+    <Image
+      accessibilityLabel=""
+      source={require("@/assets/icon.png")}
+      style={styles.logo}
+    />
   </View>
 );
 

@@ -5,8 +5,8 @@ import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
 import TranslateForm from "./TranslateForm";
-import PremiumGuard from "../premium/PremiumGuard";
 import MissingItemScreen from "../library/MissingItemScreen";
+import PremiumGuard from "../premium/PremiumGuard";
 import Button from "../ui/Button";
 import ScreenLayout from "../ui/ScreenLayout";
 import StatusView from "../ui/StatusView";

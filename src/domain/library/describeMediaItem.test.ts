@@ -7,7 +7,10 @@ import {
 
 test.each([
   [{}, "Not started"],
-  [{ lastPositionMs: 400, lastPlayedAt: "2027-01-01T00:00:00.000Z" }, "Started"],
+  [
+    { lastPositionMs: 400, lastPlayedAt: "2027-01-01T00:00:00.000Z" },
+    "Started",
+  ],
   [{ lastPositionMs: 12_900 }, "Stopped at 0:12"],
   [{ lastPositionMs: 60_000 }, "Finished"],
   [{ lastPositionMs: 60_000, durationMs: 0 }, "Stopped at 1:00"],
