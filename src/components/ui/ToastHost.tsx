@@ -11,7 +11,8 @@ import { ThemeProvider } from "@/src/theme/usePalette";
 import Banner from "./Banner";
 import { HEADER_HEIGHT } from "./ScreenLayout";
 
-const DURATION_MS = { info: 3000, error: 10_000 };
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 10_000;
 
 /** Displays the current toast below the header, where neither a sheet nor the keyboard covers it. */
 const ToastHost = (): ReactNode => {
@@ -25,12 +26,20 @@ const ToastHost = (): ReactNode => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dismissToast(context),
-      DURATION_MS[toast.severity],
+      toast.action || toast.severity === "error"
+        ? LONG_DURATION_MS
+        : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [context, toast]);
 
   if (!toast) return null;
+
+  const handlePress = (): void => {
+    dismissToast(context);
+    toast.action?.onPress();
+  };
+
   return (
     <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
       <View style={styles.toast}>
@@ -39,7 +48,10 @@ const ToastHost = (): ReactNode => {
           <Banner
             severity={toast.severity}
             message={toast.message}
-            action={{ label: "Dismiss", onPress: () => dismissToast(context) }}
+            action={{
+              label: toast.action?.label ?? "Dismiss",
+              onPress: handlePress,
+            }}
           />
         </ThemeProvider>
       </View>
