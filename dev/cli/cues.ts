@@ -1,22 +1,8 @@
+import { printCues } from "./printCues";
 import { readCuesFromFile } from "./readCuesFromFile";
 
-const printCues = (file: string): void => {
-  try {
-    const cues = readCuesFromFile(file).map(({ startMs, endMs, text }) => ({
-      startMs,
-      endMs,
-      text,
-    }));
-    console.log(JSON.stringify({ file, cues }));
-  } catch (error) {
-    console.log(
-      JSON.stringify({
-        file,
-        error: error instanceof Error ? error.message : String(error),
-      }),
-    );
-    process.exitCode = 1;
-  }
+const printFiles = async (files: string[]): Promise<void> => {
+  for (const file of files) await printCues(file, () => readCuesFromFile(file));
 };
 
 const files = process.argv.slice(2);
@@ -24,4 +10,4 @@ if (files.length === 0) {
   console.error("Usage: npm run -s cues -- FILE...");
   process.exitCode = 2;
 }
-files.forEach(printCues);
+void printFiles(files);

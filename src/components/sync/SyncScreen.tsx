@@ -1,9 +1,42 @@
 import type { ReactNode } from "react";
 
-import ScreenLayout from "../ui/ScreenLayout";
+import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
+import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useRecord } from "@/src/hooks/useRecords";
 
-const SyncScreen = (): ReactNode => (
-  <ScreenLayout title="Sync">{null}</ScreenLayout>
-);
+import SyncForm from "./SyncForm";
+import Button from "../ui/Button";
+import ScreenLayout from "../ui/ScreenLayout";
+import ScrollContent from "../ui/ScrollContent";
+import StatusView from "../ui/StatusView";
+
+type Props = ScreenProps<"Sync">;
+
+const SyncScreen = ({ navigation, route }: Props): ReactNode => {
+  const item = useRecord("mediaItems", route.params.mediaId);
+  const { tracks } = useMediaTracks(route.params.mediaId);
+
+  return (
+    <ScreenLayout title="Sync">
+      {item && tracks.length > 0 ? (
+        <ScrollContent>
+          <SyncForm item={item} />
+        </ScrollContent>
+      ) : (
+        <StatusView
+          icon="subtitles-off"
+          title="No subtitles to sync"
+          message={
+            item
+              ? "Load a subtitle file in the Player first."
+              : "This item is no longer in your library."
+          }
+        >
+          <Button label="Go back" onPress={() => navigation.goBack()} />
+        </StatusView>
+      )}
+    </ScreenLayout>
+  );
+};
 
 export default SyncScreen;
