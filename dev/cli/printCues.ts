@@ -6,7 +6,11 @@ export const printCues = async (
   loadCues: () => CueContent[] | Promise<CueContent[]>,
 ): Promise<void> => {
   try {
-    const cues = (await loadCues()).map(({ startMs, endMs, text }) => ({ startMs, endMs, text }));
+    const cues = (await loadCues()).map(({ startMs, endMs, text }) => ({
+      startMs,
+      endMs,
+      text,
+    }));
     console.log(JSON.stringify({ file, cues }));
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);

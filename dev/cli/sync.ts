@@ -4,11 +4,15 @@ import { createTrackReference, syncCues } from "@/src/domain/sync/syncCues";
 import { printCues } from "./printCues";
 import { readCuesFromFile } from "./readCuesFromFile";
 
-const syncFile = async (referenceFile: string, file: string): Promise<CueContent[]> => {
+const syncFile = async (
+  referenceFile: string,
+  file: string,
+): Promise<CueContent[]> => {
   const reference = createTrackReference(readCuesFromFile(referenceFile));
   const cues = readCuesFromFile(file);
   const result = await syncCues(cues, reference);
-  if (!result) console.error(`No confident match: the cues of ${file} are unchanged`);
+  if (!result)
+    console.error(`No confident match: the cues of ${file} are unchanged`);
   return result?.cues ?? cues;
 };
 

@@ -4,9 +4,9 @@ import { DECODED_SAMPLE_RATE } from "@/src/domain/media/decodedAudio";
 import { SAMPLES_PER_MS } from "@/src/domain/speech/audio/audioLevels";
 import sortBy from "lodash/sortBy";
 
+import type { DrawNumber } from "./syntheticTracks";
 import { composeAudio } from "../speech/composeAudio";
 import { listRecordings } from "../speech/fleursRecordings";
-import type { DrawNumber } from "./syntheticTracks";
 
 type Soundtrack = { samples: Float32Array; cues: CueContent[] };
 type CreateSound = (length: number, drawNumber: DrawNumber) => Float32Array;
@@ -47,7 +47,10 @@ const createMusic: CreateSound = (length, drawNumber) => {
 
 const drawSound: CreateSound = (length, drawNumber) => {
   const factories = [createSilence, createNoise, createMusic];
-  return factories[Math.floor(drawNumber(0, factories.length))](length, drawNumber);
+  return factories[Math.floor(drawNumber(0, factories.length))](
+    length,
+    drawNumber,
+  );
 };
 
 /** Splits an utterance into equal cues without regard to its pauses. The last one outlasts the speech. */
@@ -69,7 +72,10 @@ const subtitleUtterance = (
 export const decodeUtterances = (): Float32Array[] => {
   const { samples, utterances } = composeAudio(listRecordings(), 1);
   return utterances.map(({ startMs, endMs }) =>
-    setRms(samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS), SPEECH_RMS),
+    setRms(
+      samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS),
+      SPEECH_RMS,
+    ),
   );
 };
 
@@ -84,7 +90,10 @@ export const composeSoundtrack = (
   for (const speech of sortBy(utterances, () => drawNumber(0, 1))) {
     const pauseMs = Math.round(drawNumber(700, 8000));
     const speechMs = speech.length / SAMPLES_PER_MS;
-    const background = setRms(drawSound(speech.length, drawNumber), BACKGROUND_RMS);
+    const background = setRms(
+      drawSound(speech.length, drawNumber),
+      BACKGROUND_RMS,
+    );
     parts.push(
       setRms(drawSound(pauseMs * SAMPLES_PER_MS, drawNumber), SPEECH_RMS),
       speech.map((sample, index) => sample + background[index]),

@@ -31,7 +31,14 @@ type TrialResult = {
   restoredCount: number;
 };
 
-const SCALES = [25 / 23.976, 23.976 / 25, 25 / 24, 24 / 25, 24 / 23.976, 23.976 / 24];
+const SCALES = [
+  25 / 23.976,
+  23.976 / 25,
+  25 / 24,
+  24 / 25,
+  24 / 23.976,
+  23.976 / 24,
+];
 const LINES_PER_CUT = 40;
 const REMOVED_FRACTION = 0.1;
 const MIN_REMOVABLE_PAUSE_MS = 4000;
@@ -71,18 +78,28 @@ const drawCut = (
     atMs: startMs,
     pauseMs: startMs - cues[index].endMs,
   }));
-  const longPauses = pauses.filter(({ pauseMs }) => pauseMs >= MIN_REMOVABLE_PAUSE_MS);
+  const longPauses = pauses.filter(
+    ({ pauseMs }) => pauseMs >= MIN_REMOVABLE_PAUSE_MS,
+  );
   const isRemoval = longPauses.length > 0 && drawNumber(0, 1) < 0.5;
   const choices = isRemoval ? longPauses : pauses;
   const { atMs, pauseMs } = choices[Math.floor(drawNumber(0, choices.length))];
-  return { atMs, durationMs: isRemoval ? -0.8 * pauseMs : drawNumber(5000, 180_000) };
+  return {
+    atMs,
+    durationMs: isRemoval ? -0.8 * pauseMs : drawNumber(5000, 180_000),
+  };
 };
 
-const drawDistortion = (cues: CueContent[], drawNumber: DrawNumber): Distortion => ({
+const drawDistortion = (
+  cues: CueContent[],
+  drawNumber: DrawNumber,
+): Distortion => ({
   offsetMs: drawNumber(-cues[0].startMs, 120_000),
   scale: SCALES[Math.floor(drawNumber(0, SCALES.length))],
   breaks: uniqBy(
-    times(Math.ceil(cues.length / LINES_PER_CUT), () => drawCut(cues, drawNumber)),
+    times(Math.ceil(cues.length / LINES_PER_CUT), () =>
+      drawCut(cues, drawNumber),
+    ),
     "atMs",
   ),
 });
@@ -93,13 +110,19 @@ const measurePublishedLagMs = ({ cues, englishCues }: Translation): number =>
     (["startMs", "endMs"] as const).flatMap((edge) =>
       cues.map(
         (cue) =>
-          minBy(englishCues.map((english) => cue[edge] - english[edge]), Math.abs) ?? 0,
+          minBy(
+            englishCues.map((english) => cue[edge] - english[edge]),
+            Math.abs,
+          ) ?? 0,
       ),
     ),
     0.5,
   );
 
-const runTrial = async (translation: Translation, seed: number): Promise<TrialResult> => {
+const runTrial = async (
+  translation: Translation,
+  seed: number,
+): Promise<TrialResult> => {
   const drawNumber = createRandom(seed);
   const cues = removeRandomCues(translation.cues, REMOVED_FRACTION, drawNumber);
   const startMs = performance.now();
@@ -109,7 +132,9 @@ const runTrial = async (translation: Translation, seed: number): Promise<TrialRe
   );
   const durationMs = performance.now() - startMs;
   const syncedCues = result?.cues ?? [];
-  const expectedCues = distortCues(cues, { offsetMs: -measurePublishedLagMs(translation) });
+  const expectedCues = distortCues(cues, {
+    offsetMs: -measurePublishedLagMs(translation),
+  });
   return {
     film: translation.film,
     durationMs,
@@ -120,7 +145,9 @@ const runTrial = async (translation: Translation, seed: number): Promise<TrialRe
 };
 
 /** For each seed, shifts, rescales, cuts and thins every translation and syncs it to its English track. */
-export const runFilmTrials = async (seeds: number[]): Promise<TrialResult[]> => {
+export const runFilmTrials = async (
+  seeds: number[],
+): Promise<TrialResult[]> => {
   const results: TrialResult[] = [];
   for (const [index, translation] of listTranslations().entries())
     for (const seed of seeds)

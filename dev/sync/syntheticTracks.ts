@@ -30,7 +30,9 @@ export const generateDialogue = (
   let endMs = 5000;
   return Array.from({ length: lineCount }, (_, index) => {
     const isNewScene = drawNumber(0, 1) < 0.1;
-    const pauseMs = isNewScene ? drawNumber(3000, 30_000) : drawNumber(80, 1200);
+    const pauseMs = isNewScene
+      ? drawNumber(3000, 30_000)
+      : drawNumber(80, 1200);
     const startMs = Math.round(endMs + pauseMs);
     endMs = Math.round(startMs + drawNumber(800, 4400));
     return { startMs, endMs, text: `Line ${index + 1}` };
@@ -76,7 +78,9 @@ export const resegmentCues = (
     if (choice < 0.2 && previous && cue.startMs - previous.endMs < 1000) {
       previous.endMs = cue.endMs;
     } else if (choice > 0.8) {
-      const splitMs = Math.round(cue.startMs + (cue.endMs - cue.startMs) * drawNumber(0.3, 0.7));
+      const splitMs = Math.round(
+        cue.startMs + (cue.endMs - cue.startMs) * drawNumber(0.3, 0.7),
+      );
       resegmentedCues.push(
         { ...cue, endMs: splitMs },
         { ...cue, startMs: splitMs, text: `${cue.text}, continued` },

@@ -7,7 +7,8 @@ import { createTrackReference, syncCues } from "@/src/domain/sync/syncCues";
 /** The constants in src/domain/sync were tuned on seeds below 100. */
 const HELD_OUT_SEEDS = [101, 102, 103];
 
-const getFraction = (results, field) => sumBy(results, field) / sumBy(results, "lineCount");
+const getFraction = (results, field) =>
+  sumBy(results, field) / sumBy(results, "lineCount");
 
 describe("shifted, rescaled, cut and thinned translations", () => {
   let results;
@@ -22,8 +23,12 @@ describe("shifted, rescaled, cut and thinned translations", () => {
 
   // The published translations of Elephants Dream lag its English track by more than the tolerance.
   test("95% of lines return to their published times where those were in sync", () => {
-    const inSyncResults = results.filter(({ film }) => film !== "elephants-dream");
-    expect(getFraction(inSyncResults, "restoredCount")).toBeGreaterThanOrEqual(0.95);
+    const inSyncResults = results.filter(
+      ({ film }) => film !== "elephants-dream",
+    );
+    expect(getFraction(inSyncResults, "restoredCount")).toBeGreaterThanOrEqual(
+      0.95,
+    );
   });
 });
 
@@ -36,9 +41,13 @@ test("no track matches a track of another film", async () => {
   const getTitle = ({ film }) => film.replace(/-short$/, "");
   const matches = [];
   for (const track of tracks) {
-    for (const other of tracks.filter((other) => getTitle(other) !== getTitle(track))) {
+    for (const other of tracks.filter(
+      (other) => getTitle(other) !== getTitle(track),
+    )) {
       if (await syncCues(track.cues, createTrackReference(other.cues)))
-        matches.push(`${track.film}.${track.language} to ${other.film}.${other.language}`);
+        matches.push(
+          `${track.film}.${track.language} to ${other.film}.${other.language}`,
+        );
     }
   }
   expect(matches).toEqual([]);

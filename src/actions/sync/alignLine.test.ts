@@ -1,15 +1,20 @@
 import { getPlayerPrefs } from "@/src/storage/preferences";
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 
-import { assignTrackSlot } from "../tracks/assignTrackSlot";
-import { removeTrack } from "../tracks/removeTrack";
 import { alignLine } from "./alignLine";
 import { undoRevision } from "./undoRevision";
+import { assignTrackSlot } from "../tracks/assignTrackSlot";
+import { removeTrack } from "../tracks/removeTrack";
 
 let context, track;
 
 const getPrefs = () => getPlayerPrefs(context.database, "media-1");
-const getTrackA = () => context.database.getRecord("tracks", getPrefs().trackAId);
+const getTrackA = () =>
+  context.database.getRecord("tracks", getPrefs().trackAId);
 const getToastMessage = () => context.toasts.getState().toast.message;
 
 const alignSecondLine = async (positionMs) => {
@@ -21,13 +26,22 @@ const alignSecondLine = async (positionMs) => {
 beforeEach(async () => {
   context = await createTestContext();
   await seedMediaItem(context);
-  track = await seedTrack(context, [[1000, 2000], [10_000, 12_000]], { offsetMs: 2000 });
+  track = await seedTrack(
+    context,
+    [
+      [1000, 2000],
+      [10_000, 12_000],
+    ],
+    { offsetMs: 2000 },
+  );
 });
 
 test("every line moves by the same shift, beyond the offset's range", async () => {
   const { id, offsetMs } = await alignSecondLine(100_000);
   const cues = await context.database.loadCues(id);
-  expect(cues.map(({ startMs }) => startMs + offsetMs)).toEqual([91_000, 100_000]);
+  expect(cues.map(({ startMs }) => startMs + offsetMs)).toEqual([
+    91_000, 100_000,
+  ]);
 });
 
 test("the toast states the shift from the displayed time", async () => {
@@ -54,7 +68,9 @@ describe("undoRevision", () => {
   test("keeps a revision whose parent was removed", async () => {
     const revision = await alignSecondLine(100_000);
     await removeTrack(context, track);
-    await expect(undoRevision(context, revision)).rejects.toThrow("can't be undone");
+    await expect(undoRevision(context, revision)).rejects.toThrow(
+      "can't be undone",
+    );
     expect(getTrackA()).toEqual(revision);
   });
 

@@ -1,11 +1,14 @@
 import type { Cue } from "@/src/data/cue";
 import { UserFacingError } from "@/src/domain/errors";
 import { applyOffset } from "@/src/domain/export/applyOffset";
-import { formatOmittedCount, formatShift } from "@/src/domain/sync/describeSync";
+import {
+  formatOmittedCount,
+  formatShift,
+} from "@/src/domain/sync/describeSync";
 
 import type { AppContext } from "../appContext";
-import { saveTrackRevision } from "../tracks/saveTrackRevision";
 import { showUndoToast } from "./undoRevision";
+import { saveTrackRevision } from "../tracks/saveTrackRevision";
 
 const describeMove = (shiftMs: number, omittedCount: number): string => {
   const message = `Subtitles moved ${formatShift(shiftMs)} ${shiftMs < 0 ? "earlier" : "later"}`;
@@ -27,7 +30,10 @@ export const alignLine = async (
   if (!track) throw new UserFacingError("These subtitles were removed.");
   const offsetMs = positionMs - cue.startMs;
   const cues = applyOffset(await context.database.loadCues(track.id), offsetMs);
-  const revision = await saveTrackRevision(context, track, { cues, offsetMs: 0 });
+  const revision = await saveTrackRevision(context, track, {
+    cues,
+    offsetMs: 0,
+  });
   showUndoToast(
     context,
     describeMove(offsetMs - track.offsetMs, track.cueCount - cues.length),

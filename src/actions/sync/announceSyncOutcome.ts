@@ -10,8 +10,12 @@ const MESSAGES: Record<SyncOutcome["status"], string> = {
 };
 
 /** Reports a sync that ended after its screen was closed. */
-export const announceSyncOutcome = (context: AppContext, outcome: SyncOutcome): void => {
+export const announceSyncOutcome = (
+  context: AppContext,
+  outcome: SyncOutcome,
+): void => {
   const message = MESSAGES[outcome.status];
-  if (outcome.status === "synced") showUndoToast(context, message, outcome.revision);
+  if (outcome.status === "synced")
+    showUndoToast(context, message, outcome.revision);
   else showToast(context, message);
 };

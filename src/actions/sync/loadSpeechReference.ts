@@ -11,6 +11,9 @@ import type { AppContext } from "../appContext";
 import { createYieldControl } from "../createYieldControl";
 import type { TaskControls } from "../runTask";
 
+/** The rest of the progress bar is left for the alignment. */
+const DECODING_PROGRESS_SHARE = 0.95;
+
 async function* observeChunks(
   chunks: AsyncIterable<Float32Array>,
   durationMs: number,
@@ -22,7 +25,10 @@ async function* observeChunks(
     await yieldControl();
     yield chunk;
     positionMs += chunk.length / SAMPLES_PER_MS;
-    if (durationMs > 0) onProgress(Math.min(1, positionMs / durationMs));
+    if (durationMs > 0)
+      onProgress(
+        DECODING_PROGRESS_SHARE * Math.min(1, positionMs / durationMs),
+      );
   }
 }
 
@@ -33,10 +39,15 @@ export const loadSpeechReference = async (
   controls: TaskControls,
 ): Promise<Reference> => {
   const item = database.getRecord("mediaItems", mediaId);
-  if (!item) throw new UserFacingError("This item is no longer in your library");
+  if (!item)
+    throw new UserFacingError("This item is no longer in your library");
   const sourceUri = getPlayableUri(item);
-  const { audioTracks, durationMs } = await services.media.probeMedia(sourceUri, controls.signal);
-  if (audioTracks.length === 0) throw new UserFacingError("This video has no sound.");
+  const { audioTracks, durationMs } = await services.media.probeMedia(
+    sourceUri,
+    controls.signal,
+  );
+  if (audioTracks.length === 0)
+    throw new UserFacingError("This video has no sound.");
   if (isRemoteUri(sourceUri) && durationMs === 0)
     throw new UserFacingError("Subtitles can't be synced to a live stream.");
   if (durationMs > MAX_TIMELINE_MS)
@@ -47,6 +58,8 @@ export const loadSpeechReference = async (
     { sourceUri, audioTrackIndex, startMs: 0 },
     controls.signal,
   );
-  const intervals = await detectSpeechIntervals(observeChunks(chunks, durationMs, controls));
+  const intervals = await detectSpeechIntervals(
+    observeChunks(chunks, durationMs, controls),
+  );
   return { kind: "speech", intervals };
 };

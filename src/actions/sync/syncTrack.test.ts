@@ -1,7 +1,15 @@
-import { createRandom, distortCues, generateDialogue } from "@/dev/sync/syntheticTracks";
+import {
+  createRandom,
+  distortCues,
+  generateDialogue,
+} from "@/dev/sync/syntheticTracks";
 import { CancellationError } from "@/src/domain/cancellation";
 import { getPlayerPrefs } from "@/src/storage/preferences";
-import { createTestContext, seedMediaItem, seedTrack } from "@/test/support/createTestContext";
+import {
+  createTestContext,
+  seedMediaItem,
+  seedTrack,
+} from "@/test/support/createTestContext";
 import { createSilence, streamSamples } from "@/test/support/speechSignals";
 
 import { updatePlayerPrefs } from "../updatePreferences";
@@ -12,13 +20,18 @@ const DIALOGUE = generateDialogue(20, createRandom(1));
 let context, media;
 
 const seedDialogue = (shiftMs, overrides = {}) =>
-  seedTrack(context, [], { cues: distortCues(DIALOGUE, { offsetMs: shiftMs }), ...overrides });
+  seedTrack(context, [], {
+    cues: distortCues(DIALOGUE, { offsetMs: shiftMs }),
+    ...overrides,
+  });
 
 const countTracks = () => context.database.listRecords("tracks").length;
 
 beforeEach(async () => {
   media = {
-    probeMedia: jest.fn().mockResolvedValue({ audioTracks: [{}], durationMs: 4000 }),
+    probeMedia: jest
+      .fn()
+      .mockResolvedValue({ audioTracks: [{}], durationMs: 4000 }),
     decodeAudio: jest.fn(() => streamSamples(createSilence(4000))),
   };
   context = await createTestContext({ media });
@@ -26,8 +39,13 @@ beforeEach(async () => {
 });
 
 test("the synced revision replaces the track in its slot", async () => {
-  const { revision } = await syncTrack(context, { track: await seedDialogue(45_000), referenceTrack: await seedDialogue(0) });
-  expect(getPlayerPrefs(context.database, "media-1").trackAId).toBe(revision.id);
+  const { revision } = await syncTrack(context, {
+    track: await seedDialogue(45_000),
+    referenceTrack: await seedDialogue(0),
+  });
+  expect(getPlayerPrefs(context.database, "media-1").trackAId).toBe(
+    revision.id,
+  );
 });
 
 test("the track's manual offset is not applied on top of the sync", async () => {
@@ -73,12 +91,17 @@ test.each([
 ])("media is refused before decoding: %s", async (message, probe) => {
   await seedMediaItem(context, { uri: "https://example.com/film.m3u8" });
   media.probeMedia.mockResolvedValue(probe);
-  await expect(syncTrack(context, { track: await seedDialogue(0) })).rejects.toThrow(message);
+  await expect(
+    syncTrack(context, { track: await seedDialogue(0) }),
+  ).rejects.toThrow(message);
   expect(media.decodeAudio).not.toHaveBeenCalled();
 });
 
 test("a cancelled sync stores nothing", async () => {
-  const outcome = syncTrack(context, { track: await seedDialogue(45_000), referenceTrack: await seedDialogue(0) });
+  const outcome = syncTrack(context, {
+    track: await seedDialogue(45_000),
+    referenceTrack: await seedDialogue(0),
+  });
   context.tasks.getState()[getSyncTaskKey("media-1")].cancelTask();
   await expect(outcome).rejects.toThrow(CancellationError);
   expect(countTracks()).toBe(2);

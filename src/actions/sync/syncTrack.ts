@@ -1,13 +1,20 @@
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
-import { listSyncFindings, type SyncFinding } from "@/src/domain/sync/describeSync";
+import {
+  listSyncFindings,
+  type SyncFinding,
+} from "@/src/domain/sync/describeSync";
 import type { Reference, ReferenceKind } from "@/src/domain/sync/reference";
-import { assertWithinSyncLimit, createTrackReference, syncCues } from "@/src/domain/sync/syncCues";
+import {
+  assertWithinSyncLimit,
+  createTrackReference,
+  syncCues,
+} from "@/src/domain/sync/syncCues";
 
 import type { AppContext } from "../appContext";
 import { createYieldControl } from "../createYieldControl";
 import { runTask, type TaskControls } from "../runTask";
-import { saveTrackRevision } from "../tracks/saveTrackRevision";
 import { loadSpeechReference } from "./loadSpeechReference";
+import { saveTrackRevision } from "../tracks/saveTrackRevision";
 
 export type SyncRequest = {
   track: SubtitleTrack;
@@ -46,7 +53,11 @@ const executeSync = async (
   const reference = await loadReference(context, request, controls);
 
   controls.setLabel("Matching the lines");
-  const result = await syncCues(cues, reference, createYieldControl(controls.signal));
+  const result = await syncCues(
+    cues,
+    reference,
+    createYieldControl(controls.signal),
+  );
   if (!result) return { status: "noMatch", referenceKind: reference.kind };
   const findings = listSyncFindings({ cues, offsetMs: track.offsetMs }, result);
   if (findings.length === 0)
@@ -67,6 +78,9 @@ export const syncTrack = (
 ): Promise<SyncOutcome> =>
   runTask(
     context,
-    { key: getSyncTaskKey(request.track.mediaId), label: "Reading the subtitles" },
+    {
+      key: getSyncTaskKey(request.track.mediaId),
+      label: "Reading the subtitles",
+    },
     (controls) => executeSync(context, request, controls),
   );

@@ -12,10 +12,14 @@ export const undoRevision = async (
 ): Promise<void> => {
   await context.database.runTransaction((transaction) => {
     if (!parentTrackId || !transaction.getRecord("tracks", parentTrackId))
-      throw new UserFacingError("This can't be undone, because the earlier subtitles were removed.");
+      throw new UserFacingError(
+        "This can't be undone, because the earlier subtitles were removed.",
+      );
     const { trackAId, trackBId } = getPlayerPrefs(transaction, mediaId);
     // One track never occupies both slots.
-    const replacementId = [trackAId, trackBId].includes(parentTrackId) ? null : parentTrackId;
+    const replacementId = [trackAId, trackBId].includes(parentTrackId)
+      ? null
+      : parentTrackId;
     putPlayerPrefs(transaction, mediaId, {
       trackAId: trackAId === id ? replacementId : trackAId,
       trackBId: trackBId === id ? replacementId : trackBId,
@@ -33,7 +37,9 @@ export const showUndoToast = (
 ): void => {
   const onPress = (): void => {
     dismissToast(context);
-    undoRevision(context, revision).catch((error: unknown) => showError(context, error));
+    undoRevision(context, revision).catch((error: unknown) =>
+      showError(context, error),
+    );
   };
   context.toasts.setState({
     toast: { message, severity: "info", action: { label: "Undo", onPress } },

@@ -35,7 +35,12 @@ const FindingRow = ({ finding }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.xs },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
   badge: { padding: SPACING.sm, borderRadius: RADII.pill },
   text: { flex: 1 },
 });

@@ -25,15 +25,21 @@ const SyncForm = ({ item }: Props): ReactNode => {
   const { tracks, tracksBySlot } = useMediaTracks(item.id);
   const { outcome, startSync, clearOutcome } = useTrackSync();
   const [trackId, setTrackId] = useState<string>();
-  const track = tracks.find(({ id }) => id === trackId) ?? tracksBySlot.a ?? tracksBySlot.b ?? tracks[0];
-  const openPlayer = (): void => navigation.popTo("Player", { mediaId: item.id });
+  const track =
+    tracks.find(({ id }) => id === trackId) ??
+    tracksBySlot.a ??
+    tracksBySlot.b ??
+    tracks[0];
+  const openPlayer = (): void =>
+    navigation.popTo("Player", { mediaId: item.id });
 
   if (task) {
     return (
       <>
         <TaskProgress task={task} />
         <AppText color="textSecondary">
-          No need to wait. Sync carries on while you watch, and tells you when it is done.
+          No need to wait. Sync carries on while you watch, and tells you when
+          it is done.
         </AppText>
         <Button label="Keep watching" icon="play-arrow" onPress={openPlayer} />
       </>
@@ -62,7 +68,10 @@ const SyncForm = ({ item }: Props): ReactNode => {
         onSelect={setTrackId}
       />
       <ReferenceRows
-        tracks={listReferenceTracks(tracks, track, [tracksBySlot.a?.id, tracksBySlot.b?.id])}
+        tracks={listReferenceTracks(tracks, track, [
+          tracksBySlot.a?.id,
+          tracksBySlot.b?.id,
+        ])}
         isStream={isRemoteUri(item.uri)}
         onSelect={(referenceTrack) => startSync({ track, referenceTrack })}
       />

@@ -23,7 +23,12 @@ const SyncedCard = ({ revision, findings }: Props): ReactNode => {
       {findings.map((finding) => (
         <FindingRow key={finding.kind} finding={finding} />
       ))}
-      <Button label="Undo" icon="undo" variant="secondary" onPress={() => undoSync(revision)} />
+      <Button
+        label="Undo"
+        icon="undo"
+        variant="secondary"
+        onPress={() => undoSync(revision)}
+      />
     </OutcomeCard>
   );
 };

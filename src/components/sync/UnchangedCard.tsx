@@ -7,7 +7,8 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 
 const IN_SYNC_MESSAGES: Record<ReferenceKind, string> = {
-  track: "The two tracks agree, so nothing was changed. If both are off, sync to the speech.",
+  track:
+    "The two tracks agree, so nothing was changed. If both are off, sync to the speech.",
   speech: "The lines start with the speech, so nothing was changed.",
 };
 
@@ -24,17 +25,31 @@ type Props = {
   onDismiss: () => void;
 };
 
-const UnchangedCard = ({ status, referenceKind, onDismiss }: Props): ReactNode => {
-  const dismissButton = <Button label="Try another way" variant="secondary" onPress={onDismiss} />;
+const UnchangedCard = ({
+  status,
+  referenceKind,
+  onDismiss,
+}: Props): ReactNode => {
+  const dismissButton = (
+    <Button label="Try another way" variant="secondary" onPress={onDismiss} />
+  );
   if (status === "alreadyInSync") {
     return (
-      <OutcomeCard icon="check-circle" title="Already in sync" message={IN_SYNC_MESSAGES[referenceKind]}>
+      <OutcomeCard
+        icon="check-circle"
+        title="Already in sync"
+        message={IN_SYNC_MESSAGES[referenceKind]}
+      >
         {dismissButton}
       </OutcomeCard>
     );
   }
   return (
-    <OutcomeCard icon="sync-problem" title="No confident match" message={NO_MATCH_MESSAGES[referenceKind]}>
+    <OutcomeCard
+      icon="sync-problem"
+      title="No confident match"
+      message={NO_MATCH_MESSAGES[referenceKind]}
+    >
       <AppText color="textSecondary">
         To do it yourself, pause just as someone starts to speak, open that line
         in the list and choose “This line starts now”.

@@ -1,10 +1,10 @@
 import type { CueContent } from "@/src/data/cue";
 
+import type { Segment } from "./segment";
+import type { Timeline } from "./timeline";
 import { applyOffset } from "../export/applyOffset";
 import type { TimeRange } from "../speech/speechEngine";
 import { sortByStart } from "../subtitles/cueList";
-import type { Segment } from "./segment";
-import type { Timeline } from "./timeline";
 
 /** A cue that starts within a section moves to `time * scale + offsetMs`. Sections are in source time. */
 export type Alignment = {
@@ -35,7 +35,10 @@ export const applyAlignment = (
     sections.flatMap((section) =>
       applyOffset(
         cues
-          .filter(({ startMs }) => startMs >= section.startMs && startMs < section.endMs)
+          .filter(
+            ({ startMs }) =>
+              startMs >= section.startMs && startMs < section.endMs,
+          )
           .map((cue) => ({
             ...cue,
             startMs: cue.startMs * scale,

@@ -1,10 +1,10 @@
-import maxBy from "lodash/maxBy";
 import groupBy from "lodash/groupBy";
+import maxBy from "lodash/maxBy";
 
-import { countLeading } from "../playback/countLeading";
 import { type ReferenceTimeline, scoreInterval } from "./reference";
 import type { Segment, YieldControl } from "./segment";
 import type { Timeline } from "./timeline";
+import { countLeading } from "../playback/countLeading";
 
 /** The best assignment of the intervals before `endIndex` whose last segment is this one. */
 type Path = Segment & { score: number; endMs: number; previous: Path | null };
@@ -104,7 +104,9 @@ export const chooseSegments = async (
   const assignInterval = (index: number): void => {
     // The leading state outlives its range, which bridges passages that produced no correct candidate.
     const leader = maxBy(states, ({ path }) => path?.score);
-    states = states.filter((state) => state === leader || index < state.endIndex);
+    states = states.filter(
+      (state) => state === leader || index < state.endIndex,
+    );
     for (const candidate of candidatesByStartIndex[index] ?? [])
       activateCandidate(states, candidate);
     const paths = states.map((state) =>

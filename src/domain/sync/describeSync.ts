@@ -23,7 +23,9 @@ export const formatShift = (durationMs: number): string => {
   if (seconds < 60) return `${seconds} s`;
   const wholeSeconds = Math.round(seconds);
   const minutesText = `${Math.floor(wholeSeconds / 60)} min`;
-  return wholeSeconds % 60 === 0 ? minutesText : `${minutesText} ${wholeSeconds % 60} s`;
+  return wholeSeconds % 60 === 0
+    ? minutesText
+    : `${minutesText} ${wholeSeconds % 60} s`;
 };
 
 export const isNoticeableShift = (shiftMs: number): boolean =>
@@ -47,12 +49,17 @@ const describeDrift = (scale: number): SyncFinding => ({
 const describeCuts = ({ scale, sections }: Alignment): SyncFinding => {
   const times = sections
     .slice(1)
-    .map(({ startMs, offsetMs }) => formatDuration(Math.max(0, startMs * scale + offsetMs)));
+    .map(({ startMs, offsetMs }) =>
+      formatDuration(Math.max(0, startMs * scale + offsetMs)),
+    );
   const unlistedCount = times.length - MAX_LISTED_CUTS;
   const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : "";
   return {
     kind: "cuts",
-    title: times.length === 1 ? "1 break or cut scene" : `${times.length} breaks or cut scenes`,
+    title:
+      times.length === 1
+        ? "1 break or cut scene"
+        : `${times.length} breaks or cut scenes`,
     detail: `Corrected at ${times.slice(0, MAX_LISTED_CUTS).join(", ")}${suffix}.`,
   };
 };
@@ -75,11 +82,13 @@ export const listSyncFindings = (
   const getShiftMs = ({ startMs }: CueContent): number =>
     startMs * (scale - 1) + sections[0].offsetMs - track.offsetMs;
   const initialShiftMs = getShiftMs(track.cues[0]);
-  const driftMs = getShiftMs(track.cues[track.cues.length - 1]) - initialShiftMs;
+  const driftMs =
+    getShiftMs(track.cues[track.cues.length - 1]) - initialShiftMs;
   const omittedCount = track.cues.length - cues.length;
 
   const findings: SyncFinding[] = [];
-  if (isNoticeableShift(initialShiftMs)) findings.push(describeOffset(initialShiftMs));
+  if (isNoticeableShift(initialShiftMs))
+    findings.push(describeOffset(initialShiftMs));
   if (isNoticeableShift(driftMs)) findings.push(describeDrift(scale));
   if (sections.length > 1) findings.push(describeCuts(alignment));
   if (omittedCount > 0) findings.push(describeOmittedLines(omittedCount));

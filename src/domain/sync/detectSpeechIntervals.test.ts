@@ -1,4 +1,10 @@
-import { createSilence, createTone, joinSignals, streamSamples, toPair } from "@/test/support/speechSignals";
+import {
+  createSilence,
+  createTone,
+  joinSignals,
+  streamSamples,
+  toPair,
+} from "@/test/support/speechSignals";
 
 import { detectSpeechIntervals } from "./detectSpeechIntervals";
 
@@ -7,11 +13,22 @@ const PHRASE = joinSignals(
   ...Array(6).fill(joinSignals(createTone(180), createSilence(60))),
   createTone(180),
 );
-const TWO_PHRASES = joinSignals(createSilence(2000), PHRASE, createSilence(2380), PHRASE, createSilence(2000));
-const EXPECTED_PAIRS = [[2000, 3620], [6000, 7620]];
+const TWO_PHRASES = joinSignals(
+  createSilence(2000),
+  PHRASE,
+  createSilence(2380),
+  PHRASE,
+  createSilence(2000),
+);
+const EXPECTED_PAIRS = [
+  [2000, 3620],
+  [6000, 7620],
+];
 
 const detectPairs = async (samples, chunkLength?: number) =>
-  (await detectSpeechIntervals(streamSamples(samples, chunkLength))).map(toPair);
+  (await detectSpeechIntervals(streamSamples(samples, chunkLength))).map(
+    toPair,
+  );
 
 test("each phrase is one interval", async () => {
   expect(await detectPairs(TWO_PHRASES)).toEqual(EXPECTED_PAIRS);
@@ -22,11 +39,17 @@ test("the result does not depend on the chunk length", async () => {
 });
 
 test("a recording that is 30 dB quieter gives the same intervals", async () => {
-  expect(await detectPairs(TWO_PHRASES.map((sample) => sample / 32))).toEqual(EXPECTED_PAIRS);
+  expect(await detectPairs(TWO_PHRASES.map((sample) => sample / 32))).toEqual(
+    EXPECTED_PAIRS,
+  );
 });
 
 test("a steady sound is not speech", async () => {
-  expect(await detectPairs(joinSignals(createSilence(2000), createTone(5000), createSilence(2000)))).toEqual([]);
+  expect(
+    await detectPairs(
+      joinSignals(createSilence(2000), createTone(5000), createSilence(2000)),
+    ),
+  ).toEqual([]);
 });
 
 test("empty audio has no speech", async () => {

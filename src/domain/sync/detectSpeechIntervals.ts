@@ -41,7 +41,10 @@ const measureFrameDb = (samples: Float32Array, startIndex: number): number => {
   let earlierSum = 0;
   for (let index = startIndex; index < endIndex; index += 4) {
     const sum =
-      samples[index] + samples[index + 1] + samples[index + 2] + samples[index + 3];
+      samples[index] +
+      samples[index + 1] +
+      samples[index + 2] +
+      samples[index + 3];
     const difference = sum - earlierSum;
     if (index >= startIndex + 8) energy += difference * difference;
     earlierSum = previousSum;
@@ -59,7 +62,11 @@ const measureBlock = (samples: Float32Array, startMs: number): Block => {
     levelsDb,
     minimumDb: Math.min(...levelsDb),
     maximumDb: Math.max(...levelsDb),
-    fallDb: Math.max(...levelsDb.slice(FALL_FRAME_COUNT).map((levelDb, index) => levelsDb[index] - levelDb)),
+    fallDb: Math.max(
+      ...levelsDb
+        .slice(FALL_FRAME_COUNT)
+        .map((levelDb, index) => levelsDb[index] - levelDb),
+    ),
   };
 };
 
@@ -131,5 +138,7 @@ export const detectSpeechIntervals = async (
     appendSpeechFrames(intervals, context);
     context.shift();
   }
-  return intervals.filter(({ startMs, endMs }) => endMs - startMs >= MIN_SPEECH_MS);
+  return intervals.filter(
+    ({ startMs, endMs }) => endMs - startMs >= MIN_SPEECH_MS,
+  );
 };

@@ -1,9 +1,8 @@
 import { type Alignment, createAlignment } from "./alignment";
-import { chooseSegments } from "./chooseSegments";
 import { findBestFit } from "./findBestFit";
 import { measureEvidence } from "./measureEvidence";
 import type { ReferenceTimeline } from "./reference";
-import { refineOffset } from "./residuals";
+import { refineSegments } from "./refineSegments";
 import { getScalePenalty } from "./scales";
 import type { Segment, YieldControl } from "./segment";
 import { scaleTimeline, type Timeline } from "./timeline";
@@ -11,31 +10,6 @@ import { scaleTimeline, type Timeline } from "./timeline";
 /** Log likelihood ratios. */
 const MIN_EVIDENCE = 11;
 const MIN_SEGMENT_EVIDENCE = 5;
-
-/** A smaller change of offset is the subtitlers' imprecision, not a cut. */
-const MIN_CUT_MS = 250;
-
-const mergeSimilarSegments = (
-  source: Timeline,
-  reference: ReferenceTimeline,
-  segments: Segment[],
-): Segment[] => {
-  const mergedSegments: Segment[] = [];
-  for (const segment of segments) {
-    const current = refineOffset(source, reference, segment);
-    const lastIndex = mergedSegments.length - 1;
-    const previous: Segment | undefined = mergedSegments[lastIndex];
-    if (previous && Math.abs(current.offsetMs - previous.offsetMs) < MIN_CUT_MS) {
-      mergedSegments[lastIndex] = refineOffset(source, reference, {
-        ...previous,
-        endIndex: current.endIndex,
-      });
-    } else {
-      mergedSegments.push(current);
-    }
-  }
-  return mergedSegments;
-};
 
 const listSupportedSegments = async (
   source: Timeline,
@@ -45,21 +19,23 @@ const listSupportedSegments = async (
 ): Promise<Segment[]> => {
   const supportedSegments: Segment[] = [];
   for (const segment of segments) {
-    const evidence = await measureEvidence(source, reference, segment, yieldControl);
+    const evidence = await measureEvidence(
+      source,
+      reference,
+      segment,
+      yieldControl,
+    );
     if (evidence >= MIN_SEGMENT_EVIDENCE) supportedSegments.push(segment);
   }
   return supportedSegments;
 };
 
-const extendOverNeighbours = (segments: Segment[]): Segment[] =>
-  segments.map(({ offsetMs }, index) => ({
-    offsetMs,
-    startIndex: segments[index - 1]?.startIndex ?? 0,
-    endIndex: segments[index + 1]?.endIndex ?? Infinity,
-  }));
-
 /** Every free parameter improves a chance match, and more so the more reference intervals it can choose from. */
-const getRequiredEvidence = (reference: ReferenceTimeline, segmentCount: number, scale: number): number =>
+const getRequiredEvidence = (
+  reference: ReferenceTimeline,
+  segmentCount: number,
+  scale: number,
+): number =>
   MIN_EVIDENCE +
   segmentCount * (MIN_SEGMENT_EVIDENCE + Math.log(reference.startsMs.length)) +
   getScalePenalty(scale);
@@ -70,35 +46,35 @@ export const findAlignment = async (
   reference: ReferenceTimeline,
   yieldControl: YieldControl,
 ): Promise<Alignment | null> => {
-  if (unscaledSource.startsMs.length === 0 || reference.startsMs.length === 0) return null;
+  if (unscaledSource.startsMs.length === 0 || reference.startsMs.length === 0)
+    return null;
 
   const fit = await findBestFit(unscaledSource, reference, yieldControl);
   const source = scaleTimeline(unscaledSource, fit.scale);
   const supportedSegments = await listSupportedSegments(
     source,
     reference,
-    mergeSimilarSegments(source, reference, fit.segments),
+    fit.segments,
     yieldControl,
   );
   if (supportedSegments.length === 0) return null;
 
-  // The second pass gives the intervals of unsupported segments to their neighbours.
-  const { segments } = await chooseSegments(
+  // This gives the intervals of unsupported segments to their neighbours.
+  const { segments } = await refineSegments(
     source,
     reference,
-    extendOverNeighbours(supportedSegments),
+    supportedSegments,
     yieldControl,
   );
   let evidence = 0;
   for (const segment of segments)
     evidence += await measureEvidence(source, reference, segment, yieldControl);
-  const requiredEvidence =
-getRequiredEvidence(reference, segments.length, fit.scale);
+  const requiredEvidence = getRequiredEvidence(
+    reference,
+    segments.length,
+    fit.scale,
+  );
   if (evidence < requiredEvidence) return null;
 
-  return createAlignment(
-    unscaledSource,
-    fit.scale,
-    mergeSimilarSegments(source, reference, segments),
-  );
+  return createAlignment(unscaledSource, fit.scale, segments);
 };

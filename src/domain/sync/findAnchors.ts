@@ -21,11 +21,17 @@ type SearchDepth = {
 
 /** A short track has less evidence and costs little, so more hypotheses are kept for it. */
 const MAX_SHORT_TRACK_LENGTH = 200;
-const SHORT_TRACK_DEPTH = { scaleCount: 4, windowSizes: [4, 12, 36], peakCount: 3 };
+const SHORT_TRACK_DEPTH = {
+  scaleCount: 4,
+  windowSizes: [4, 12, 36],
+  peakCount: 3,
+};
 const LONG_TRACK_DEPTH = { scaleCount: 1, windowSizes: [16], peakCount: 2 };
 
 const getSearchDepth = (intervalCount: number): SearchDepth =>
-  intervalCount <= MAX_SHORT_TRACK_LENGTH ? SHORT_TRACK_DEPTH : LONG_TRACK_DEPTH;
+  intervalCount <= MAX_SHORT_TRACK_LENGTH
+    ? SHORT_TRACK_DEPTH
+    : LONG_TRACK_DEPTH;
 
 /** The last window overlaps its predecessor so that it is full. */
 const listWindows = (intervalCount: number, windowSize: number): IndexRange[] =>
@@ -51,11 +57,14 @@ const rankCoarseScales = async (
     let voteCount = 0;
     for (const probe of probes) {
       await yieldControl();
-      voteCount += voteForOffsets(scaledSource, reference, probe, 1)[0].voteCount;
+      voteCount += voteForOffsets(scaledSource, reference, probe, 1)[0]
+        .voteCount;
     }
     results.push({ scale, voteCount });
   }
-  return sortBy(results, ({ voteCount }) => -voteCount).map(({ scale }) => scale);
+  return sortBy(results, ({ voteCount }) => -voteCount).map(
+    ({ scale }) => scale,
+  );
 };
 
 /** Estimates the scale roughly, and lists where each window of `source` might belong. */
@@ -68,7 +77,9 @@ export const findAnchors = async (
   const { scaleCount, windowSizes, peakCount } = getSearchDepth(intervalCount);
   const rankedScales = await rankCoarseScales(source, reference, yieldControl);
   const coarseScales = rankedScales.slice(0, scaleCount);
-  const windows = windowSizes.flatMap((size) => listWindows(intervalCount, size));
+  const windows = windowSizes.flatMap((size) =>
+    listWindows(intervalCount, size),
+  );
 
   const anchors: Anchor[] = [];
   for (const scale of coarseScales) {
@@ -79,7 +90,11 @@ export const findAnchors = async (
         source.startsMs[Math.floor((window.startIndex + window.endIndex) / 2)];
       const peaks = voteForOffsets(scaledSource, reference, window, peakCount);
       for (const { offsetMs } of peaks)
-        anchors.push({ ...window, sourceMs, referenceMs: sourceMs * scale + offsetMs });
+        anchors.push({
+          ...window,
+          sourceMs,
+          referenceMs: sourceMs * scale + offsetMs,
+        });
     }
   }
   return { coarseScales, anchors };

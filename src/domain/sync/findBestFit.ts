@@ -3,6 +3,7 @@ import union from "lodash/union";
 import { chooseSegments } from "./chooseSegments";
 import { type Anchor, findAnchors } from "./findAnchors";
 import type { ReferenceTimeline } from "./reference";
+import { refineSegments } from "./refineSegments";
 import { measureDrift, refineOffset } from "./residuals";
 import { COARSE_SCALE_STEP, getScalePenalty, STANDARD_SCALES } from "./scales";
 import type { Segment, YieldControl } from "./segment";
@@ -37,7 +38,7 @@ const createCandidate = (
 const listNearbyStandardScales = (coarseScales: number[]): number[] =>
   STANDARD_SCALES.filter((scale) =>
     coarseScales.some(
-      (coarseScale) => Math.abs(scale - coarseScale) < 1.5 * COARSE_SCALE_STEP,
+      (coarseScale) => Math.abs(scale - coarseScale) < 2.5 * COARSE_SCALE_STEP,
     ),
   );
 
@@ -47,17 +48,29 @@ export const findBestFit = async (
   reference: ReferenceTimeline,
   yieldControl: YieldControl,
 ): Promise<Fit> => {
-  const { coarseScales, anchors } = await findAnchors(source, reference, yieldControl);
+  const { coarseScales, anchors } = await findAnchors(
+    source,
+    reference,
+    yieldControl,
+  );
 
   const fitAtScale = async (scale: number): Promise<Fit> => {
     const scaledSource = scaleTimeline(source, scale);
-    const candidates = anchors.map((anchor) =>
-      createCandidate(scaledSource, reference, anchor, scale),
-    );
-    const { segments, score } = await chooseSegments(
+    const candidates: Segment[] = [];
+    for (const anchor of anchors) {
+      await yieldControl();
+      candidates.push(createCandidate(scaledSource, reference, anchor, scale));
+    }
+    const draft = await chooseSegments(
       scaledSource,
       reference,
       candidates,
+      yieldControl,
+    );
+    const { segments, score } = await refineSegments(
+      scaledSource,
+      reference,
+      draft.segments,
       yieldControl,
     );
     return { scale, segments, score: score - getScalePenalty(scale) };
@@ -77,8 +90,16 @@ export const findBestFit = async (
   let correctedFit = bestFit;
   for (let count = 0; count < MAX_DRIFT_CORRECTIONS; count++) {
     const { scale, segments } = correctedFit;
-    const drift = measureDrift(scaleTimeline(source, scale), reference, segments);
-    if (Math.abs(drift) < NEGLIGIBLE_DRIFT || Math.abs(drift) > COARSE_SCALE_STEP) break;
+    const drift = measureDrift(
+      scaleTimeline(source, scale),
+      reference,
+      segments,
+    );
+    if (
+      Math.abs(drift) < NEGLIGIBLE_DRIFT ||
+      Math.abs(drift) > COARSE_SCALE_STEP
+    )
+      break;
     correctedFit = await fitAtScale(scale * (1 + drift));
     if (correctedFit.score > bestFit.score) bestFit = correctedFit;
   }

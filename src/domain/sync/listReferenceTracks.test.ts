@@ -7,7 +7,8 @@ const TRACKS = [
   { id: "french", origin: "file", parentTrackId: null },
 ];
 
-const listIds = (displayedIds) => listReferenceTracks(TRACKS, TRACKS[0], displayedIds).map(({ id }) => id);
+const listIds = (displayedIds) =>
+  listReferenceTracks(TRACKS, TRACKS[0], displayedIds).map(({ id }) => id);
 
 test("the track itself and superseded revisions are excluded", () => {
   expect(listIds(["german"])).toEqual(["english-2", "french"]);

@@ -8,12 +8,17 @@ export const listReferenceTracks = (
   track: SubtitleTrack,
   displayedTrackIds: readonly (string | undefined)[],
 ): SubtitleTrack[] => {
-  const isDisplayed = ({ id }: SubtitleTrack): boolean => displayedTrackIds.includes(id);
+  const isDisplayed = ({ id }: SubtitleTrack): boolean =>
+    displayedTrackIds.includes(id);
   const isSuperseded = ({ id }: SubtitleTrack): boolean =>
-    tracks.some(({ origin, parentTrackId }) => origin === "edited" && parentTrackId === id);
+    tracks.some(
+      ({ origin, parentTrackId }) =>
+        origin === "edited" && parentTrackId === id,
+    );
   return sortBy(
     tracks.filter(
-      (other) => other.id !== track.id && (isDisplayed(other) || !isSuperseded(other)),
+      (other) =>
+        other.id !== track.id && (isDisplayed(other) || !isSuperseded(other)),
     ),
     (other) => !isDisplayed(other),
   );

@@ -7,6 +7,8 @@ const DECOY_STEP_MS = 1000;
 const DECOYS_PER_SIDE = 24;
 /** Full weight suits timelines that agree closely; the lower one tolerates many unmatched intervals. */
 const SCORE_WEIGHTS = [1, 0.4];
+/** Evenly spaced intervals score within this of a decoy, however many there are. */
+const MIN_TOTAL_SCORE_MARGIN = 1;
 const INTERVALS_PER_YIELD = 16;
 
 /** The score of the unshifted interval is at index DECOYS_PER_SIDE. */
@@ -29,6 +31,11 @@ const compareWithDecoys = (scores: number[], weight: number): number => {
   return weight * scores[DECOYS_PER_SIDE] - Math.log(oddsSum / scores.length);
 };
 
+const isAmbiguous = (totalScores: number[]): boolean =>
+  totalScores.filter(
+    (score) => score > totalScores[DECOYS_PER_SIDE] - MIN_TOTAL_SCORE_MARGIN,
+  ).length > 1;
+
 /**
  * Returns the log likelihood ratio of `segment`'s offset against nearby decoy offsets. Dense dialogue
  * scores well at any offset, so only the margin over the decoys counts.
@@ -39,7 +46,8 @@ export const measureEvidence = async (
   { startIndex, endIndex, offsetMs }: Segment,
   yieldControl: YieldControl,
 ): Promise<number> => {
-  const totals = SCORE_WEIGHTS.map(() => 0);
+  const totalScores = Array<number>(2 * DECOYS_PER_SIDE + 1).fill(0);
+  const evidenceByWeight = SCORE_WEIGHTS.map(() => 0);
   for (let index = startIndex; index < endIndex; index++) {
     if (index % INTERVALS_PER_YIELD === 0) await yieldControl();
     const scores = scoreWithDecoys(
@@ -47,9 +55,11 @@ export const measureEvidence = async (
       source.startsMs[index] + offsetMs,
       source.endsMs[index] + offsetMs,
     );
+    for (let step = 0; step < scores.length; step++)
+      totalScores[step] += scores[step];
     SCORE_WEIGHTS.forEach((weight, weightIndex) => {
-      totals[weightIndex] += compareWithDecoys(scores, weight);
+      evidenceByWeight[weightIndex] += compareWithDecoys(scores, weight);
     });
   }
-  return Math.max(...totals);
+  return isAmbiguous(totalScores) ? 0 : Math.max(...evidenceByWeight);
 };

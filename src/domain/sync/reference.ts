@@ -1,7 +1,6 @@
 import range from "lodash/range";
 import sumBy from "lodash/sumBy";
 
-import type { TimeRange } from "../speech/speechEngine";
 import {
   countTimesBefore,
   createTimeline,
@@ -9,11 +8,15 @@ import {
   type Granularity,
   type Timeline,
 } from "./timeline";
+import type { TimeRange } from "../speech/speechEngine";
 
 export type ReferenceKind = "track" | "speech";
 
 /** The timing that is taken as correct, in media time. */
-export type Reference = { kind: ReferenceKind; intervals: readonly TimeRange[] };
+export type Reference = {
+  kind: ReferenceKind;
+  intervals: readonly TimeRange[];
+};
 
 /** A reference prepared for scoring. */
 export type ReferenceTimeline = Timeline & {
@@ -68,12 +71,17 @@ export const createReferenceTimeline = (
     startsMs,
     endsMs,
     cumulativeDurationsMs,
-    startScores: tabulateScores(isTrack ? TRACK_EDGE_ERROR : SPEECH_START_ERROR),
+    startScores: tabulateScores(
+      isTrack ? TRACK_EDGE_ERROR : SPEECH_START_ERROR,
+    ),
     endScores: tabulateScores(isTrack ? TRACK_EDGE_ERROR : SPEECH_END_ERROR),
   };
 };
 
-const getDurationBeforeMs = (reference: ReferenceTimeline, timeMs: number): number => {
+const getDurationBeforeMs = (
+  reference: ReferenceTimeline,
+  timeMs: number,
+): number => {
   const count = countTimesBefore(reference.startsMs, timeMs);
   if (count === 0) return 0;
   const remainingMs = Math.max(0, reference.endsMs[count - 1] - timeMs);
@@ -93,7 +101,10 @@ export const scoreInterval = (
     getDurationBeforeMs(reference, endMs) -
     getDurationBeforeMs(reference, startMs);
   return (
-    lookUpScore(reference.startScores, getResidualMs(reference.startsMs, startMs)) +
+    lookUpScore(
+      reference.startScores,
+      getResidualMs(reference.startsMs, startMs),
+    ) +
     lookUpScore(reference.endScores, getResidualMs(reference.endsMs, endMs)) +
     (OVERLAP_WEIGHTS[reference.kind] * overlapMs) / (endMs - startMs)
   );

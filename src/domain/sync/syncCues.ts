@@ -1,12 +1,16 @@
 import type { CueContent } from "@/src/data/cue";
 
-import { applyOffset } from "../export/applyOffset";
 import { type Alignment, applyAlignment } from "./alignment";
 import { findAlignment } from "./findAlignment";
-import { createReferenceTimeline, type Reference, type ReferenceKind } from "./reference";
-import { createTimeline, type Granularity } from "./timeline";
+import {
+  createReferenceTimeline,
+  type Reference,
+  type ReferenceKind,
+} from "./reference";
 import type { YieldControl } from "./segment";
+import { createTimeline, type Granularity } from "./timeline";
 import { UserFacingError } from "../errors";
+import { applyOffset } from "../export/applyOffset";
 import { hasText } from "../subtitles/cueList";
 
 export type SyncResult = { cues: CueContent[]; alignment: Alignment };
@@ -35,8 +39,10 @@ const selectSpokenCues = (cues: readonly CueContent[]): CueContent[] => {
 export const createTrackReference = (
   cues: readonly CueContent[],
   offsetMs = 0,
-): Reference =>
-  ({ kind: "track", intervals: applyOffset(selectSpokenCues(cues), offsetMs) });
+): Reference => ({
+  kind: "track",
+  intervals: applyOffset(selectSpokenCues(cues), offsetMs),
+});
 
 /** Retimes `cues` to `reference`. Returns null without a confident match. */
 export const syncCues = async (

@@ -14,7 +14,10 @@ export const MAX_TIMELINE_MS = 24 * 3_600_000;
 const MIN_START_GAP_MS = 100;
 
 /** A line that overlaps the next one is ended at the next one's start. */
-export const createTimeline = (intervals: readonly TimeRange[], granularity: Granularity): Timeline => {
+export const createTimeline = (
+  intervals: readonly TimeRange[],
+  granularity: Granularity,
+): Timeline => {
   const startsMs: number[] = [];
   const endsMs: number[] = [];
   const sortedIntervals = sortByStart(

@@ -1,7 +1,11 @@
 import { useState } from "react";
 
 import { announceSyncOutcome } from "@/src/actions/sync/announceSyncOutcome";
-import { type SyncOutcome, type SyncRequest, syncTrack } from "@/src/actions/sync/syncTrack";
+import {
+  type SyncOutcome,
+  type SyncRequest,
+  syncTrack,
+} from "@/src/actions/sync/syncTrack";
 
 import { useAction } from "../useAction";
 import { useAppNavigation } from "../useAppNavigation";
