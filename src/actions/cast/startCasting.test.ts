@@ -4,6 +4,7 @@ import {
   createFakeCaster,
   FAKE_TV_CODE,
 } from "@/dev/stand-ins/createFakeCaster";
+import { CancellationError } from "@/src/domain/cancellation";
 import { STALL_TIMEOUT_MS } from "@/src/domain/cast/createStallDetector";
 import { SINGLETON_ID } from "@/src/storage/tables";
 import { seedMediaItem, seedTrack } from "@/test/support/createTestContext";
@@ -125,6 +126,18 @@ test("disconnects when the item is deleted", async () => {
     transaction.deleteRecord("mediaItems", MEDIA_ID),
   );
   await castEnd;
+  expect(tv.isConnected).toBe(false);
+});
+
+test("cancels a cast whose item is deleted while it loads", async () => {
+  const { context, tv } = await setUpCast();
+  await seedMediaItem(context, { id: "media-2" });
+  jest
+    .spyOn(context.cast.getState().session.connection, "loadMedia")
+    .mockImplementation(() =>
+      context.database.runTransaction((transaction) => transaction.deleteRecord("mediaItems", "media-2")),
+    );
+  await expect(replaceCastMedia(context, { mediaId: "media-2" })).rejects.toThrow(CancellationError);
   expect(tv.isConnected).toBe(false);
 });
 

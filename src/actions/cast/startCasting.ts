@@ -1,3 +1,4 @@
+import { throwIfCancelled } from "@/src/domain/cancellation";
 import { UserFacingError } from "@/src/domain/errors";
 import { getResumePositionMs } from "@/src/domain/playback/resumePosition";
 import type { CastConnection, CastTarget } from "@/src/services/caster";
@@ -44,6 +45,7 @@ const loadOnTv = async (
     },
     controls,
   );
+  throwIfCancelled(controls.signal);
 
   const session = createCastSession(context, {
     item,
@@ -82,7 +84,7 @@ export const startCasting = (
 ): Promise<void> =>
   runTask(
     context,
-    { key: CAST_TASK_KEY, label: "Connecting" },
+    { key: CAST_TASK_KEY, label: "Connecting", mediaId },
     async (controls) => {
       const { caster } = context.services;
       const connection = await caster.connect(target, controls.signal);
@@ -100,7 +102,7 @@ export const replaceCastMedia = async (
   if (!session) throw new UserFacingError("No TV is connected");
   await runTask(
     context,
-    { key: CAST_TASK_KEY, label: "Starting" },
+    { key: CAST_TASK_KEY, label: "Starting", mediaId: options.mediaId },
     (controls) =>
       loadOrDisconnect(context, session.connection, options, controls),
   );
