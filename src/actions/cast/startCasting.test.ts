@@ -135,9 +135,13 @@ test("cancels a cast whose item is deleted while it loads", async () => {
   jest
     .spyOn(context.cast.getState().session.connection, "loadMedia")
     .mockImplementation(() =>
-      context.database.runTransaction((transaction) => transaction.deleteRecord("mediaItems", "media-2")),
+      context.database.runTransaction((transaction) =>
+        transaction.deleteRecord("mediaItems", "media-2"),
+      ),
     );
-  await expect(replaceCastMedia(context, { mediaId: "media-2" })).rejects.toThrow(CancellationError);
+  await expect(
+    replaceCastMedia(context, { mediaId: "media-2" }),
+  ).rejects.toThrow(CancellationError);
   expect(tv.isConnected).toBe(false);
 });
 
