@@ -3,7 +3,7 @@ import { UserFacingError } from "@/src/domain/errors";
 import { getPlayerPrefs, putPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
-import { dismissToast, showError, showToast } from "../toasts";
+import { showError, showToast } from "../toasts";
 
 /** Deletes `revision` and returns its parent, with the parent's own offset, to the slot. */
 export const undoRevision = async (
@@ -36,7 +36,6 @@ export const showUndoToast = (
   revision: SubtitleTrack,
 ): void => {
   const onPress = (): void => {
-    dismissToast(context);
     undoRevision(context, revision).catch((error: unknown) =>
       showError(context, error),
     );

@@ -5,6 +5,7 @@ import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
 import SyncForm from "./SyncForm";
+import MissingItemScreen from "../library/MissingItemScreen";
 import Button from "../ui/Button";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
@@ -16,9 +17,10 @@ const SyncScreen = ({ navigation, route }: Props): ReactNode => {
   const item = useRecord("mediaItems", route.params.mediaId);
   const { tracks } = useMediaTracks(route.params.mediaId);
 
+  if (!item) return <MissingItemScreen title="Sync" />;
   return (
     <ScreenLayout title="Sync">
-      {item && tracks.length > 0 ? (
+      {tracks.length > 0 ? (
         <ScrollContent>
           <SyncForm item={item} />
         </ScrollContent>
@@ -26,11 +28,7 @@ const SyncScreen = ({ navigation, route }: Props): ReactNode => {
         <StatusView
           icon="subtitles-off"
           title="No subtitles to sync"
-          message={
-            item
-              ? "Load a subtitle file in the Player first."
-              : "This item is no longer in your library."
-          }
+          message="Load a subtitle file in the Player first."
         >
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </StatusView>

@@ -1,3 +1,5 @@
+import sumBy from "lodash/sumBy";
+
 import { type Alignment, createAlignment } from "./alignment";
 import { findBestFit } from "./findBestFit";
 import { measureEvidence } from "./measureEvidence";
@@ -11,23 +13,33 @@ import { scaleTimeline, type Timeline } from "./timeline";
 const MIN_EVIDENCE = 11;
 const MIN_SEGMENT_EVIDENCE = 5;
 
-const listSupportedSegments = async (
+type MeasuredSegment = Segment & { evidence: number };
+
+const measureSegments = async (
   source: Timeline,
   reference: ReferenceTimeline,
   segments: Segment[],
   yieldControl: YieldControl,
-): Promise<Segment[]> => {
-  const supportedSegments: Segment[] = [];
+): Promise<MeasuredSegment[]> => {
+  const measuredSegments: MeasuredSegment[] = [];
   for (const segment of segments) {
-    const evidence = await measureEvidence(
-      source,
-      reference,
-      segment,
-      yieldControl,
-    );
-    if (evidence >= MIN_SEGMENT_EVIDENCE) supportedSegments.push(segment);
+    const evidence = await measureEvidence(source, reference, segment, yieldControl);
+    measuredSegments.push({ ...segment, evidence });
   }
-  return supportedSegments;
+  return measuredSegments;
+};
+
+/** Gives the intervals of each segment with too little evidence to its neighbours. */
+const removeWeakSegments = async (
+  source: Timeline,
+  reference: ReferenceTimeline,
+  segments: MeasuredSegment[],
+  yieldControl: YieldControl,
+): Promise<MeasuredSegment[]> => {
+  const strongSegments = segments.filter(({ evidence }) => evidence >= MIN_SEGMENT_EVIDENCE);
+  if (strongSegments.length === 0 || strongSegments.length === segments.length) return strongSegments;
+  const refined = await refineSegments(source, reference, strongSegments, yieldControl);
+  return measureSegments(source, reference, refined.segments, yieldControl);
 };
 
 /** Every free parameter improves a chance match, and more so the more reference intervals it can choose from. */
@@ -51,30 +63,12 @@ export const findAlignment = async (
 
   const fit = await findBestFit(unscaledSource, reference, yieldControl);
   const source = scaleTimeline(unscaledSource, fit.scale);
-  const supportedSegments = await listSupportedSegments(
+  const segments = await removeWeakSegments(
     source,
     reference,
-    fit.segments,
+    await measureSegments(source, reference, fit.segments, yieldControl),
     yieldControl,
   );
-  if (supportedSegments.length === 0) return null;
-
-  // This gives the intervals of unsupported segments to their neighbours.
-  const { segments } = await refineSegments(
-    source,
-    reference,
-    supportedSegments,
-    yieldControl,
-  );
-  let evidence = 0;
-  for (const segment of segments)
-    evidence += await measureEvidence(source, reference, segment, yieldControl);
-  const requiredEvidence = getRequiredEvidence(
-    reference,
-    segments.length,
-    fit.scale,
-  );
-  if (evidence < requiredEvidence) return null;
-
-  return createAlignment(unscaledSource, fit.scale, segments);
+  const isConfident = sumBy(segments, "evidence") >= getRequiredEvidence(reference, segments.length, fit.scale);
+  return isConfident ? createAlignment(unscaledSource, fit.scale, segments) : null;
 };

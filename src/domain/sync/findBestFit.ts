@@ -12,8 +12,8 @@ import { scaleTimeline, type Timeline } from "./timeline";
 type Fit = { scale: number; segments: Segment[]; score: number };
 
 const MAX_DRIFT_CORRECTIONS = 3;
-/** 7 ms in two hours. */
-const NEGLIGIBLE_DRIFT = 1e-6;
+/** 36 ms an hour. */
+const NEGLIGIBLE_DRIFT = 1e-5;
 
 /** Offers the anchor's offset to the windows on both sides too, since a cut can lie inside either. */
 const createCandidate = (
