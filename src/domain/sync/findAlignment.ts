@@ -23,7 +23,12 @@ const measureSegments = async (
 ): Promise<MeasuredSegment[]> => {
   const measuredSegments: MeasuredSegment[] = [];
   for (const segment of segments) {
-    const evidence = await measureEvidence(source, reference, segment, yieldControl);
+    const evidence = await measureEvidence(
+      source,
+      reference,
+      segment,
+      yieldControl,
+    );
     measuredSegments.push({ ...segment, evidence });
   }
   return measuredSegments;
@@ -36,9 +41,17 @@ const removeWeakSegments = async (
   segments: MeasuredSegment[],
   yieldControl: YieldControl,
 ): Promise<MeasuredSegment[]> => {
-  const strongSegments = segments.filter(({ evidence }) => evidence >= MIN_SEGMENT_EVIDENCE);
-  if (strongSegments.length === 0 || strongSegments.length === segments.length) return strongSegments;
-  const refined = await refineSegments(source, reference, strongSegments, yieldControl);
+  const strongSegments = segments.filter(
+    ({ evidence }) => evidence >= MIN_SEGMENT_EVIDENCE,
+  );
+  if (strongSegments.length === 0 || strongSegments.length === segments.length)
+    return strongSegments;
+  const refined = await refineSegments(
+    source,
+    reference,
+    strongSegments,
+    yieldControl,
+  );
   return measureSegments(source, reference, refined.segments, yieldControl);
 };
 
@@ -69,6 +82,10 @@ export const findAlignment = async (
     await measureSegments(source, reference, fit.segments, yieldControl),
     yieldControl,
   );
-  const isConfident = sumBy(segments, "evidence") >= getRequiredEvidence(reference, segments.length, fit.scale);
-  return isConfident ? createAlignment(unscaledSource, fit.scale, segments) : null;
+  const isConfident =
+    sumBy(segments, "evidence") >=
+    getRequiredEvidence(reference, segments.length, fit.scale);
+  return isConfident
+    ? createAlignment(unscaledSource, fit.scale, segments)
+    : null;
 };
