@@ -58,6 +58,17 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     expected: [[3], []],
   },
   {
+    name: "many concurrent reads each return their own range",
+    async run(files) {
+      await files.writeFile("app://clips/a", Uint8Array.of(1, 2, 3));
+      const reader = await files.openReader("app://clips/a");
+      const chunks = await Promise.all(Array.from({ length: 40 }, (_, offset) => reader.readBytes(offset, 2)));
+      reader.close();
+      return chunks.slice(0, 5).map((chunk) => [...chunk]);
+    },
+    expected: [[1, 2], [2, 3], [3], [], []],
+  },
+  {
     name: "openReader rejects for a missing file",
     run: async (files) =>
       (await Promise.allSettled([files.openReader("app://clips/a")]))[0].status,

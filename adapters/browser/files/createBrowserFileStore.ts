@@ -2,6 +2,7 @@ import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
 import { createAppUri, isAppUri, parseAppUri } from "@/src/domain/files/appUri";
 import type { FileStore } from "@/src/services/fileStore";
 
+import { openBrowserReader } from "./openBrowserReader";
 import {
   getDirectoryHandle,
   getFile,
@@ -83,6 +84,7 @@ export const createBrowserFileStore = (): FileStore => {
 
   return {
     deleteFile,
+    openReader: openBrowserReader,
     readFile: async (uri) =>
       new Uint8Array(await (await getFile(uri)).arrayBuffer()),
     writeFile: (appUri, bytes) =>
@@ -98,18 +100,6 @@ export const createBrowserFileStore = (): FileStore => {
         if (isNotFoundError(error)) return null;
         throw error;
       }
-    },
-
-    async openReader(uri) {
-      const file = await getFile(uri);
-      return {
-        sizeBytes: file.size,
-        readBytes: async (offset, length) =>
-          new Uint8Array(
-            await file.slice(offset, offset + length).arrayBuffer(),
-          ),
-        close: () => undefined,
-      };
     },
 
     async openWriter(appUri, { append = false } = {}) {

@@ -1,19 +1,11 @@
 import { StorageFullError } from "@/src/domain/errors";
 
 import { getFileHandle, rethrowWriteError } from "../files/originFileSystem";
+import { openSyncAccessHandle } from "../files/syncAccessHandle";
 
 /** Chromium waits 2 s before it forces a busy worker to stop. */
 const UNLOCK_TIMEOUT_MS = 10_000;
 const UNLOCK_POLL_INTERVAL_MS = 25;
-
-/** This worker-only API is missing from TypeScript's DOM library. */
-type WorkerFileHandle = FileSystemFileHandle & {
-  createSyncAccessHandle(): Promise<{
-    write(bytes: Uint8Array, options: { at: number }): number;
-    flush(): void;
-    close(): void;
-  }>;
-};
 
 export type OutputFile = {
   /** Throws StorageFullError when the origin's quota is exhausted. */
@@ -23,8 +15,7 @@ export type OutputFile = {
 
 /** Opens an app file for synchronous random-access writes. It works in workers only, and locks the file. */
 export const openOutputFile = async (appUri: string): Promise<OutputFile> => {
-  const handle = await getFileHandle(appUri, { create: true })
-    .then((file) => (file as WorkerFileHandle).createSyncAccessHandle())
+  const handle = await openSyncAccessHandle(appUri, { create: true })
     .catch(rethrowWriteError);
   return {
     writeBytes(bytes, position) {

@@ -6,6 +6,8 @@ import { ELEMENT_ID } from "./elementIds";
 import type { Segment } from "./segment";
 
 const SCAN_READ_BYTES = 256 * 1024;
+/** Bounds the memory of a full scan, which reads SCAN_READ_BYTES of each cluster at a time. */
+const CONCURRENT_CLUSTER_COUNT = 32;
 
 export const createScanRange = (start: number, end: number): ScanRange => ({
   start,
@@ -44,6 +46,7 @@ export const scanAllClusters = async (
       await listClusterRanges(segment),
       scanRange,
       onProgress,
+      CONCURRENT_CLUSTER_COUNT,
     )
   ).flat();
 };
