@@ -62,7 +62,9 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
     async run(files) {
       await files.writeFile("app://clips/a", Uint8Array.of(1, 2, 3));
       const reader = await files.openReader("app://clips/a");
-      const chunks = await Promise.all(Array.from({ length: 40 }, (_, offset) => reader.readBytes(offset, 2)));
+      const chunks = await Promise.all(
+        Array.from({ length: 40 }, (_, offset) => reader.readBytes(offset, 2)),
+      );
       reader.close();
       return chunks.slice(0, 5).map((chunk) => [...chunk]);
     },

@@ -10,20 +10,29 @@ import { startWorker, type WorkerHandle } from "../media/startWorker";
 /** Each Blob read is a round trip to the browser process, so this many concurrent reads are faster in a worker. */
 const MIN_WORKER_BATCH_SIZE = 16;
 
-export const openBrowserReader = async (uri: string): Promise<FileReadHandle> => {
+export const openBrowserReader = async (
+  uri: string,
+): Promise<FileReadHandle> => {
   const file = await getFile(uri);
   let worker: WorkerHandle<RangeReaderApi> | undefined;
 
-  const readBlobRange = async ({ offset, length }: ByteRange): Promise<Uint8Array> =>
+  const readBlobRange = async ({
+    offset,
+    length,
+  }: ByteRange): Promise<Uint8Array> =>
     new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
 
   const readRanges = (ranges: readonly ByteRange[]): Promise<Uint8Array[]> => {
-    if (!isAppUri(uri) || ranges.length < MIN_WORKER_BATCH_SIZE) return Promise.all(ranges.map(readBlobRange));
+    if (!isAppUri(uri) || ranges.length < MIN_WORKER_BATCH_SIZE)
+      return Promise.all(ranges.map(readBlobRange));
     worker ??= startWorker("rangeReader");
     return worker.callWorker((api) => api.readRanges(uri, ranges));
   };
 
-  const loader = new DataLoader(readRanges, { cache: false, batchScheduleFn: (dispatchBatch) => queueMicrotask(dispatchBatch) });
+  const loader = new DataLoader(readRanges, {
+    cache: false,
+    batchScheduleFn: (dispatchBatch) => queueMicrotask(dispatchBatch),
+  });
 
   return {
     sizeBytes: file.size,

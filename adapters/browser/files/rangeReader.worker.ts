@@ -6,7 +6,10 @@ export type ByteRange = { offset: number; length: number };
 
 const rangeReaderApi = {
   /** A synchronous handle is exclusive, so readers of one file take turns and close it before they return. */
-  readRanges: (appUri: string, ranges: readonly ByteRange[]): Promise<Uint8Array[]> =>
+  readRanges: (
+    appUri: string,
+    ranges: readonly ByteRange[],
+  ): Promise<Uint8Array[]> =>
     navigator.locks.request(appUri, async () => {
       const handle = await openSyncAccessHandle(appUri);
       try {

@@ -8,9 +8,14 @@ type SyncAccessHandle = {
   close(): void;
 };
 
-type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncAccessHandle> };
+type WorkerFileHandle = FileSystemFileHandle & {
+  createSyncAccessHandle(): Promise<SyncAccessHandle>;
+};
 
-export const openSyncAccessHandle = async (appUri: string, options?: FileSystemGetFileOptions): Promise<SyncAccessHandle> => {
+export const openSyncAccessHandle = async (
+  appUri: string,
+  options?: FileSystemGetFileOptions,
+): Promise<SyncAccessHandle> => {
   const file = (await getFileHandle(appUri, options)) as WorkerFileHandle;
   return file.createSyncAccessHandle();
 };

@@ -15,8 +15,9 @@ export type OutputFile = {
 
 /** Opens an app file for synchronous random-access writes. It works in workers only, and locks the file. */
 export const openOutputFile = async (appUri: string): Promise<OutputFile> => {
-  const handle = await openSyncAccessHandle(appUri, { create: true })
-    .catch(rethrowWriteError);
+  const handle = await openSyncAccessHandle(appUri, { create: true }).catch(
+    rethrowWriteError,
+  );
   return {
     writeBytes(bytes, position) {
       try {

@@ -11,7 +11,7 @@ import {
 export type SoapArguments = Record<string, string | number>;
 
 /** The device is reachable and refused the action. */
-export class SoapFaultError extends Error {
+class SoapFaultError extends Error {
   override name = "SoapFaultError";
 }
 
