@@ -81,6 +81,7 @@ export const syncTrack = (
     {
       key: getSyncTaskKey(request.track.mediaId),
       label: "Reading the subtitles",
+      mediaId: request.track.mediaId,
     },
     (controls) => executeSync(context, request, controls),
   );
