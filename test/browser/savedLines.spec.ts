@@ -165,3 +165,14 @@ test("Saved and Review have no accessibility violations", async ({ page }) => {
   await pressButton(page, "Show answer");
   expect(await findViolations()).toEqual([]);
 });
+
+test("the search text is still displayed after a review", async ({ page }) => {
+  await saveLines(page, [FIRST_LINE]);
+  await page.getByRole("searchbox").fill("absent");
+  await expect(page.getByText("No saved lines match")).toBeVisible();
+
+  await pressButton(page, "Review");
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("searchbox")).toHaveValue("absent");
+});

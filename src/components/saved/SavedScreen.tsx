@@ -19,6 +19,7 @@ import AppText from "../ui/AppText";
 import BottomSheet from "../ui/BottomSheet";
 import ScreenLayout from "../ui/ScreenLayout";
 import SearchField from "../ui/SearchField";
+import UnmountWhenHidden from "../ui/UnmountWhenHidden";
 
 type Sheet =
   { name: "export" } | { name: "details" | "delete"; line: SavedLine };
@@ -37,40 +38,46 @@ const SavedScreen = (): ReactNode => {
       {lines.length === 0 ? (
         <NoSavedLines />
       ) : (
-        <FlashList
-          data={matchingLines}
-          keyExtractor={(line) => line.id}
-          contentContainerStyle={CONTENT_COLUMN}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <DueSummary
-                lines={lines}
+        <UnmountWhenHidden>
+          <FlashList
+            data={matchingLines}
+            keyExtractor={(line) => line.id}
+            contentContainerStyle={CONTENT_COLUMN}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                <DueSummary
+                  lines={lines}
+                  nowMs={nowMs}
+                  canExport={matchingLines.length > 0}
+                  onExport={() => setSheet({ name: "export" })}
+                />
+                <SearchField
+                  label="Search saved lines"
+                  initialQuery={query}
+                  onSearch={setQuery}
+                />
+              </View>
+            }
+            ListEmptyComponent={
+              <AppText color="textSecondary" style={styles.noMatches}>
+                No saved lines match. Try another word.
+              </AppText>
+            }
+            renderItem={({ item: line }) => (
+              <SavedLineCard
+                line={line}
                 nowMs={nowMs}
-                canExport={matchingLines.length > 0}
-                onExport={() => setSheet({ name: "export" })}
+                playingUri={playingUri}
+                onToggleAudio={toggleAudio}
+                onOpen={() => setSheet({ name: "details", line })}
+                onDelete={() => setSheet({ name: "delete", line })}
               />
-              <SearchField label="Search saved lines" onSearch={setQuery} />
-            </View>
-          }
-          ListEmptyComponent={
-            <AppText color="textSecondary" style={styles.noMatches}>
-              No saved lines match. Try another word.
-            </AppText>
-          }
-          renderItem={({ item: line }) => (
-            <SavedLineCard
-              line={line}
-              nowMs={nowMs}
-              playingUri={playingUri}
-              onToggleAudio={toggleAudio}
-              onOpen={() => setSheet({ name: "details", line })}
-              onDelete={() => setSheet({ name: "delete", line })}
-            />
-          )}
-        />
+            )}
+          />
+        </UnmountWhenHidden>
       )}
       {sheet?.name === "export" && (
         <AnkiExportSheet

@@ -14,13 +14,18 @@ const DEBOUNCE_MS = 150;
 type Props = {
   /** The accessible name and the placeholder. */
   label: string;
+  initialQuery?: string;
   /** Called once typing pauses. */
   onSearch: (query: string) => void;
 };
 
-const SearchField = ({ label, onSearch }: Props): ReactNode => {
+const SearchField = ({
+  label,
+  initialQuery = "",
+  onSearch,
+}: Props): ReactNode => {
   const palette = usePalette();
-  const [query, setQuery] = useState("");
+  const [query, setQuery] = useState(initialQuery);
   const [runDebounced] = useState(() =>
     debounce((callback: () => void) => callback(), DEBOUNCE_MS),
   );
