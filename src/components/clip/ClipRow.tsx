@@ -68,18 +68,20 @@ const ClipRow = ({ clip, onPlay, onDelete }: Props): ReactNode => {
               {startTime} · {formatClipDuration(clip)}
             </AppText>
           </View>
-          <IconButton
-            icon="delete-outline"
-            label={`Delete ${clipName}`}
-            color="textSecondary"
-            onPress={onDelete}
-          />
-          <IconButton
-            icon="share"
-            label={`Share ${clipName}`}
-            color="brand"
-            onPress={() => runShareClip(clip)}
-          />
+          <View style={styles.actions}>
+            <IconButton
+              icon="delete-outline"
+              label={`Delete ${clipName}`}
+              color="textSecondary"
+              onPress={onDelete}
+            />
+            <IconButton
+              icon="share"
+              label={`Share ${clipName}`}
+              color="brand"
+              onPress={() => runShareClip(clip)}
+            />
+          </View>
         </View>
       </View>
     </Card>
@@ -118,6 +120,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
   },
+  actions: { flexDirection: "row" },
   details: { flexGrow: 1, flexBasis: 100 },
 });
 

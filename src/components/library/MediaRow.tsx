@@ -44,7 +44,8 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
       >
         <MediaThumbnail item={item} />
         <View style={styles.text}>
-          <AppText variant="title" numberOfLines={3}>
+          {/* Truncation would hide the episode number at the end of a title. */}
+          <AppText variant="title" style={styles.title}>
             {item.title}
           </AppText>
           <AppText variant="time" color="textSecondary">
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   text: { flex: 1, alignItems: "flex-start" },
+  title: { maxWidth: "100%" },
   badges: {
     alignSelf: "stretch",
     flexDirection: "row",

@@ -11,23 +11,33 @@ type Props = {
   icon: GlyphName;
   title: string;
   message?: string;
+  /** Omits the icon, so that the buttons fit in a short area. */
+  isCompact?: boolean;
   /** The buttons that lead out of this state. */
   children?: ReactNode;
 };
 
 /** A screen's empty, offline or error state. */
-const StatusView = ({ icon, title, message, children }: Props): ReactNode => {
+const StatusView = ({
+  icon,
+  title,
+  message,
+  isCompact,
+  children,
+}: Props): ReactNode => {
   const palette = usePalette();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCompact && styles.compact]}
     >
-      <View
-        style={[styles.iconCircle, { backgroundColor: palette.brandMuted }]}
-      >
-        <AppIcon name={icon} size={40} color="brand" />
-      </View>
+      {!isCompact && (
+        <View
+          style={[styles.iconCircle, { backgroundColor: palette.brandMuted }]}
+        >
+          <AppIcon name={icon} size={40} color="brand" />
+        </View>
+      )}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -49,6 +59,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.xl,
   },
+  compact: { gap: SPACING.xs, paddingVertical: SPACING.md },
   iconCircle: { padding: SPACING.lg, borderRadius: RADII.pill },
   text: { maxWidth: 420, textAlign: "center" },
   actions: { minWidth: 180, marginTop: SPACING.sm, gap: SPACING.sm },

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { attachSubtitleFile } from "@/src/actions/subtitles/attachSubtitleFile";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
@@ -10,11 +11,16 @@ import Button from "../../ui/Button";
 import LoadingView from "../../ui/LoadingView";
 import StatusView from "../../ui/StatusView";
 
+/** A shorter portrait window leaves too little height for the full empty state. */
+const COMPACT_HEIGHT_BREAKPOINT = 800;
+
 type Props = { mediaId: string };
 
 /** Replaces the list while track A is loading, turned off or absent. */
 const EmptyListView = ({ mediaId }: Props): ReactNode => {
   const navigation = useAppNavigation();
+  const { width, height } = useWindowDimensions();
+  const isCompact = height > width && height < COMPACT_HEIGHT_BREAKPOINT;
   const attachFile = useAction(attachSubtitleFile);
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
   const [isTrackSheetOpen, setIsTrackSheetOpen] = useState(false);
@@ -27,6 +33,7 @@ const EmptyListView = ({ mediaId }: Props): ReactNode => {
         icon="subtitles-off"
         title="Track A is off"
         message="Choose the track that you study to list its lines."
+        isCompact={isCompact}
       >
         <Button
           label="Choose a track"
@@ -48,6 +55,7 @@ const EmptyListView = ({ mediaId }: Props): ReactNode => {
       icon="subtitles"
       title="No subtitles yet"
       message="Add them to study line by line."
+      isCompact={isCompact}
     >
       <Button label="Load a file" onPress={() => attachFile(mediaId)} />
       <Button
