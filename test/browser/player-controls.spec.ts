@@ -185,7 +185,7 @@ test("playing and pausing do not re-render the list", async ({ page }) => {
   await expect(getButton(page, "Play")).toBeVisible();
 
   const componentNames = await takeRenderedComponents(page);
-  expect(componentNames).toContain("TransportControls");
+  expect(componentNames).toContain("PlayPauseButton");
   expect(componentNames).not.toContain("SubtitleList");
 });
 
