@@ -1,5 +1,6 @@
 import { DeviceEventEmitter, NativeModules } from "react-native";
 
+import { createPhonePeerConnection } from "./createPhonePeerConnection";
 import { createPeerLink } from "../../common/cast/createPeerLink";
 
 const OFFER = { type: "offer", sdp: "v=0\r\n" };
@@ -37,9 +38,6 @@ const nativeModule = {
 // The library logs each call.
 jest.spyOn(console, "log").mockImplementation();
 NativeModules.WebRTCModule = nativeModule;
-const { createPhonePeerConnection } = jest.requireActual(
-  "./createPhonePeerConnection",
-);
 
 const setChannelState = (state: string) => {
   for (const reactTag of ["control", "file"])
