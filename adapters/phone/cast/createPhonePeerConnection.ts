@@ -6,5 +6,7 @@ export const createPhonePeerConnection: PeerConnectionFactory = (
 ) => {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluating the library starts the native WebRTC stack, which must not happen at start-up.
   const webRtc: typeof import("react-native-webrtc") = require("react-native-webrtc");
-  return new webRtc.RTCPeerConnection(configuration) as unknown as RTCPeerConnection;
+  return new webRtc.RTCPeerConnection(
+    configuration,
+  ) as unknown as RTCPeerConnection;
 };
