@@ -70,7 +70,13 @@ const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
   };
 
   return (
-    <View style={[styles.fill, layout.isLandscape && styles.row]}>
+    <View
+      style={[
+        styles.fill,
+        layout.isLandscape && styles.row,
+        view.isLocked && styles.locked,
+      ]}
+    >
       {isFocused && (
         <StatusBar style="light" hidden={!layout.areControlsDocked} />
       )}
@@ -97,6 +103,8 @@ const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: "row" },
+  // A browser treats an unhandled horizontal swipe as Back.
+  locked: { touchAction: "none" },
 });
 
 export default PlayerView;
