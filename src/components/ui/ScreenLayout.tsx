@@ -2,12 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
 
-import AppText from "./AppText";
-import IconButton from "./IconButton";
+import TitleBar from "./TitleBar";
 
 export const HEADER_HEIGHT = 56;
 
@@ -27,7 +25,6 @@ const ScreenLayout = ({
   children,
 }: Props): ReactNode => {
   const palette = usePalette();
-  const navigation = useAppNavigation();
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
       <SafeAreaView
@@ -37,22 +34,9 @@ const ScreenLayout = ({
           { backgroundColor: palette.surface, borderColor: palette.divider },
         ]}
       >
-        <View style={styles.headerRow}>
-          <IconButton
-            icon={isModal ? "close" : "arrow-back"}
-            label={isModal ? "Close" : "Back"}
-            onPress={() => navigation.goBack()}
-          />
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
+        <TitleBar title={title} isModal={isModal} style={styles.titleBar}>
           {headerActions}
-        </View>
+        </TitleBar>
       </SafeAreaView>
       <SafeAreaView edges={["bottom", "left", "right"]} style={styles.fill}>
         {children}
@@ -64,13 +48,7 @@ const ScreenLayout = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { borderBottomWidth: StyleSheet.hairlineWidth },
-  headerRow: {
-    minHeight: HEADER_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-  },
+  titleBar: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.sm },
 });
 
 export default ScreenLayout;

@@ -8,7 +8,6 @@ import { useIsTvSilent } from "@/src/hooks/cast/useIsTvSilent";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
-import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import type { CastSession } from "@/src/storage/castStore";
 import type { PlaybackState } from "@/src/storage/playbackStore";
 import { RADII, SPACING } from "@/src/theme/metrics";
@@ -19,6 +18,7 @@ import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
 import Banner from "../../ui/Banner";
 import IconButton from "../../ui/IconButton";
+import TitleBar from "../../ui/TitleBar";
 import Touchable from "../../ui/Touchable";
 
 const describePlayback = (state: PlaybackState): string => {
@@ -31,7 +31,6 @@ type Props = { session: CastSession; title: string };
 
 /** The top bar, and the TV's name and state. */
 const RemoteHeader = ({ session, title }: Props): ReactNode => {
-  const navigation = useAppNavigation();
   const disconnect = useAction(stopCasting);
   const playbackText = usePlaybackState(session, describePlayback);
   const isSilent = useIsTvSilent(session.connection);
@@ -43,26 +42,13 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
 
   return (
     <View>
-      <View style={styles.topBar}>
-        <IconButton
-          icon="arrow-back"
-          label="Back"
-          onPress={() => navigation.goBack()}
-        />
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          style={styles.fill}
-        >
-          {title}
-        </AppText>
+      <TitleBar title={title}>
         <IconButton
           icon="subtitles"
           label="Subtitles"
           onPress={() => setIsMenuOpen(true)}
         />
-      </View>
+      </TitleBar>
       <View style={styles.device}>
         <AppIcon name="cast-connected" />
         <View style={styles.fill}>
@@ -101,12 +87,6 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  topBar: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
-  },
   device: {
     flexDirection: "row",
     alignItems: "center",

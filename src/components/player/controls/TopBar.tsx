@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { PlayerSheetName } from "@/src/hooks/player/usePlayerView";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { SPACING } from "@/src/theme/metrics";
 
-import AppText from "../../ui/AppText";
 import IconButton from "../../ui/IconButton";
+import TitleBar from "../../ui/TitleBar";
 
 type Props = {
   mediaId: string;
@@ -17,22 +17,7 @@ type Props = {
 const TopBar = ({ mediaId, title, onOpenSheet }: Props): ReactNode => {
   const navigation = useAppNavigation();
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="arrow-back"
-        label="Back"
-        onPress={() => navigation.goBack()}
-      />
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        // An episode number is usually at the end of its title.
-        ellipsizeMode="middle"
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+    <TitleBar title={title} style={styles.bar}>
       <IconButton
         icon="cast"
         label="Cast"
@@ -48,18 +33,12 @@ const TopBar = ({ mediaId, title, onOpenSheet }: Props): ReactNode => {
         label="Sound and picture"
         onPress={() => onOpenSheet("options")}
       />
-    </View>
+    </TitleBar>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
-  title: { flex: 1, marginHorizontal: SPACING.xs },
+  bar: { paddingHorizontal: SPACING.sm },
 });
 
 export default TopBar;

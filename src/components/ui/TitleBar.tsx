@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { SPACING } from "@/src/theme/metrics";
+
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+
+type Props = {
+  title: string;
+  /** Shows Close instead of Back. */
+  isModal?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** The buttons after the title. */
+  children?: ReactNode;
+};
+
+const TitleBar = ({ title, isModal, style, children }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  return (
+    <View style={[styles.bar, style]}>
+      <IconButton
+        icon={isModal ? "close" : "arrow-back"}
+        label={isModal ? "Close" : "Back"}
+        onPress={() => navigation.goBack()}
+      />
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        // An episode number is usually at the end of its title.
+        ellipsizeMode="middle"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: SPACING.xs,
+  },
+  title: { flex: 1, marginHorizontal: SPACING.xs },
+});
+
+export default TitleBar;
