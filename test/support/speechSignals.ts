@@ -50,7 +50,7 @@ export const buildRegion = ([startMs, endMs]) => ({
   },
 });
 
-export const toPair = ({ startMs, endMs }) => [startMs, endMs];
+export const getTimePair = ({ startMs, endMs }) => [startMs, endMs];
 
 export const collectItems = async (iterable) => {
   const items = [];

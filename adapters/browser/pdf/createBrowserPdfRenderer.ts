@@ -8,7 +8,7 @@ import { WorkerLoadError } from "../media/workerErrors";
 /** takumi-pdf reports a missing glyph only through the message of a plain Error. */
 const MISSING_GLYPH_MESSAGE = /^No registered font covers (.)/u;
 
-const toUserFacingError = (error: Error): Error => {
+const convertToUserFacingError = (error: Error): Error => {
   if (error.name === "WorkerLoadError")
     return new WorkerLoadError({ cause: error });
   const character = MISSING_GLYPH_MESSAGE.exec(error.message)?.[1];
@@ -26,7 +26,7 @@ export const createBrowserPdfRenderer = (): PdfRenderer => ({
     try {
       return await worker.callWorker((api) => api.renderStudySheet(sheet));
     } catch (error) {
-      throw toUserFacingError(error as Error);
+      throw convertToUserFacingError(error as Error);
     } finally {
       worker.terminateWorker();
     }

@@ -4,8 +4,8 @@ import type {
   TimeRange,
 } from "@/src/domain/speech/speechEngine";
 import {
-  fromWhisperLanguage,
-  toWhisperLanguage,
+  parseWhisperLanguageCode,
+  getWhisperLanguageCode,
 } from "@/src/domain/speech/speechLanguages";
 
 // whisper.rn and whisper.node bind whisper.cpp with the same API, apart from the unit of segment times.
@@ -75,10 +75,10 @@ export const runSpeechRecognition = async (
   const result = await context.transcribeData(samples.buffer, {
     ...DECODING_OPTIONS,
     ...threadOptions,
-    language: toWhisperLanguage(language),
+    language: getWhisperLanguageCode(language),
   }).promise;
   return {
-    language: fromWhisperLanguage(result.language || language),
+    language: parseWhisperLanguageCode(result.language || language),
     segments: result.segments.map(({ t0, t1, text }) => ({
       startMs: t0 * segmentTimeUnitMs,
       endMs: t1 * segmentTimeUnitMs,

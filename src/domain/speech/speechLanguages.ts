@@ -9,7 +9,7 @@ export const SPEECH_LANGUAGES = `
 
 // Whisper's code differs from the BCP 47 tag only for Javanese.
 
-export const toWhisperLanguage = (language: string): string => {
+export const getWhisperLanguageCode = (language: string): string => {
   // whisper.cpp accepts an unknown code and then decodes with an invalid prompt.
   if (language !== "auto" && !SPEECH_LANGUAGES.includes(language)) {
     throw new Error(
@@ -19,5 +19,5 @@ export const toWhisperLanguage = (language: string): string => {
   return language === "jv" ? "jw" : language;
 };
 
-export const fromWhisperLanguage = (code: string): string =>
+export const parseWhisperLanguageCode = (code: string): string =>
   code === "jw" ? "jv" : code;

@@ -7,7 +7,7 @@ import {
   detectSound,
   joinSignals,
   streamSamples,
-  toPair,
+  getTimePair,
 } from "@/test/support/speechSignals";
 
 import { SAMPLES_PER_MS } from "./audio/audioLevels";
@@ -44,7 +44,7 @@ const transcribeFrom = (startMs, engine = createEngine(), audio = AUDIO) =>
   );
 
 const getCueTimes = (windows) =>
-  windows.flatMap(({ cues }) => cues.map(toPair));
+  windows.flatMap(({ cues }) => cues.map(getTimePair));
 
 test("each sentence becomes one cue at its position in the media", async () => {
   expect(getCueTimes(await transcribeFrom(0))).toEqual(SENTENCE_TIMES);

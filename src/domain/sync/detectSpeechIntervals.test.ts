@@ -3,7 +3,7 @@ import {
   createTone,
   joinSignals,
   streamSamples,
-  toPair,
+  getTimePair,
 } from "@/test/support/speechSignals";
 
 import { detectSpeechIntervals } from "./detectSpeechIntervals";
@@ -27,7 +27,7 @@ const EXPECTED_PAIRS = [
 
 const detectPairs = async (samples, chunkLength?: number) =>
   (await detectSpeechIntervals(streamSamples(samples, chunkLength))).map(
-    toPair,
+    getTimePair,
   );
 
 test("each phrase is one interval", async () => {

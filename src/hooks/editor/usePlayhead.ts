@@ -19,7 +19,7 @@ export type Playhead = Pick<RangePreview, "store" | "pause"> & {
 export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
   const preview = useRangePreview(mediaId);
   const isReady = usePlaybackState(preview, ({ status }) => status === "ready");
-  const toMediaTime = (timeMs: number): number =>
+  const convertToMediaTime = (timeMs: number): number =>
     Math.max(0, timeMs + offsetMs);
 
   return {
@@ -31,11 +31,11 @@ export const usePlayhead = ({ mediaId, offsetMs }: SubtitleTrack): Playhead => {
       isReady
         ? Math.max(0, Math.round(preview.getPositionMs() - offsetMs))
         : null,
-    seekTo: (timeMs) => preview.showFrame(toMediaTime(timeMs)),
+    seekTo: (timeMs) => preview.showFrame(convertToMediaTime(timeMs)),
     playRange: ({ startMs, endMs }) =>
       preview.playRange({
-        startMs: toMediaTime(startMs),
-        endMs: toMediaTime(endMs),
+        startMs: convertToMediaTime(startMs),
+        endMs: convertToMediaTime(endMs),
       }),
     playToEnd: () =>
       preview.playRange({

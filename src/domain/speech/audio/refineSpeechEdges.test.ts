@@ -3,7 +3,7 @@ import {
   createSpeech,
   createTone,
   joinSignals,
-  toPair,
+  getTimePair,
 } from "@/test/support/speechSignals";
 
 import { measureLevels } from "./audioLevels";
@@ -13,7 +13,7 @@ const refineRange = ([startMs, endMs], ...signals) =>
   refineSpeechEdges(
     [{ startMs, endMs }],
     measureLevels(joinSignals(...signals)),
-  ).map(toPair);
+  ).map(getTimePair);
 
 test("a steady sound is trimmed from both edges", () => {
   expect(

@@ -2,7 +2,7 @@ import {
   createSilence,
   createSpeech,
   joinSignals,
-  toPair,
+  getTimePair,
 } from "@/test/support/speechSignals";
 
 import { FRAME_MS, measureLevels } from "./audioLevels";
@@ -13,7 +13,7 @@ const subdivideSignals = (...signals) => {
   return subdivideSpeech(
     { startMs: 0, endMs: levels.length * FRAME_MS },
     levels,
-  ).map(toPair);
+  ).map(getTimePair);
 };
 
 test("a short pause splits the range", () => {

@@ -25,14 +25,14 @@ const fitWordsToRegion = (
   );
 
   const scale = (regionMs - leadingMs - trailingMs) / getDurationMs(estimate);
-  const toMediaTime = (speechMs: number): number =>
+  const convertToMediaTime = (speechMs: number): number =>
     Math.round(
       region.startMs + leadingMs + (speechMs - estimate.startMs) * scale,
     );
   return words.map((word) => ({
     ...word,
-    startMs: toMediaTime(word.startMs),
-    endMs: toMediaTime(word.endMs),
+    startMs: convertToMediaTime(word.startMs),
+    endMs: convertToMediaTime(word.endMs),
   }));
 };
 

@@ -15,7 +15,10 @@ const getSpokenWeight = ({ text }: Word): number =>
   measureWidth(text) + EXTRA_DIGIT_WEIGHT * (text.match(/\d/g)?.length ?? 0);
 
 /** Converts a position in the packed window to speech time: the duration of speech before it. */
-const toSpeechTime = (regions: SpeechRegion[], windowMs: number): number => {
+const convertToSpeechTime = (
+  regions: SpeechRegion[],
+  windowMs: number,
+): number => {
   let speechMs = 0;
   let audioOffsetMs = 0;
   for (const region of regions) {
@@ -42,9 +45,12 @@ export const estimateWordTimes = (
   )) {
     const words = splitWords(removeNonSpeechText(segment.text));
     const totalWeight = sumBy(words, getSpokenWeight);
-    positionMs = Math.max(positionMs, toSpeechTime(regions, segment.startMs));
+    positionMs = Math.max(
+      positionMs,
+      convertToSpeechTime(regions, segment.startMs),
+    );
     const durationMs = Math.max(
-      toSpeechTime(regions, segment.endMs) - positionMs,
+      convertToSpeechTime(regions, segment.endMs) - positionMs,
       words.length * MIN_WORD_MS,
     );
     for (const [index, word] of words.entries()) {
