@@ -11,9 +11,14 @@ const syncFile = async (
   const reference = createTrackReference(readCuesFromFile(referenceFile));
   const cues = readCuesFromFile(file);
   const result = await syncCues(cues, reference);
-  if (!result)
+  if (!result) {
     console.error(`No confident match: the cues of ${file} are unchanged`);
-  return result?.cues ?? cues;
+    return cues;
+  }
+  const omittedCueCount = cues.length - result.cues.length;
+  if (omittedCueCount > 0)
+    console.error(`Omitted ${omittedCueCount} cues of ${file} that fall before 0 or inside a cut`);
+  return result.cues;
 };
 
 const files = process.argv.slice(2);
