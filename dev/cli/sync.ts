@@ -17,7 +17,9 @@ const syncFile = async (
   }
   const omittedCueCount = cues.length - result.cues.length;
   if (omittedCueCount > 0)
-    console.error(`Omitted ${omittedCueCount} cues of ${file} that fall before 0 or inside a cut`);
+    console.error(
+      `Omitted ${omittedCueCount} cues of ${file} that fall before 0 or inside a cut`,
+    );
   return result.cues;
 };
 
