@@ -38,9 +38,12 @@ const listMetroSources = (): string[] => {
   }
 };
 
-const listWorkerSources = async (): Promise<string[]> => {
+const listWorkerAndTvSources = async (): Promise<string[]> => {
   const { metafile } = await build({
-    entryPoints: listFiles("adapters/browser", ".worker.ts"),
+    entryPoints: [
+      ...listFiles("adapters/browser", ".worker.ts"),
+      "tv/index.ts",
+    ],
     external: ["node:*", "worker_threads"],
     bundle: true,
     format: "esm",
@@ -53,7 +56,7 @@ const listWorkerSources = async (): Promise<string[]> => {
 
 /** Returns the directory of every npm package that contributes code to a release bundle. */
 export const listBundledPackageDirectories = async (): Promise<string[]> => {
-  const sources = [...listMetroSources(), ...(await listWorkerSources())];
+  const sources = [...listMetroSources(), ...(await listWorkerAndTvSources())];
   return [
     ...new Set(
       sources.flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? []),

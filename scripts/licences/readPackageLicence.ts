@@ -61,6 +61,8 @@ export const readPackageLicence = (directory: string): ComponentLicence => {
     .filter((fileName) => LICENCE_FILE_NAME.test(fileName))
     .flatMap((fileName) => readTextFiles(path.join(directory, fileName)))
     .join("\n\n");
+  // Of alternatives such as "(MIT OR Apache-2.0)", the first is taken.
+  const spdxId = license.replace(/^\(?(\S+) OR .*/, "$1");
   return {
     name,
     licence: license,
@@ -68,6 +70,6 @@ export const readPackageLicence = (directory: string): ComponentLicence => {
       ? normalizeRepositoryUrl(repository)
       : `npm:${name}@${version}`,
     text:
-      packageText || readStandardText(license, author || `the ${name} authors`),
+      packageText || readStandardText(spdxId, author || `the ${name} authors`),
   };
 };
