@@ -46,14 +46,12 @@ const respondWithPurchase =
 const respondWithError =
   (code: number, reason: string): RequestHandler =>
   (_request, response) =>
-    response
-      .status(code)
-      .json({
-        error: {
-          code,
-          errors: [{ reason, message: `${reason}: ${PURCHASE_TOKEN}` }],
-        },
-      });
+    response.status(code).json({
+      error: {
+        code,
+        errors: [{ reason, message: `${reason}: ${PURCHASE_TOKEN}` }],
+      },
+    });
 
 /** Posts the purchase token to a backend that sends every Google request to a local mock. */
 const verifyToken = async (

@@ -27,12 +27,10 @@ const documentAccess = {
 };
 
 const pickUri = async (uri: string) => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name: "Ep 2.mkv", size: 7 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: "Ep 2.mkv", size: 7 }],
+  });
   return (await picker.pickMediaFiles())[0];
 };
 
