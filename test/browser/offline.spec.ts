@@ -7,7 +7,10 @@ import { startTemporaryBackend } from "@/dev/server/startTemporaryBackend";
 import { expect, test } from "./support/fixtures";
 import { FILM_PATH, importFiles, openItem } from "./support/library";
 import { getMediaPositionMs } from "./support/player";
-import { waitForServiceWorker } from "./support/serviceWorker";
+import {
+  installServiceWorkerUpdate,
+  waitForServiceWorker,
+} from "./support/serviceWorker";
 
 test.use({ entry: "release", serviceWorkers: "allow" });
 
@@ -77,16 +80,16 @@ test("a new release replaces the cached one once the app has been closed", async
       "<!-- second release -->",
     );
     execFileSync("npx", ["tsx", "scripts/buildServiceWorker.ts", webDirectory]);
-    // Browsers make this check by themselves some seconds after a navigation.
-    await page.evaluate(
-      async () => void (await (await navigator.serviceWorker.ready).update()),
-    );
+    const newWorker = await installServiceWorkerUpdate(page);
 
-    const reopenApp = async () => {
-      await page.goto("about:blank");
-      return (await page.goto(backend.url)).text();
-    };
-    await expect.poll(reopenApp).toContain("second release");
+    // Reopening the app before the new worker is active would keep the old one in control.
+    await page.goto("about:blank");
+    await expect
+      .poll(() => newWorker.evaluate("serviceWorker.state"))
+      .toBe("activated");
+
+    const response = await page.goto(backend.url);
+    expect(await response.text()).toContain("second release");
   } finally {
     await backend.stop();
   }
