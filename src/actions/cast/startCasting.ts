@@ -2,6 +2,7 @@ import { throwIfCancelled } from "@/src/domain/cancellation";
 import { UserFacingError } from "@/src/domain/errors";
 import { getResumePositionMs } from "@/src/domain/playback/resumePosition";
 import type { CastConnection, CastTarget } from "@/src/services/caster";
+import { requireMediaItem } from "@/src/storage/mediaItems";
 import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
@@ -22,9 +23,7 @@ const loadOnTv = async (
   controls: TaskControls,
 ): Promise<void> => {
   const { database } = context;
-  const item = database.getRecord("mediaItems", mediaId);
-  if (!item)
-    throw new UserFacingError("This item is no longer in your library");
+  const item = requireMediaItem(database, mediaId);
 
   controls.setLabel(`Starting on ${connection.deviceName}`);
   const { audioTrackIndex } = getPlayerPrefs(database, mediaId);

@@ -6,6 +6,7 @@ import { assertTranscribable } from "@/src/domain/speech/generationLimits";
 import { NO_SPEECH_MESSAGE } from "@/src/domain/speech/jobState";
 import type { ModelDownloadStage } from "@/src/services/speechModels";
 import type { TranscriptionCheckpoint } from "@/src/services/transcriber";
+import { requireMediaItem } from "@/src/storage/mediaItems";
 
 import type { AppContext } from "../appContext";
 import type { TaskControls } from "../runTask";
@@ -58,9 +59,7 @@ const transcribeMedia = async (
   await context.database.runTransaction((transaction) =>
     updateActiveJob(transaction, job.id, { state: "running" }),
   );
-  const item = context.database.getRecord("mediaItems", job.mediaId);
-  if (!item)
-    throw new UserFacingError("This item is no longer in your library");
+  const item = requireMediaItem(context.database, job.mediaId);
   setLabel("Generating subtitles");
   onProgress(job.progress);
   await context.services.transcriber.run(

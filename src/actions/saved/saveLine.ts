@@ -17,6 +17,7 @@ import {
   limitTextLength,
   listSavedFileUris,
 } from "@/src/domain/saved/savedLineContent";
+import { requireMediaItem } from "@/src/storage/mediaItems";
 
 import type { AppContext } from "../appContext";
 import { deletePrivateFiles } from "../library/mediaFiles";
@@ -77,9 +78,7 @@ export const saveLine = async (
   line: SelectedLine,
   word: ChosenWord | null,
 ): Promise<void> => {
-  const item = context.database.getRecord("mediaItems", line.mediaId);
-  if (!item)
-    throw new UserFacingError("This item is no longer in your library.");
+  const item = requireMediaItem(context.database, line.mediaId);
   const id = createSavedLineId(item, line.cue.text);
   assertWithinLimits(context, id, line.cue.text);
 

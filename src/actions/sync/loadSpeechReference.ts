@@ -5,6 +5,7 @@ import { SAMPLES_PER_MS } from "@/src/domain/speech/audio/audioLevels";
 import { detectSpeechIntervals } from "@/src/domain/sync/detectSpeechIntervals";
 import type { Reference } from "@/src/domain/sync/reference";
 import { MAX_TIMELINE_MS } from "@/src/domain/sync/timeline";
+import { requireMediaItem } from "@/src/storage/mediaItems";
 import { getPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
@@ -38,9 +39,7 @@ export const loadSpeechReference = async (
   mediaId: string,
   controls: TaskControls,
 ): Promise<Reference> => {
-  const item = database.getRecord("mediaItems", mediaId);
-  if (!item)
-    throw new UserFacingError("This item is no longer in your library");
+  const item = requireMediaItem(database, mediaId);
   const sourceUri = getPlayableUri(item);
   const { audioTracks, durationMs } = await services.media.probeMedia(
     sourceUri,

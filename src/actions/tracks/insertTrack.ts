@@ -1,6 +1,6 @@
 import type { CueContent } from "@/src/data/cue";
 import type { SubtitleTrack, TrackSlot } from "@/src/data/subtitleTrack";
-import { UserFacingError } from "@/src/domain/errors";
+import { requireMediaItem } from "@/src/storage/mediaItems";
 import { getPlayerPrefs, putPlayerPrefs } from "@/src/storage/preferences";
 import type { Transaction } from "@/src/storage/transaction";
 
@@ -37,9 +37,7 @@ export const insertTrack = (
   transaction: Transaction,
   newTrack: NewTrack,
 ): SubtitleTrack => {
-  if (!transaction.getRecord("mediaItems", newTrack.mediaId)) {
-    throw new UserFacingError("This item is no longer in your library");
-  }
+  requireMediaItem(transaction, newTrack.mediaId);
   const track: SubtitleTrack = {
     id: newTrack.id,
     mediaId: newTrack.mediaId,
