@@ -6,7 +6,7 @@ import {
   shareLineText,
 } from "@/src/actions/player/shareLineText";
 import type { ChosenWord } from "@/src/data/chosenWord";
-import type { SelectedLine } from "@/src/domain/playback/selectedLine";
+import type { LineSelection } from "@/src/hooks/player/useLineSelection";
 import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
@@ -19,21 +19,12 @@ import TranslateLineRow from "../translate/TranslateLineRow";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
 
-type Props = {
-  line: SelectedLine;
-  /** The playback position at which the sheet was opened. */
-  positionMs: number;
-  onClose: () => void;
-  /** Called before the sheet opens the Clip screen. */
-  onNavigate: () => void;
-};
-
 const LineSheet = ({
   line,
   positionMs,
   onClose,
   onNavigate,
-}: Props): ReactNode => {
+}: LineSelection): ReactNode => {
   const navigation = useAppNavigation();
   const selectionGate = usePremiumGate("textSelection");
   const sharingGate = usePremiumGate("lineSharing");

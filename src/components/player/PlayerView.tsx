@@ -31,11 +31,7 @@ const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
   const hasVideo = isVideoExpected || aspectRatio !== null;
   const tracks = useSelectedTracks(mediaId);
   const view = usePlayerView();
-  const { selection, openLine, dismissLine, clearSelection } = useLineSelection(
-    session,
-    mediaId,
-    tracks,
-  );
+  const { selection, openLine } = useLineSelection(session, mediaId, tracks);
   const windowSize = useWindowDimensions();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -88,14 +84,7 @@ const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
       />
       {isListOpen && <ListPane {...partProps} layout={layout} />}
       <PlayerSheets {...partProps} />
-      {selection && (
-        <LineSheet
-          line={selection.line}
-          positionMs={selection.positionMs}
-          onClose={dismissLine}
-          onNavigate={clearSelection}
-        />
-      )}
+      {selection && <LineSheet {...selection} />}
     </View>
   );
 };

@@ -11,28 +11,23 @@ import {
 
 export type OpenLineHandler = (slot: TrackSlot, cue: Cue) => void;
 
-type Selection = {
+export type LineSelection = {
   line: SelectedLine;
+  /** The playback position at which the line was opened. */
   positionMs: number;
-  wasPlaying: boolean;
+  /** Clears the selection, and resumes playback if `openLine` paused it. */
+  onClose: () => void;
+  /** Clears the selection and leaves playback paused. */
+  onNavigate: () => void;
 };
 
-type LineSelection = {
-  selection: Selection | null;
-  /** Pauses playback. */
-  openLine: OpenLineHandler;
-  /** Resumes playback if `openLine` paused it. */
-  dismissLine(): void;
-  /** Leaves playback paused. */
-  clearSelection(): void;
-};
-
+/** `openLine` pauses playback. */
 export const useLineSelection = (
   session: Pick<PlaybackSession, "store" | "play" | "pause" | "getPositionMs">,
   mediaId: string,
   tracks: SelectedTracks,
-): LineSelection => {
-  const [selection, setSelection] = useState<Selection | null>(null);
+): { selection: LineSelection | null; openLine: OpenLineHandler } => {
+  const [selection, setSelection] = useState<LineSelection | null>(null);
 
   const openLine: OpenLineHandler = (slot, cue) => {
     const wasPlaying = session.store.getState().isPlaying;
@@ -40,19 +35,13 @@ export const useLineSelection = (
     setSelection({
       line: createSelectedLine({ mediaId, tracks, slot, cue }),
       positionMs: session.getPositionMs(),
-      wasPlaying,
+      onClose: () => {
+        if (wasPlaying) session.play();
+        setSelection(null);
+      },
+      onNavigate: () => setSelection(null),
     });
   };
 
-  const dismissLine = (): void => {
-    if (selection?.wasPlaying) session.play();
-    setSelection(null);
-  };
-
-  return {
-    selection,
-    openLine,
-    dismissLine,
-    clearSelection: () => setSelection(null),
-  };
+  return { selection, openLine };
 };

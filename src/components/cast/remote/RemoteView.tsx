@@ -30,11 +30,7 @@ const RemoteView = ({ session, title }: Props): ReactNode => {
   const isFocused = useIsFocused();
   const task = useTask(CAST_TASK_KEY);
   const tracks = useSelectedTracks(mediaId);
-  const { selection, openLine, dismissLine, clearSelection } = useLineSelection(
-    session,
-    mediaId,
-    tracks,
-  );
+  const { selection, openLine } = useLineSelection(session, mediaId, tracks);
 
   if (task) {
     return (
@@ -74,14 +70,7 @@ const RemoteView = ({ session, title }: Props): ReactNode => {
           <EmptyListView mediaId={mediaId} />
         )}
       </SafeAreaView>
-      {selection && (
-        <LineSheet
-          line={selection.line}
-          positionMs={selection.positionMs}
-          onClose={dismissLine}
-          onNavigate={clearSelection}
-        />
-      )}
+      {selection && <LineSheet {...selection} />}
     </View>
   );
 };
