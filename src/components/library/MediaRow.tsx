@@ -2,8 +2,10 @@ import formatDuration from "format-duration";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { inheritSeriesPrefs } from "@/src/actions/player/inheritSeriesPrefs";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { describeLastPosition } from "@/src/domain/library/describeMediaItem";
+import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 import { SPACING } from "@/src/theme/metrics";
@@ -24,6 +26,7 @@ type Props = {
 
 const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
   const navigation = useAppNavigation();
+  const inheritPrefs = useAction(inheritSeriesPrefs);
   const folder = useRecord("folders", item.folderId);
   const positionLabel = describeLastPosition(item);
   const spokenDetails = [
@@ -33,12 +36,17 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
     folder && `In ${folder.name}`,
   ];
 
+  const openPlayer = async (): Promise<void> => {
+    await inheritPrefs(item);
+    navigation.navigate("Player", { mediaId: item.id });
+  };
+
   return (
     <Card testID="library-row" style={styles.card}>
       <Touchable
         aria-label={item.title}
         accessibilityHint={spokenDetails.filter(Boolean).join(". ")}
-        onPress={() => navigation.navigate("Player", { mediaId: item.id })}
+        onPress={openPlayer}
         onLongPress={() => onOpenMenu(item.id)}
         style={styles.content}
       >

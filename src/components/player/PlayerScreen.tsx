@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useCastSession } from "@/src/hooks/cast/useCastSession";
+import { usePlayerView } from "@/src/hooks/player/usePlayerView";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
 
@@ -12,6 +13,8 @@ import MissingItemScreen from "../library/MissingItemScreen";
 const PlayerScreen = ({ route }: ScreenProps<"Player">): ReactNode => {
   const item = useRecord("mediaItems", route.params.mediaId);
   const castSession = useCastSession();
+  // Held here so that full screen and brightness outlast the PlayerView of one episode.
+  const view = usePlayerView();
 
   if (!item) return <MissingItemScreen title="Player" />;
 
@@ -24,6 +27,7 @@ const PlayerScreen = ({ route }: ScreenProps<"Player">): ReactNode => {
         mediaId={item.id}
         title={item.title}
         isVideoExpected={item.hasVideo}
+        view={view}
       />
     </MediaFileGate>
   );

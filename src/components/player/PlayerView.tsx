@@ -8,7 +8,7 @@ import { getPlayerLayout } from "@/src/domain/player/playerLayout";
 import { usePlaybackSession } from "@/src/hooks/playback/usePlaybackSession";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { useLineSelection } from "@/src/hooks/player/useLineSelection";
-import { usePlayerView } from "@/src/hooks/player/usePlayerView";
+import type { PlayerViewState } from "@/src/hooks/player/usePlayerView";
 import { useSelectedTracks } from "@/src/hooks/useSelectedTracks";
 
 import LineSheet from "../line-sheet/LineSheet";
@@ -22,15 +22,20 @@ type Props = {
   title: string;
   /** For a stream this is inferred from the URL, so a picture may still appear when it is false. */
   isVideoExpected: boolean;
+  view: PlayerViewState;
 };
 
-const PlayerView = ({ mediaId, title, isVideoExpected }: Props): ReactNode => {
+const PlayerView = ({
+  mediaId,
+  title,
+  isVideoExpected,
+  view,
+}: Props): ReactNode => {
   const session = usePlaybackSession(mediaId);
   const errorKind = usePlaybackState(session, (state) => state.errorKind);
   const aspectRatio = usePlaybackState(session, (state) => state.aspectRatio);
   const hasVideo = isVideoExpected || aspectRatio !== null;
   const tracks = useSelectedTracks(mediaId);
-  const view = usePlayerView();
   const { selection, openLine } = useLineSelection(session, mediaId, tracks);
   const windowSize = useWindowDimensions();
   const isFocused = useIsFocused();

@@ -1,6 +1,6 @@
 import { buildMediaItem } from "@/test/support/records";
 
-import { findNextEpisode } from "./findNextEpisode";
+import { findLastPlayedEpisode, findNextEpisode } from "./episodes";
 
 const findNextTitle = (currentTitle: string, titles: string[]) =>
   findNextEpisode(
@@ -35,3 +35,13 @@ test.each([{ folderId: "other" }, { source: "stream" as const }])(
     ).toBeUndefined();
   },
 );
+
+test("the last played episode is the most recent of its own series", () => {
+  const items = [
+    buildMediaItem({ title: "Dark 1", lastPlayedAt: "2027-01-02T00:00:00Z" }),
+    buildMediaItem({ title: "Dark 2", lastPlayedAt: "2027-01-01T00:00:00Z" }),
+    buildMediaItem({ title: "Lupin 1", lastPlayedAt: "2027-01-03T00:00:00Z" }),
+  ];
+  const current = buildMediaItem({ title: "Dark 3" });
+  expect(findLastPlayedEpisode(current, items)?.title).toBe("Dark 1");
+});
