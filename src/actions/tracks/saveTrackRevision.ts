@@ -3,6 +3,7 @@ import type { PlayerPrefs } from "@/src/data/playerPrefs";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 import type { Database } from "@/src/storage/database";
 import { getPlayerPrefs } from "@/src/storage/preferences";
+import type { Transaction } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
 import { insertTrack, type NewTrack } from "./insertTrack";
@@ -34,29 +35,33 @@ const findTrackSlot = (
   return prefs.trackBId === trackId ? "b" : "none";
 };
 
-/** Stores `cues` as a new revision that replaces `parent` in its slot. `parent` stays available. */
-export const saveTrackRevision = (
+type RevisionContent = { cues: readonly CueContent[]; offsetMs?: number };
+
+/** Adds a revision that replaces `parent` in its slot to `transaction`. `parent` stays available. */
+export const insertTrackRevision = (
   { database, services }: AppContext,
+  transaction: Transaction,
   parent: SubtitleTrack,
-  {
+  { cues, offsetMs = parent.offsetMs }: RevisionContent,
+): SubtitleTrack =>
+  insertTrack(transaction, {
+    id: services.system.createId(),
+    mediaId: parent.mediaId,
+    origin: "edited",
+    language: parent.language,
+    label: parent.label,
+    offsetMs,
+    revision: getNextRevision(database, parent),
+    parentTrackId: parent.id,
     cues,
-    offsetMs = parent.offsetMs,
-  }: { cues: readonly CueContent[]; offsetMs?: number },
+    slot: findTrackSlot(getPlayerPrefs(transaction, parent.mediaId), parent.id),
+  });
+
+export const saveTrackRevision = (
+  context: AppContext,
+  parent: SubtitleTrack,
+  content: RevisionContent,
 ): Promise<SubtitleTrack> =>
-  database.runTransaction((transaction) =>
-    insertTrack(transaction, {
-      id: services.system.createId(),
-      mediaId: parent.mediaId,
-      origin: "edited",
-      language: parent.language,
-      label: parent.label,
-      offsetMs,
-      revision: getNextRevision(database, parent),
-      parentTrackId: parent.id,
-      cues,
-      slot: findTrackSlot(
-        getPlayerPrefs(transaction, parent.mediaId),
-        parent.id,
-      ),
-    }),
+  context.database.runTransaction((transaction) =>
+    insertTrackRevision(context, transaction, parent, content),
   );
