@@ -14,6 +14,7 @@ import { createBrowserPlayer } from "./player/createBrowserPlayer";
 import { createBrowserSoundPlayer } from "./player/createBrowserSoundPlayer";
 import { createBrowserTranscriber } from "./speech/createBrowserTranscriber";
 import { createBrowserSqlite } from "./sqlite/createBrowserSqlite";
+import { createForegroundExecution } from "../common/background/createForegroundExecution";
 import { createSpeechModels } from "../common/speech/createSpeechModels";
 
 export const createBrowserServices = (backendUrl: string): Services => {
@@ -25,6 +26,7 @@ export const createBrowserServices = (backendUrl: string): Services => {
   const speechModels = createSpeechModels(dependencies);
   return {
     ...services,
+    backgroundExecution: createForegroundExecution(),
     billing: createBrowserBilling(),
     caster: createBrowserCaster(dependencies),
     createPlayer: createBrowserPlayer,

@@ -23,6 +23,7 @@ const createSystem = (): System => ({
   // Hermes has no global crypto, so uuid receives its random bytes from expo-crypto.
   createId: () => createUuid({ random: getRandomBytes(16) }),
   getDeviceLanguage: () => getLocales()[0].languageTag,
+  isInForeground: () => AppState.currentState !== "background",
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") listener();

@@ -1,11 +1,14 @@
+import { Platform } from "react-native";
+
 import type { Services } from "@/src/services/services";
 
 import { createCommonServices } from "../common/createCommonServices";
+import { createAndroidExecution } from "./background/createAndroidExecution";
+import { createIosExecution } from "./background/createIosExecution";
 import { createPhoneBilling } from "./billing/createPhoneBilling";
 import { createPhoneCaster } from "./cast/createPhoneCaster";
 import { createPhoneSharing } from "./createPhoneSharing";
 import { createSingleInstanceCoordinator } from "./createSingleInstanceCoordinator";
-import { createPhoneDlnaProvider } from "./dlna/createPhoneDlnaProvider";
 import { createPhoneFilePicker } from "./files/createPhoneFilePicker";
 import { createPhoneFileStore } from "./files/createPhoneFileStore";
 import { createPhoneMediaToolkit } from "./media/createPhoneMediaToolkit";
@@ -26,11 +29,16 @@ export const createPhoneServices = (backendUrl: string): Services => {
   const speechModels = createSpeechModels(dependencies);
   return {
     ...services,
+    backgroundExecution:
+      Platform.OS === "android"
+        ? createAndroidExecution(services.system)
+        : createIosExecution(),
     billing: createPhoneBilling(),
-    caster: createPhoneCaster(
-      dependencies,
-      createPhoneDlnaProvider({ ...services, media }),
-    ),
+    caster: createPhoneCaster({
+      ...dependencies,
+      media,
+      createId: services.system.createId,
+    }),
     createPlayer: createPhonePlayer,
     display: createPhoneDisplay(),
     filePicker: createPhoneFilePicker(),

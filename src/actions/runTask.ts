@@ -19,6 +19,7 @@ type TaskDescription = {
 
 /**
  * Runs `operation` as a cancellable task that any screen can observe with `useTask(key)`.
+ * It continues in the background where the platform allows; see `reportBackgroundWork`.
  * Every action that creates files runs as a task, which protects them from `deleteOrphanFiles`.
  */
 export const runTask = async <Result>(

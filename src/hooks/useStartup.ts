@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { type AppContext, createAppContext } from "@/src/actions/appContext";
-import { runStartupActions } from "@/src/actions/startup/runStartupActions";
+import type { AppContext } from "@/src/actions/appContext";
+import { startApp } from "@/src/actions/startApp";
 import type { Services } from "@/src/services/services";
 
 type StartupState =
@@ -18,11 +18,8 @@ export const useStartup = (
 
   useEffect(() => {
     if (!isLoading) return;
-    createAppContext(services).then(
-      (context) => {
-        setStartup({ status: "ready", context });
-        void runStartupActions(context);
-      },
+    startApp(services).then(
+      (context) => setStartup({ status: "ready", context }),
       (error: unknown) => setStartup({ status: "failed", error }),
     );
   }, [isLoading, services]);

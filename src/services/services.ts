@@ -1,4 +1,5 @@
 import type { Api } from "./api";
+import type { BackgroundExecution } from "./backgroundExecution";
 import type { Billing } from "./billing";
 import type { Caster } from "./caster";
 import type { Display } from "./display";
@@ -19,6 +20,7 @@ import type { Transcriber } from "./transcriber";
 /** Everything platform-specific. An entry point builds it and passes it to `registerApp`. */
 export type Services = {
   api: Api;
+  backgroundExecution: BackgroundExecution;
   billing: Billing;
   caster: Caster;
   createPlayer(): Player;

@@ -22,7 +22,7 @@ export type CastSession = CastCapabilities & {
 type CastState = {
   session: CastSession | null;
   isAutoplayBlocked: boolean;
-  /** The item whose cast ended while it was paused, until the Player has taken it over. */
+  /** The item that the Player must open paused after its cast, until the Player has taken it over. */
   pausedMediaId: string | null;
 };
 

@@ -1,4 +1,5 @@
 import { AndroidConfig, XML } from "expo/config-plugins";
+import once from "lodash/once";
 import { execFile } from "node:child_process";
 import { cpSync, readdirSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
@@ -65,8 +66,8 @@ const readManifest = async (moduleDirectory) => {
 
 const readAppManifest = () => readManifest(getProjectPath("android/app"));
 
-/** Applies the manifest merger's rules to the app and its linked npm packages. Maven artifacts are not read. */
-const listMergedPermissions = async () => {
+/** Reads the manifests of the app and its linked packages. Maven artifacts are not read. */
+const readLinkedManifests = once(async () => {
   const { modules } = await runAutolinking("resolve", "android");
   const { dependencies } = await runAutolinking(
     "react-native-config",
@@ -76,10 +77,15 @@ const listMergedPermissions = async () => {
     ...modules.flatMap(({ projects = [] }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
   ];
-  const manifests = await Promise.all([
+  return Promise.all([
     readAppManifest(),
     ...libraries.map(({ sourceDir }) => readManifest(sourceDir)),
   ]);
+});
+
+/** Applies the manifest merger's rules. */
+const listMergedPermissions = async () => {
+  const manifests = await readLinkedManifests();
   const elements = manifests.flatMap(
     (manifest) => manifest["uses-permission"] ?? [],
   );
@@ -109,19 +115,31 @@ describe("Android", () => {
       "android.permission.CHANGE_NETWORK_STATE",
       "android.permission.CHANGE_WIFI_MULTICAST_STATE",
       "android.permission.FOREGROUND_SERVICE",
+      "android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE",
+      "android.permission.FOREGROUND_SERVICE_DATA_SYNC",
       "android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+      "android.permission.FOREGROUND_SERVICE_MEDIA_PROCESSING",
       "android.permission.INTERNET",
       "android.permission.MODIFY_AUDIO_SETTINGS",
+      "android.permission.POST_NOTIFICATIONS",
       "android.permission.WAKE_LOCK",
       "com.android.vending.BILLING",
     ]);
   });
 
-  test("declares the media playback service", async () => {
-    const { application } = await readAppManifest();
+  test("declares only the playback and background work services, neither exported", async () => {
+    const services = (await readLinkedManifests()).flatMap(
+      ({ application }) => application?.[0].service ?? [],
+    );
     expect(
-      application[0].service.map(({ $ }) => $["android:foregroundServiceType"]),
-    ).toEqual(["mediaPlayback"]);
+      services.map(({ $ }) => [
+        $["android:foregroundServiceType"],
+        $["android:exported"],
+      ]),
+    ).toEqual([
+      ["mediaPlayback", "false"],
+      ["connectedDevice|dataSync|mediaProcessing", "false"],
+    ]);
   });
 
   test.each([

@@ -11,6 +11,7 @@ import { createTemporaryDirectory } from "./temporaryDirectory";
 
 /** Storage services for Jest. A test supplies any other service that it uses in `overrides`. */
 export const createTestServices = (overrides = {}) => ({
+  backgroundExecution: { requiresForeground: true, setWork: () => {} },
   files: createNodeFileStore(createTemporaryDirectory()),
   instanceCoordinator: createSingleInstanceCoordinator(),
   keyValueStore: createMemoryKeyValueStore(),
@@ -18,6 +19,7 @@ export const createTestServices = (overrides = {}) => ({
     appVersion: "1.0.0",
     createId: randomUUID,
     getDeviceLanguage: () => "en-US",
+    isInForeground: () => true,
     addForegroundListener: () => () => {},
   },
   ...overrides,

@@ -51,7 +51,6 @@ export const burnSubtitles = async (
     "temporary",
     `cast-${dependencies.createId()}.mp4`,
   );
-  const allowScreenSleep = dependencies.keepScreenAwake();
   try {
     await dependencies.media.renderClip(
       { sourceUri: request.uri, plan, outputUri },
@@ -65,7 +64,5 @@ export const burnSubtitles = async (
       "This device couldn't add the subtitles to the picture.",
       { cause },
     );
-  } finally {
-    allowScreenSleep();
   }
 };

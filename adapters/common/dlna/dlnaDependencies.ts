@@ -1,13 +1,11 @@
-import type { Display } from "@/src/services/display";
 import type { FileStore } from "@/src/services/fileStore";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 import type { System } from "@/src/services/system";
 
 import type { Sockets } from "./sockets";
 
-export type DlnaDependencies = Pick<System, "createId"> &
-  Pick<Display, "keepScreenAwake"> & {
-    sockets: Sockets;
-    files: FileStore;
-    media: Pick<MediaToolkit, "probeMedia" | "renderClip">;
-  };
+export type DlnaDependencies = Pick<System, "createId"> & {
+  sockets: Sockets;
+  files: FileStore;
+  media: Pick<MediaToolkit, "probeMedia" | "renderClip">;
+};

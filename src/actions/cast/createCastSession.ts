@@ -55,8 +55,6 @@ export const createCastSession = (
     durationMs: item.durationMs,
   });
   const cleanups = [
-    // A sleeping phone would stop answering the TV.
-    context.services.display.keepScreenAwake(),
     connection.addListener((event) =>
       event.type === "status"
         ? handleStatus(event.status)

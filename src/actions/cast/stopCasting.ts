@@ -11,10 +11,15 @@ const END_MESSAGES: Record<CastEndReason, (deviceName: string) => string> = {
 };
 
 /** Stores the TV's position before it clears the session, so the Player resumes there. */
-export const stopCasting = async ({ cast }: AppContext): Promise<void> => {
+export const stopCasting = async ({
+  cast,
+  services,
+}: AppContext): Promise<void> => {
   const { session } = cast.getState();
   if (!session) return;
-  const { isPlaying } = session.store.getState();
+  // A phone whose screen is off, or that shows another app, must not start playing aloud.
+  const shouldResume =
+    session.store.getState().isPlaying && services.system.isInForeground();
   session.connection.disconnect();
   try {
     await session.release();
@@ -22,7 +27,7 @@ export const stopCasting = async ({ cast }: AppContext): Promise<void> => {
     cast.setState({
       session: null,
       isAutoplayBlocked: false,
-      pausedMediaId: isPlaying ? null : session.mediaId,
+      pausedMediaId: shouldResume ? null : session.mediaId,
     });
   }
 };

@@ -26,7 +26,6 @@ const provider = createDlnaProvider({
   files,
   media: createNodeMediaToolkit(files),
   createId: randomUUID,
-  keepScreenAwake: () => () => undefined,
 });
 let connection;
 let location;

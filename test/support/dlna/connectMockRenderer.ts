@@ -23,13 +23,11 @@ export const connectMockRenderer = async (rendererOptions = {}) => {
       files.writeFile(outputUri, Buffer.from("burned")),
     ),
   };
-  const allowScreenSleep = jest.fn();
   const connection = await createDlnaProvider({
     sockets: NODE_SOCKETS,
     files,
     media,
     createId: randomUUID,
-    keepScreenAwake: () => allowScreenSleep,
   }).connect({ kind: "dlna", deviceId: tv.location });
 
   const statuses = [];
@@ -40,13 +38,5 @@ export const connectMockRenderer = async (rendererOptions = {}) => {
       : endReasons.push(event.reason),
   );
   cleanups.push(connection.disconnect, tv.close);
-  return {
-    tv,
-    connection,
-    files,
-    media,
-    statuses,
-    endReasons,
-    allowScreenSleep,
-  };
+  return { tv, connection, files, media, statuses, endReasons };
 };

@@ -21,23 +21,27 @@ import IconButton from "../../ui/IconButton";
 import TitleBar from "../../ui/TitleBar";
 import Touchable from "../../ui/Touchable";
 
-const describePlayback = (state: PlaybackState): string => {
+const describePlayback = (
+  state: PlaybackState,
+  requiresForeground: boolean,
+): string => {
   if (state.hasEnded) return "Finished";
   if (state.isBuffering) return "Loading…";
-  return state.isPlaying ? "Playing · keep this app open" : "Paused";
+  if (!state.isPlaying) return "Paused";
+  return requiresForeground ? "Playing · keep this app open" : "Playing";
 };
 
 type Props = { session: CastSession; title: string };
 
 /** The top bar, and the TV's name and state. */
 const RemoteHeader = ({ session, title }: Props): ReactNode => {
+  const { cast, services } = useAppContext();
   const disconnect = useAction(stopCasting);
-  const playbackText = usePlaybackState(session, describePlayback);
-  const isSilent = useIsTvSilent(session.connection);
-  const isAutoplayBlocked = useStore(
-    useAppContext().cast,
-    (state) => state.isAutoplayBlocked,
+  const playbackText = usePlaybackState(session, (state) =>
+    describePlayback(state, services.backgroundExecution.requiresForeground),
   );
+  const isSilent = useIsTvSilent(session.connection);
+  const isAutoplayBlocked = useStore(cast, (state) => state.isAutoplayBlocked);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
