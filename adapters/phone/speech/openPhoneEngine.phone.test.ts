@@ -67,6 +67,13 @@ test("the detected language is a BCP 47 tag", async () => {
   expect((await engine.recognizeSpeech(SAMPLES, "auto")).language).toBe("jv");
 });
 
+test("Whisper does not use the GPU, which is unavailable in the background", async () => {
+  await openPhoneEngine(MODEL_PATHS);
+  expect(initWhisper).toHaveBeenLastCalledWith(
+    expect.objectContaining({ useGpu: false }),
+  );
+});
+
 test("release frees both contexts", async () => {
   await (await openPhoneEngine(MODEL_PATHS)).release();
   expect(vadContext.release).toHaveBeenCalledTimes(1);

@@ -7,7 +7,7 @@ import {
 import type { SpeechEngine } from "@/src/domain/speech/speechEngine";
 import type { ModelPaths } from "@/src/services/speechModels";
 
-/** whisper.rn chooses the thread count, uses Metal on iOS, and aborts a running job on release. */
+/** whisper.rn chooses the thread count and aborts a running job on release. */
 export const openPhoneEngine = ({
   whisperPath,
   vadPath,
@@ -16,8 +16,13 @@ export const openPhoneEngine = ({
     // Silero's graph is too small to gain from a GPU or from threads.
     initVad: () =>
       initWhisperVad({ filePath: vadPath, useGpu: false, nThreads: 1 }),
+    // iOS fails the Metal commands of a hidden app, after which whisper.cpp refuses all further work.
     // Core ML would need an encoder file that the backend does not provide.
     initWhisper: () =>
-      initWhisper({ filePath: whisperPath, useCoreMLIos: false }),
+      initWhisper({
+        filePath: whisperPath,
+        useGpu: false,
+        useCoreMLIos: false,
+      }),
     segmentTimeUnitMs: CENTISECOND_MS,
   });
