@@ -8,6 +8,14 @@ const deleteAllFiles = async (files) => {
   }
 };
 
+const setQuota = async (page, quotaSize) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(page.url()).origin,
+    quotaSize,
+  });
+};
+
 test("the browser FileStore fulfils the contract", async ({ page }) => {
   // A second holder of the instance lock disables the start-up sweep, which would delete the files.
   await page.addInitScript(() => {
@@ -32,11 +40,7 @@ test("closing a writer after the quota is exceeded reports the full storage", as
 }) => {
   await page.goto("/");
   const files = await page.waitForFunction(() => window.services?.files);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Storage.overrideQuotaForOrigin", {
-    origin: new URL(page.url()).origin,
-    quotaSize: 1_000_000,
-  });
+  await setQuota(page, 1_000_000);
   const write = files.evaluate(async (fileStore) => {
     const writer = await fileStore.openWriter("app://models/large.bin");
     try {
@@ -46,4 +50,25 @@ test("closing a writer after the quota is exceeded reports the full storage", as
     }
   });
   await expect(write).rejects.toThrow("Not enough storage");
+});
+
+test("a copy that exceeds the quota is refused before it makes progress", async ({
+  page,
+}) => {
+  await page.goto("/");
+  const files = await page.waitForFunction(() => window.services?.files);
+  await files.evaluate((fileStore) =>
+    fileStore.writeFile("app://models/source.bin", new Uint8Array(8_000_000)),
+  );
+  await setQuota(page, 14_000_000);
+  const outcome = await files.evaluate(async (fileStore) => {
+    const fractions = [];
+    const message = await fileStore
+      .copyFile("app://models/source.bin", "app://models/copy.bin", {
+        onProgress: (fraction) => fractions.push(fraction),
+      })
+      .catch((error) => error.message);
+    return { message, fractions };
+  });
+  expect(outcome).toEqual({ message: "Not enough storage", fractions: [] });
 });

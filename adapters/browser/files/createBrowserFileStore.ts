@@ -1,7 +1,7 @@
-import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
 import { createAppUri, isAppUri, parseAppUri } from "@/src/domain/files/appUri";
 import type { FileStore } from "@/src/services/fileStore";
 
+import type { FileCopyApi } from "./fileCopy.worker";
 import { openBrowserReader } from "./openBrowserReader";
 import {
   getDirectoryHandle,
@@ -10,6 +10,8 @@ import {
   isNotFoundError,
   rethrowWriteError,
 } from "./originFileSystem";
+import { runInWorker } from "../media/startWorker";
+import { writeFromWorker } from "../media/writeFromWorker";
 
 /** `move` is implemented by all current browsers but missing from TypeScript's DOM library. */
 type MovableFileHandle = FileSystemFileHandle & {
@@ -51,27 +53,13 @@ export const createBrowserFileStore = (): FileStore => {
     }
   };
 
-  const writeBlob = async (
-    appUri: string,
-    blob: Blob,
-    { signal, onProgress }: TaskOptions = {},
-  ): Promise<void> => {
-    let writtenBytes = 0;
-    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, controller) {
-        writtenBytes += chunk.length;
-        onProgress?.(writtenBytes / blob.size);
-        controller.enqueue(chunk);
-      },
-    });
+  const writeFile: FileStore["writeFile"] = async (appUri, bytes) => {
     try {
-      await blob
+      await new Blob([bytes as Uint8Array<ArrayBuffer>])
         .stream()
-        .pipeThrough(progressStream)
-        .pipeTo(await openWritable(appUri, false), { signal });
+        .pipeTo(await openWritable(appUri, false));
     } catch (error) {
       await deleteFile(appUri);
-      throwIfCancelled(signal);
       rethrowWriteError(error);
     }
   };
@@ -79,16 +67,26 @@ export const createBrowserFileStore = (): FileStore => {
   const copyFile: FileStore["copyFile"] = async (
     sourceUri,
     destinationAppUri,
-    options,
-  ) => writeBlob(destinationAppUri, await getFile(sourceUri), options);
+    options = {},
+  ) => {
+    const source = await getFile(sourceUri);
+    await writeFromWorker(
+      { deleteFile },
+      destinationAppUri,
+      options,
+      (reportProgress) =>
+        runInWorker<FileCopyApi, void>("fileCopy", options.signal, (api) =>
+          api.copyBlob(source, destinationAppUri, reportProgress),
+        ),
+    );
+  };
 
   return {
     deleteFile,
     openReader: openBrowserReader,
     readFile: async (uri) =>
       new Uint8Array(await (await getFile(uri)).arrayBuffer()),
-    writeFile: (appUri, bytes) =>
-      writeBlob(appUri, new Blob([bytes as Uint8Array<ArrayBuffer>])),
+    writeFile,
     copyFile,
     importFile: copyFile,
     getFreeBytes,

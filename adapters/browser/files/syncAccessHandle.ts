@@ -4,6 +4,7 @@ import { getFileHandle } from "./originFileSystem";
 type SyncAccessHandle = {
   read(bytes: Uint8Array, options: { at: number }): number;
   write(bytes: Uint8Array, options: { at: number }): number;
+  truncate(sizeBytes: number): void;
   flush(): void;
   close(): void;
 };

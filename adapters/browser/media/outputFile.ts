@@ -7,8 +7,9 @@ import { openSyncAccessHandle } from "../files/syncAccessHandle";
 const UNLOCK_TIMEOUT_MS = 10_000;
 const UNLOCK_POLL_INTERVAL_MS = 25;
 
+/** `resizeFile` and `writeBytes` throw StorageFullError when the origin's quota is exhausted. */
 export type OutputFile = {
-  /** Throws StorageFullError when the origin's quota is exhausted. */
+  resizeFile(sizeBytes: number): void;
   writeBytes(bytes: Uint8Array, position: number): void;
   closeFile(): void;
 };
@@ -19,6 +20,13 @@ export const openOutputFile = async (appUri: string): Promise<OutputFile> => {
     rethrowWriteError,
   );
   return {
+    resizeFile(sizeBytes) {
+      try {
+        handle.truncate(sizeBytes);
+      } catch (error) {
+        rethrowWriteError(error);
+      }
+    },
     writeBytes(bytes, position) {
       try {
         if (handle.write(bytes, { at: position }) !== bytes.length)

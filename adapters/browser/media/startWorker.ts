@@ -56,3 +56,13 @@ export const startWorker = <Api>(
       }),
   };
 };
+
+/** Makes one call in a new worker. */
+export const runInWorker = async <Api, Result>(
+  name: string,
+  signal: AbortSignal | undefined,
+  call: (api: Remote<Api>) => Promise<Result>,
+): Promise<Result> => {
+  const worker = startWorker<Api>(name, signal);
+  return worker.callWorker(call).finally(worker.terminateWorker);
+};

@@ -2,7 +2,7 @@ import type { FileStore } from "@/src/services/fileStore";
 
 /** Runs `writeFile`, which creates `outputUri` outside the FileStore, and deletes a partial result. */
 export const writeOutputFile = async (
-  files: FileStore,
+  files: Pick<FileStore, "deleteFile">,
   outputUri: string,
   writeFile: () => Promise<void>,
 ): Promise<void> => {

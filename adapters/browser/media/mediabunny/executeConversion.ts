@@ -8,12 +8,9 @@ import {
 } from "mediabunny";
 
 import { openOutputFile } from "../outputFile";
+import { type ProgressCallback, throttleProgress } from "../throttleProgress";
 
 const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
-/** Mediabunny reports progress for every packet; each report is a message to the main thread. */
-const PROGRESS_STEP = 0.005;
-
-type ProgressCallback = (fraction: number) => void;
 
 export type TrackWriter = (onProgress: ProgressCallback) => Promise<void>;
 
@@ -23,15 +20,6 @@ type FileConversionOptions = Omit<ConversionOptions, "output"> & {
   onProgress: ProgressCallback;
   /** Adds a track that the input lacks. Its writer then reports the progress. */
   addTrack?(output: Output): TrackWriter;
-};
-
-const throttleProgress = (onProgress: ProgressCallback): ProgressCallback => {
-  let reportedFraction = 0;
-  return (fraction) => {
-    if (fraction < reportedFraction + PROGRESS_STEP) return;
-    reportedFraction = fraction;
-    onProgress(fraction);
-  };
 };
 
 /** A conversion copies each track's disposition, and an MP4 track that is not the default is disabled. */

@@ -9,7 +9,7 @@ import type { AudioSource } from "@/src/services/mediaToolkit";
 import type { MediabunnyWorkerApi } from "./mediabunny.worker";
 import type { MediaSource } from "./openInput";
 import { getFile } from "../../files/originFileSystem";
-import { startWorker } from "../startWorker";
+import { runInWorker, startWorker } from "../startWorker";
 
 const resolveSource = async (sourceUri: string): Promise<MediaSource> =>
   isRemoteUri(sourceUri) ? sourceUri : getFile(sourceUri);
@@ -32,13 +32,14 @@ export const runWithMediabunny = async <Result>(
   ) => Promise<Result>,
 ): Promise<Result> => {
   const source = await resolveSource(sourceUri);
-  const worker = startWorker<MediabunnyWorkerApi>("mediabunny", signal);
   try {
-    return await worker.callWorker((api) => operation(api, source));
+    return await runInWorker<MediabunnyWorkerApi, Result>(
+      "mediabunny",
+      signal,
+      (api) => operation(api, source),
+    );
   } catch (error) {
     throw translateError(error, sourceUri);
-  } finally {
-    worker.terminateWorker();
   }
 };
 
