@@ -1,4 +1,4 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { createServer } from "node:net";
 
 import { NODE_SOCKETS } from "@/dev/node/nodeSockets";
@@ -66,6 +66,20 @@ test("times out when the response never completes", async () => {
   await expect(
     requestFromServer((socket) => socket.write("HTTP/1.1 200 OK\r\n"), 50),
   ).rejects.toThrow("timed out");
+});
+
+test("times out early when the device does not accept the connection", async () => {
+  jest.useFakeTimers();
+  const socket = Object.assign(new EventEmitter(), { destroy: jest.fn() });
+  const handleError = jest.fn();
+  sendHttpRequest(
+    { connectTcp: () => socket },
+    { method: "GET", url: "http://tv.invalid/" },
+    { timeoutMs: 15_000 },
+  ).catch(handleError);
+  await jest.advanceTimersByTimeAsync(1500);
+  jest.useRealTimers();
+  expect(handleError.mock.calls).toMatchObject([[{ name: "TimeoutError" }]]);
 });
 
 test("skips an interim response", async () => {

@@ -14,6 +14,8 @@ import type { Sockets } from "./sockets";
 
 const MAXIMUM_RESPONSE_BYTES = 256 * 1024;
 const DEFAULT_TIMEOUT_MS = 3000;
+/** A busy TV's kernel still accepts connections at once. This allows for one retransmission, after 1 s. */
+const CONNECT_TIMEOUT_MS = 1400;
 
 type HttpRequest = {
   method: "GET" | "POST";
@@ -53,7 +55,7 @@ export const sendHttpRequest = async (
   const connection = createHttpConnection(socket);
 
   const exchangeMessages = async (): Promise<HttpResponse> => {
-    await connection.waitUntilConnected();
+    await pTimeout(connection.waitUntilConnected(), { milliseconds: CONNECT_TIMEOUT_MS });
     const { localAddress } = socket;
     if (!localAddress) throw new Error(`Socket to ${host} has no localAddress`);
     const [response] = await Promise.all([
