@@ -14,13 +14,7 @@ export type CastTarget =
   { kind: "receiver"; code: string } | { kind: "dlna"; deviceId: string };
 
 export type CastFeature =
-  | "lineSteps"
-  | "speed"
-  | "autoModes"
-  | "trackChoice"
-  | "offset"
-  | "style"
-  | "listenFirst";
+  "speed" | "autoModes" | "trackChoice" | "offset" | "style" | "listenFirst";
 
 /** Maps each feature that a TV lacks to one sentence that tells the learner why. */
 export type CastLimitations = Partial<Record<CastFeature, string>>;

@@ -107,6 +107,15 @@ test.describe("a TV with limitations", () => {
     await expect(page.getByText("This TV plays at one speed.")).toBeVisible();
   });
 
+  test("the remote says when the TV could not seek to the learner's position", async ({
+    page,
+  }) => {
+    await page.evaluate(() =>
+      window.services.caster.tv.reportStatus({ missedStartMs: 42_000 }),
+    );
+    await expect(page.getByText("This TV can't jump to 0:42")).toBeVisible();
+  });
+
   test("a line step opens the Paywall for a free learner", async ({ page }) => {
     await pressButton(page, "Next line");
     await expect(getPaywallHeading(page)).toBeVisible();

@@ -24,7 +24,8 @@ export type AvTransport = {
   setSource(source: TransportSource): Promise<unknown>;
   play(): Promise<unknown>;
   pause(): Promise<unknown>;
-  seekTo(positionMs: number): Promise<unknown>;
+  /** Resolves with false when the renderer refuses. */
+  seekTo(positionMs: number): Promise<boolean>;
   stop(): Promise<unknown>;
   fetchReport(): Promise<TransportReport>;
 };
@@ -57,12 +58,14 @@ export const createAvTransport = (
         ignoreSoapFault,
       ),
     pause: () => sendAction("Pause").catch(ignoreSoapFault),
-    seekTo: (positionMs) =>
-      sendAction(
+    async seekTo(positionMs) {
+      const response = await sendAction(
         "Seek",
         { Unit: "REL_TIME", Target: formatUpnpTime(positionMs) },
         BUFFERING_TIMEOUT_MS,
-      ).catch(ignoreSoapFault),
+      ).catch(ignoreSoapFault);
+      return response !== undefined;
+    },
     stop: () => sendAction("Stop").catch(ignoreSoapFault),
     // The state is read last, so the position 0 of a renderer that has just stopped is never taken as playing.
     fetchReport: async () =>

@@ -38,6 +38,17 @@ describe("loading", () => {
     expect(tv.position).toBe("00:00:21");
   });
 
+  test("reports the start position that a TV cannot seek to", async () => {
+    const { tv, connection, statuses } = await connectMockRenderer();
+    tv.handlers.Seek = () => void (tv.position = "00:00:02");
+    await connection.loadMedia(buildCastRequest({ startMs: 41_000 }));
+    await waitUntil(() => statuses.at(-1).positionMs === 2000);
+    expect(statuses.at(-1)).toMatchObject({
+      missedStartMs: 41_000,
+      isSeekable: false,
+    });
+  });
+
   test("plays on a TV that refuses to report its position", async () => {
     const { tv, connection } = await connectMockRenderer();
     delete tv.handlers.GetPositionInfo;

@@ -3,6 +3,7 @@ import PQueue from "p-queue";
 import { throwIfCancelled } from "@/src/domain/cancellation";
 import type { Renderer } from "@/src/domain/dlna/renderer";
 import {
+  applyMissedStart,
   applyReport,
   type RendererPlayback,
 } from "@/src/domain/dlna/rendererPlayback";
@@ -93,7 +94,12 @@ export const createRendererPlayer = (
         ...media,
         srt,
       });
-      await startPlayback(transport, publication, targetMs);
+      const { hasReachedStart } = await startPlayback(
+        transport,
+        publication,
+        targetMs,
+      );
+      if (!hasReachedStart) updatePlayback(applyMissedStart(playback));
     } finally {
       previousPublication?.close();
       if (signal.aborted) publication?.close();
@@ -116,7 +122,12 @@ export const createRendererPlayer = (
   };
 
   const restartAt = (positionMs: number): void => {
-    updatePlayback({ phase: "playing", positionMs, lastSeek: null });
+    updatePlayback({
+      phase: "playing",
+      positionMs,
+      lastSeek: null,
+      missedStartMs: undefined,
+    });
     enqueueReload();
   };
 

@@ -55,7 +55,9 @@ export const sendHttpRequest = async (
   const connection = createHttpConnection(socket);
 
   const exchangeMessages = async (): Promise<HttpResponse> => {
-    await pTimeout(connection.waitUntilConnected(), { milliseconds: CONNECT_TIMEOUT_MS });
+    await pTimeout(connection.waitUntilConnected(), {
+      milliseconds: CONNECT_TIMEOUT_MS,
+    });
     const { localAddress } = socket;
     if (!localAddress) throw new Error(`Socket to ${host} has no localAddress`);
     const [response] = await Promise.all([

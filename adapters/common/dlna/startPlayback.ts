@@ -33,32 +33,29 @@ const startDecoding = async (transport: AvTransport): Promise<void> => {
     throw new Error(`Renderer did not start within ${START_TIMEOUT_MS} ms`);
 };
 
+/** Returns whether the renderer has reached `startMs`. */
 const seekToStart = async (
   transport: AvTransport,
   startMs: number,
-): Promise<void> => {
+): Promise<boolean> => {
   const minimumMs = Math.max(
     POSITION_RESOLUTION_MS,
     startMs - KEYFRAME_TOLERANCE_MS,
   );
-  const fetchPositionMs = async (): Promise<number> =>
-    (await transport.fetchReport()).positionMs ?? startMs;
-
   for (let index = 0; index < SEEK_ATTEMPT_COUNT; index++) {
-    await transport.seekTo(startMs);
-    if (
-      await pollUntil(
-        async () => (await fetchPositionMs()) >= minimumMs,
-        SEEK_TIMEOUT_MS,
-      )
-    )
-      return;
+    const isAccepted = await transport.seekTo(startMs);
+    const hasReachedStart = await pollUntil(async () => {
+      const { positionMs } = await transport.fetchReport();
+      return positionMs === null ? isAccepted : positionMs >= minimumMs;
+    }, SEEK_TIMEOUT_MS);
+    if (hasReachedStart) return true;
   }
-  // A renderer that cannot seek plays from the beginning.
-  if ((await fetchPositionMs()) === 0)
+  // A renderer that merely cannot seek has advanced from the beginning by now.
+  if ((await transport.fetchReport()).positionMs === 0)
     throw new Error(
       `Renderer remains at position 0 after seeking to startMs ${startMs}`,
     );
+  return false;
 };
 
 /** Resolves once the renderer plays `source`. The seek comes last, since an earlier one is ignored. */
@@ -66,9 +63,13 @@ export const startPlayback = async (
   transport: AvTransport,
   source: TransportSource,
   startMs: number,
-): Promise<void> => {
+): Promise<{ hasReachedStart: boolean }> => {
   await transport.stop();
   await transport.setSource(source);
   await startDecoding(transport);
-  if (startMs >= POSITION_RESOLUTION_MS) await seekToStart(transport, startMs);
+  return {
+    hasReachedStart:
+      startMs < POSITION_RESOLUTION_MS ||
+      (await seekToStart(transport, startMs)),
+  };
 };

@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
 import type { MediaItem } from "@/src/data/mediaItem";
 import type { CastStatus } from "@/src/domain/cast/castStatus";
 import { createStallDetector } from "@/src/domain/cast/createStallDetector";
@@ -6,7 +8,7 @@ import type {
   CastConnection,
   CastEndReason,
 } from "@/src/services/caster";
-import type { CastSession } from "@/src/storage/castStore";
+import type { CastSession, CastWarnings } from "@/src/storage/castStore";
 import { createPlaybackStore } from "@/src/storage/playbackStore";
 
 import type { AppContext } from "../appContext";
@@ -34,17 +36,33 @@ export const createCastSession = (
 ): CastSession => {
   const { item, connection, onEnd } = request;
   const store = createPlaybackStore();
+  const warnings = createStore<CastWarnings>(() => ({}));
   const progressSaver = createProgressSaver(context, item);
   const isStalled = createStallDetector();
   let { tracks } = request.initialPresentation;
 
+  // A TV that had to start from the beginning moves the learner's position only once it has passed it.
+  const getPositionToSaveMs = (): number =>
+    Math.max(
+      store.getState().positionMs,
+      warnings.getState().missedStartMs ?? 0,
+    );
+
   const handleStatus = (status: CastStatus): void => {
-    const { currentCueIndex, isAutoplayBlocked, ...playbackState } = status;
+    const {
+      currentCueIndex,
+      isAutoplayBlocked,
+      isSilent,
+      missedStartMs,
+      ...playbackState
+    } = status;
     const currentCue = tracks.a?.cues[currentCueIndex ?? -1] ?? null;
     store.setState({ ...playbackState, currentCue });
-    if (isAutoplayBlocked !== context.cast.getState().isAutoplayBlocked)
-      context.cast.setState({ isAutoplayBlocked });
-    progressSaver.handleViewChange(store.getState());
+    warnings.setState({ isAutoplayBlocked, isSilent, missedStartMs });
+    progressSaver.handleViewChange({
+      ...store.getState(),
+      positionMs: getPositionToSaveMs(),
+    });
     if (isStalled(status, SYSTEM_CLOCK.getTimeMs())) onEnd("stalled");
   };
 
@@ -74,6 +92,7 @@ export const createCastSession = (
     mediaId: item.id,
     connection,
     store,
+    warnings,
     play: () => connection.sendCommand({ type: "play" }),
     pause: () => connection.sendCommand({ type: "pause" }),
     stepLine: (step) => connection.sendCommand({ type: "step", step }),
@@ -87,7 +106,7 @@ export const createCastSession = (
     getPositionMs: () => store.getState().positionMs,
     async release() {
       cleanups.splice(0).forEach((cleanUp) => cleanUp());
-      const lastPositionMs = Math.round(store.getState().positionMs);
+      const lastPositionMs = Math.round(getPositionToSaveMs());
       await context.database.runTransaction((transaction) => {
         if (transaction.getRecord("mediaItems", item.id))
           transaction.updateRecord("mediaItems", item.id, { lastPositionMs });

@@ -87,6 +87,29 @@ test("has stored the TV's position when a lost cast ends", async () => {
   expect(getStoredPositionMs(context)).toBe(9250);
 });
 
+describe("a TV that could not seek to the start position", () => {
+  test("does not replace the stored position while it is paused", async () => {
+    const { context, tv } = await setUpCast();
+    tv.reportStatus({
+      positionMs: 2000,
+      missedStartMs: 7000,
+      isPlaying: false,
+    });
+    await context.database.runTransaction(() => {});
+    expect(getStoredPositionMs(context)).toBe(7000);
+  });
+
+  test.each([
+    [2000, 7000],
+    [9000, 9000],
+  ])("disconnected at %d ms, stores %d ms", async (positionMs, expectedMs) => {
+    const { context, tv } = await setUpCast();
+    tv.reportStatus({ positionMs, missedStartMs: 7000 });
+    await stopCasting(context);
+    expect(getStoredPositionMs(context)).toBe(expectedMs);
+  });
+});
+
 test("disconnects a TV whose position is frozen", async () => {
   const { context, tv } = await setUpCast();
   tv.reportStatus({ positionMs: 8000 });

@@ -26,7 +26,6 @@ export const stopCasting = async ({
   } finally {
     cast.setState({
       session: null,
-      isAutoplayBlocked: false,
       pausedMediaId: shouldResume ? null : session.mediaId,
     });
   }

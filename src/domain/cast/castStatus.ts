@@ -18,6 +18,8 @@ export type CastStatus = ViewStatus & {
   isAutoplayBlocked: boolean;
   /** True while the TV decodes a picture and no sound. Absent where the protocol cannot report it. */
   isSilent?: boolean;
+  /** Present when the TV could not seek to this position and started from the beginning instead. */
+  missedStartMs?: number;
 };
 
 export const SILENT_TV_MESSAGE =

@@ -1,4 +1,4 @@
-import { applyReport } from "./rendererPlayback";
+import { applyMissedStart, applyReport } from "./rendererPlayback";
 
 const PLAYBACK = {
   phase: "playing",
@@ -76,4 +76,9 @@ test("does not take the position of another controller's media", () => {
   expect(
     applyReport(PLAYBACK, { ...REPORT, trackUri: "other" }, 500),
   ).toMatchObject({ phase: "stopped", positionMs: 20_000 });
+});
+
+test("a second missed start keeps the later position", () => {
+  const playback = { ...PLAYBACK, missedStartMs: 41_000 };
+  expect(applyMissedStart(playback).missedStartMs).toBe(41_000);
 });

@@ -10,7 +10,7 @@ const SEEK_TIMEOUT_MS = 3000;
 const END_TOLERANCE_MS = 3000;
 
 /** The phone's model of playback on a renderer. */
-export type RendererPlayback = {
+export type RendererPlayback = Pick<CastStatus, "missedStartMs"> & {
   /** "stopped" means by the TV's own remote or by another controller. */
   phase: "playing" | "paused" | "ended" | "stopped";
   isBuffering: boolean;
@@ -73,8 +73,24 @@ export const applyReport = (
   };
 };
 
+/** The renderer has loaded the media at its beginning, and could not seek to `playback.positionMs`. */
+export const applyMissedStart = (
+  playback: RendererPlayback,
+): RendererPlayback => ({
+  ...playback,
+  positionMs: 0,
+  lastSeek: null,
+  missedStartMs: Math.max(playback.positionMs, playback.missedStartMs ?? 0),
+});
+
 export const getCastStatus = (
-  { phase, isBuffering, positionMs, durationMs }: RendererPlayback,
+  {
+    phase,
+    isBuffering,
+    positionMs,
+    durationMs,
+    missedStartMs,
+  }: RendererPlayback,
   lines: readonly Line[],
 ): CastStatus => {
   const line =
@@ -85,7 +101,8 @@ export const getCastStatus = (
     isBuffering,
     positionMs,
     durationMs,
-    isSeekable: durationMs > 0,
+    missedStartMs,
+    isSeekable: durationMs > 0 && missedStartMs === undefined,
     currentCueIndex: line?.cues.at(-1)?.index ?? null,
     isRepeatPending: false,
     isAutoplayBlocked: false,

@@ -3,8 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { stopCasting } from "@/src/actions/cast/stopCasting";
-import { SILENT_TV_MESSAGE } from "@/src/domain/cast/castStatus";
-import { useIsTvSilent } from "@/src/hooks/cast/useIsTvSilent";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
@@ -13,10 +11,10 @@ import type { PlaybackState } from "@/src/storage/playbackStore";
 import { RADII, SPACING } from "@/src/theme/metrics";
 import { TRANSLUCENT_CONTROL_COLOR } from "@/src/theme/playerColors";
 
+import RemoteWarnings from "./RemoteWarnings";
 import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
 import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
-import Banner from "../../ui/Banner";
 import IconButton from "../../ui/IconButton";
 import TitleBar from "../../ui/TitleBar";
 import Touchable from "../../ui/Touchable";
@@ -35,13 +33,15 @@ type Props = { session: CastSession; title: string };
 
 /** The top bar, and the TV's name and state. */
 const RemoteHeader = ({ session, title }: Props): ReactNode => {
-  const { cast, services } = useAppContext();
+  const { requiresForeground } = useAppContext().services.backgroundExecution;
   const disconnect = useAction(stopCasting);
   const playbackText = usePlaybackState(session, (state) =>
-    describePlayback(state, services.backgroundExecution.requiresForeground),
+    describePlayback(state, requiresForeground),
   );
-  const isSilent = useIsTvSilent(session.connection);
-  const isAutoplayBlocked = useStore(cast, (state) => state.isAutoplayBlocked);
+  const isAutoplayBlocked = useStore(
+    session.warnings,
+    (state) => state.isAutoplayBlocked,
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -69,15 +69,7 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
           </AppText>
         </Touchable>
       </View>
-      {isSilent && (
-        <View style={styles.warning}>
-          <Banner
-            severity="warning"
-            icon="volume-off"
-            message={SILENT_TV_MESSAGE}
-          />
-        </View>
-      )}
+      <RemoteWarnings session={session} />
       {isMenuOpen && (
         <SubtitleMenuSheet
           mediaId={session.mediaId}
@@ -100,7 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: TRANSLUCENT_CONTROL_COLOR,
   },
-  warning: { marginTop: SPACING.sm },
   disconnect: { justifyContent: "center" },
 });
 

@@ -12,10 +12,7 @@ type Props = { session: CastSession; hasLines: boolean };
 /** Fewer and larger buttons than the Player's, because the learner is looking at the TV. */
 const RemoteTransport = ({ session, hasLines }: Props): ReactNode => {
   const { mediaId, limitations } = session;
-  const lineButtonProps = {
-    session,
-    disabled: !hasLines || !!limitations.lineSteps,
-  };
+  const lineButtonProps = { session, disabled: !hasLines };
 
   return (
     <View style={styles.row}>

@@ -18,7 +18,6 @@ type Feature = CastFeature | "seek";
 
 const FEATURE_NAMES: Record<Feature, string> = {
   seek: "Seeking and line steps",
-  lineSteps: "Line steps",
   speed: "Speed",
   autoModes: "Auto pause, skip and repeat",
   trackChoice: "Changing tracks",
@@ -37,7 +36,7 @@ const TvLimitsButton = ({ session }: Props): ReactNode => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const reasons = Object.entries({
     ...(!isSeekable && {
-      seek: "This stream can only be played straight through.",
+      seek: "The TV can only play this straight through.",
     }),
     ...limitations,
   }) as [Feature, string][];
