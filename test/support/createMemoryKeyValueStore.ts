@@ -4,10 +4,11 @@ export const createMemoryKeyValueStore = (initialEntries = {}) => {
   return {
     entries,
     getAllKeys: async () => [...entries.keys()],
-    getMany: async (keys) =>
+    getMany: async (keys: string[]) =>
       Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
-    setMany: async (values) =>
+    setMany: async (values: Record<string, string>) =>
       Object.keys(values).forEach((key) => entries.set(key, values[key])),
-    removeMany: async (keys) => keys.forEach((key) => entries.delete(key)),
+    removeMany: async (keys: string[]) =>
+      keys.forEach((key) => entries.delete(key)),
   };
 };
