@@ -1,8 +1,11 @@
+import countBy from "lodash/countBy";
+import max from "lodash/max";
 import range from "lodash/range";
 
 import { ApiOfflineError, ApiRefusalError } from "@/src/domain/apiErrors";
 import { CancellationError } from "@/src/domain/cancellation";
 import { getPlayerPrefs } from "@/src/storage/preferences";
+import { createMemoryKeyValueStore } from "@/test/support/createMemoryKeyValueStore";
 import {
   createTestContext,
   seedMediaItem,
@@ -125,15 +128,60 @@ test("the first batch is displayed while the rest is translated", async () => {
   expect(displayedLines).toEqual(TRANSLATED_LINES.slice(0, 2));
 });
 
-test("progress advances with each batch", async () => {
-  const fractions = [];
-  recordRequests(() =>
-    fractions.push(
-      context.tasks.getState()[getTranslationTaskKey("media-1")].progress,
-    ),
+test("the lines at a new playhead are sent next", async () => {
+  const sentTexts = runBeforeRequest(0, () =>
+    seedMediaItem(context, { lastPositionMs: 4500 }),
   );
   await translateTrack(context, await seedTrack(context, ROWS), "es");
-  expect(fractions).toEqual([null, 0.33, 0.67]);
+  expect(sentTexts).toEqual([0, 1, 4, 5, 2, 3].map((index) => LINES[index]));
+});
+
+test("progress advances with each batch", async () => {
+  const fractions = [];
+  context.tasks.subscribe((tasks) =>
+    fractions.push(...Object.values(tasks).map((task) => task.progress)),
+  );
+  await translateTrack(context, await seedTrack(context, ROWS), "es");
+  expect(fractions).toEqual([null, 0.33, 0.67, 1]);
+});
+
+test("a track of more than 1,000,000 characters is refused", async () => {
+  const rows = range(1001).map((index) => [index, index + 1, "a".repeat(1000)]);
+  await expect(
+    translateTrack(context, await seedTrack(context, rows), "es"),
+  ).rejects.toThrow("too much text");
+});
+
+test("a translation writes each cache bucket at most once", async () => {
+  const rows = range(500).map((index) => [index, index + 1, `Line ${index}`]);
+  const setMany = jest.spyOn(context.services.keyValueStore, "setMany");
+  await translateTrack(context, await seedTrack(context, rows), "es");
+  const bucketKeys = setMany.mock.calls
+    .flatMap(([entries]) => Object.keys(entries))
+    .filter((key) => key.includes("translation-cache/"));
+  expect(max(Object.values(countBy(bucketKeys)))).toBe(1);
+});
+
+test("a finished translation leaves no journal", async () => {
+  await translateTrack(context, await seedTrack(context, ROWS), "es");
+  expect(context.database.listDocumentNames("translation-journal/")).toEqual(
+    [],
+  );
+});
+
+test("a retry after a kill sends only the missing lines", async () => {
+  const sourceTrack = await seedTrack(context, ROWS);
+  const { entries } = context.services.keyValueStore;
+  let entriesAtKill;
+  runBeforeRequest(1, () => (entriesAtKill = Object.fromEntries(entries)));
+  await translateTrack(context, sourceTrack, "es");
+  context = await createTestContext({
+    ...context.services,
+    keyValueStore: createMemoryKeyValueStore(entriesAtKill),
+  });
+  const sentTexts = recordRequests();
+  await translateTrack(context, sourceTrack, "es");
+  expect(sentTexts).toEqual(LINES.slice(2));
 });
 
 test("a failure keeps the finished lines in an unfinished track", async () => {

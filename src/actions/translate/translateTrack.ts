@@ -1,21 +1,31 @@
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
+import { throwIfCancelled } from "@/src/domain/cancellation";
 import { describeLanguage } from "@/src/domain/text/languages";
-import type { Translations } from "@/src/domain/translate/segments";
 import {
   buildTranslatedCues,
-  orderLinesFromPlayhead,
+  splitIntoTimedSegments,
 } from "@/src/domain/translate/trackTranslation";
+import { createTranslationSchedule } from "@/src/domain/translate/translationSchedule";
+import {
+  appendToJournal,
+  loadCachedTranslations,
+  mergeJournal,
+} from "@/src/storage/translate/translationCache";
 
 import type { AppContext } from "../appContext";
 import { runTask, type TaskControls } from "../runTask";
+import { requestTranslations } from "./requestTranslations";
+import { sendBatches } from "./sendBatches";
 import { createTranslatedTrackWriter } from "./translatedTrackWriter";
-import { translateLines } from "./translateLines";
-
-/** A save rewrites the whole track, so batches that arrive faster than this share one save. */
-const SAVE_INTERVAL_MS = 2000;
 
 export const getTranslationTaskKey = (mediaId: string): string =>
   `translate/${mediaId}`;
+
+const getCueTimeMs = (
+  { database }: AppContext,
+  { mediaId, offsetMs }: SubtitleTrack,
+): number =>
+  (database.getRecord("mediaItems", mediaId)?.lastPositionMs ?? 0) - offsetMs;
 
 const runTranslation = async (
   context: AppContext,
@@ -24,43 +34,48 @@ const runTranslation = async (
   { signal, onProgress }: TaskControls,
 ): Promise<void> => {
   const { database } = context;
+  const languages = { source: sourceTrack.language, target };
   const sourceCues = await database.loadCues(sourceTrack.id);
-  const positionMs =
-    database.getRecord("mediaItems", sourceTrack.mediaId)?.lastPositionMs ?? 0;
-  const lines = orderLinesFromPlayhead(
-    sourceCues,
-    positionMs - sourceTrack.offsetMs,
+  const segments = splitIntoTimedSegments(sourceCues);
+  // Recovers the batches of a run that was killed.
+  await mergeJournal(database);
+  const translations = await loadCachedTranslations(
+    database,
+    languages,
+    segments.map(({ text }) => text),
+  );
+  const schedule = createTranslationSchedule(segments, translations, () =>
+    getCueTimeMs(context, sourceTrack),
   );
   const writer = createTranslatedTrackWriter(context, sourceTrack, target);
-  let unsavedTranslations: Translations | null = null;
-  let lastSaveMs = 0;
 
-  const saveTrack = (translations: Translations): Promise<void> => {
-    unsavedTranslations = null;
-    lastSaveMs = Date.now();
+  const saveTrack = (): Promise<void> => {
+    schedule.markSaved();
     return writer.saveCues(
       buildTranslatedCues(sourceCues, translations, target),
     );
   };
 
-  const handleBatch = async (
-    translations: Translations,
-    fraction: number,
-  ): Promise<void> => {
-    onProgress(fraction);
-    unsavedTranslations = translations;
-    if (Date.now() - lastSaveMs >= SAVE_INTERVAL_MS)
-      await saveTrack(translations);
+  const translateBatch = async (texts: string[]): Promise<void> => {
+    const batch = await requestTranslations(context, texts, languages, signal);
+    await appendToJournal(database, languages, batch);
+    writer.throwIfDeleted();
+    for (const [text, result] of batch) translations.set(text, result);
+    schedule.markTranslated(texts);
+    onProgress(schedule.getProgress());
+    if (schedule.isSaveDue()) await saveTrack();
   };
 
   try {
-    const languages = { source: sourceTrack.language, target };
-    const options = { signal, onBatchTranslated: handleBatch };
-    await saveTrack(await translateLines(context, lines, languages, options));
+    await sendBatches(schedule.batches, translateBatch);
+    throwIfCancelled(signal);
+    await saveTrack();
   } catch (error) {
     if (signal.aborted) await writer.discardTrack();
-    else if (unsavedTranslations) await saveTrack(unsavedTranslations);
+    else if (schedule.hasUnsavedSegments()) await saveTrack();
     throw error;
+  } finally {
+    await mergeJournal(database);
   }
 };
 

@@ -3,7 +3,7 @@ import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 import { CancellationError } from "@/src/domain/cancellation";
 import { findTranslatedTrack } from "@/src/domain/translate/trackTranslation";
 import { getPlayerPrefs, putPlayerPrefs } from "@/src/storage/preferences";
-import type { Transaction } from "@/src/storage/transaction";
+import type { RecordReader, Transaction } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
 import { insertTrack } from "../tracks/insertTrack";
@@ -11,6 +11,8 @@ import { insertTrack } from "../tracks/insertTrack";
 type TranslatedTrackWriter = {
   /** Replaces the track's cues unless it already has more. The first call creates the track if necessary and displays it as B. */
   saveCues(cues: readonly CueContent[]): Promise<void>;
+  /** Throws CancellationError when the learner has deleted the track or its media item. */
+  throwIfDeleted(): void;
   /** Deletes the track if this writer created it, and restores the previous track B. */
   discardTrack(): Promise<void>;
 };
@@ -31,13 +33,17 @@ export const createTranslatedTrackWriter = (
   const previousTrackBId = getPlayerPrefs(database, mediaId).trackBId;
   let hasSaved = false;
 
+  const throwIfDeleted = (reader: RecordReader): void => {
+    if (hasSaved && !reader.getRecord("tracks", id))
+      throw new CancellationError();
+  };
+
   const putTrack = (
     transaction: Transaction,
     cues: readonly CueContent[],
   ): void => {
+    throwIfDeleted(transaction);
     const storedTrack = transaction.getRecord("tracks", id);
-    // The learner deleted the track or its media item during the translation.
-    if (hasSaved && !storedTrack) throw new CancellationError();
     const isTrackA = getPlayerPrefs(transaction, mediaId).trackAId === id;
     if (!hasSaved && !isTrackA)
       putPlayerPrefs(transaction, mediaId, { trackBId: id });
@@ -78,6 +84,8 @@ export const createTranslatedTrackWriter = (
       );
       hasSaved = true;
     },
+
+    throwIfDeleted: () => throwIfDeleted(database),
 
     async discardTrack() {
       if (earlierTrack || !hasSaved) return;

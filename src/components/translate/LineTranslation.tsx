@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { translateLine } from "@/src/actions/translate/translateLines";
+import { translateLine } from "@/src/actions/translate/translateLine";
 import { describeLanguage } from "@/src/domain/text/languages";
 import { getTextDirection } from "@/src/domain/text/textDirection";
 import type { LanguagePair } from "@/src/domain/translate/languageMatching";

@@ -1,18 +1,29 @@
-import partition from "lodash/partition";
+import sumBy from "lodash/sumBy";
 
 import type { CueContent } from "@/src/data/cue";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 
-import { assembleLine, type Translations } from "./segments";
+import { assembleLine, splitIntoSegments, type Translations } from "./segments";
+import { UserFacingError } from "../errors";
 
-/** Returns the lines from `cueTimeMs` to the end, followed by the earlier ones. */
-export const orderLinesFromPlayhead = (
+/** About 18 hours of speech. The cache holds this much text, which a retry depends on. */
+const MAX_TRACK_LENGTH = 1_000_000;
+
+/** A segment with the times of its cue. */
+export type TimedSegment = Pick<CueContent, "startMs" | "endMs" | "text">;
+
+export const splitIntoTimedSegments = (
   cues: readonly CueContent[],
-  cueTimeMs: number,
-): string[] =>
-  partition(cues, (cue) => cue.endMs > cueTimeMs)
-    .flat()
-    .map((cue) => cue.text);
+): TimedSegment[] => {
+  if (sumBy(cues, (cue) => cue.text.length) > MAX_TRACK_LENGTH) {
+    throw new UserFacingError(
+      "That's too much text to translate. The limit is 1,000,000 characters.",
+    );
+  }
+  return cues.flatMap(({ startMs, endMs, text: line }) =>
+    splitIntoSegments(line).map((text) => ({ startMs, endMs, text })),
+  );
+};
 
 /** Omits the cues that are not translated yet. Italics and rubies index the source text, so they are dropped. */
 export const buildTranslatedCues = (

@@ -1,5 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import chunk from "lodash/chunk";
 import groupBy from "lodash/groupBy";
 import takeWhile from "lodash/takeWhile";
 import unionBy from "lodash/unionBy";
@@ -15,11 +16,16 @@ import type { Translations } from "@/src/domain/translate/segments";
 import type { Database } from "../database";
 
 // The first byte of a key selects one of 256 buckets. Each bucket is a document, newest entry first.
-const DOCUMENT_PREFIX = "translation-cache/";
+const BUCKET_PREFIX = "translation-cache/";
 const KEY_BYTE_COUNT = 8;
 const MAX_BUCKET_JSON_LENGTH = 24_000;
 
-const bucketSchema = z.array(cachedTranslationSchema);
+// Caching a line rewrites its whole bucket, so a track's batches first go to a journal, one document each.
+const JOURNAL_PREFIX = "translation-journal/";
+/** SQLite before 3.32, as on Android 11, accepts 999 parameters in a statement. */
+const MAX_DELETIONS_PER_TRANSACTION = 500;
+
+const entriesSchema = z.array(cachedTranslationSchema);
 
 const createKey = (text: string, { source, target }: LanguagePair): string =>
   bytesToHex(
@@ -29,14 +35,24 @@ const createKey = (text: string, { source, target }: LanguagePair): string =>
     ),
   );
 
-const getBucketName = (key: string): string =>
-  DOCUMENT_PREFIX + key.slice(0, 2);
+const createEntries = (
+  languages: LanguagePair,
+  translations: Translations,
+): CachedTranslation[] =>
+  [...translations].map(([text, result]) => ({
+    key: createKey(text, languages),
+    text,
+    target: languages.target,
+    result,
+  }));
 
-const loadBucket = async (
+const getBucketName = (key: string): string => BUCKET_PREFIX + key.slice(0, 2);
+
+const loadEntries = async (
   database: Database,
   name: string,
 ): Promise<CachedTranslation[]> =>
-  (await database.loadDocument(name, bucketSchema)) ?? [];
+  (await database.loadDocument(name, entriesSchema)) ?? [];
 
 const evictOldestEntries = (
   bucket: CachedTranslation[],
@@ -45,6 +61,24 @@ const evictOldestEntries = (
   return takeWhile(bucket, (entry) => {
     jsonLength += JSON.stringify(entry).length;
     return jsonLength <= MAX_BUCKET_JSON_LENGTH;
+  });
+};
+
+const addToBuckets = async (
+  database: Database,
+  entries: CachedTranslation[],
+): Promise<void> => {
+  const entriesByBucket = groupBy(entries, ({ key }) => getBucketName(key));
+  const buckets = new Map<string, CachedTranslation[]>();
+  for (const [name, newEntries] of Object.entries(entriesByBucket)) {
+    const storedEntries = await loadEntries(database, name);
+    buckets.set(
+      name,
+      evictOldestEntries(unionBy(newEntries, storedEntries, "key")),
+    );
+  }
+  await database.runTransaction((transaction) => {
+    for (const [name, bucket] of buckets) transaction.putDocument(name, bucket);
   });
 };
 
@@ -57,34 +91,43 @@ export const loadCachedTranslations = async (
   const keys = new Set(texts.map((text) => createKey(text, languages)));
   const translations = new Map<string, string>();
   for (const name of new Set([...keys].map(getBucketName))) {
-    for (const { key, text, result } of await loadBucket(database, name)) {
+    for (const { key, text, result } of await loadEntries(database, name)) {
       if (keys.has(key)) translations.set(text, result);
     }
   }
   return translations;
 };
 
-export const cacheTranslations = async (
+export const cacheTranslations = (
   database: Database,
   languages: LanguagePair,
   translations: Translations,
+): Promise<void> =>
+  addToBuckets(database, createEntries(languages, translations));
+
+/** Stores a non-empty `batch` durably. Lookups find it after `mergeJournal`. */
+export const appendToJournal = (
+  database: Database,
+  languages: LanguagePair,
+  batch: Translations,
 ): Promise<void> => {
-  const entries = [...translations].map(([text, result]) => ({
-    key: createKey(text, languages),
-    text,
-    target: languages.target,
-    result,
-  }));
-  const entriesByBucket = groupBy(entries, ({ key }) => getBucketName(key));
-  const buckets = new Map<string, CachedTranslation[]>();
-  for (const [name, newEntries] of Object.entries(entriesByBucket)) {
-    const storedEntries = await loadBucket(database, name);
-    buckets.set(
-      name,
-      evictOldestEntries(unionBy(newEntries, storedEntries, "key")),
-    );
+  const entries = createEntries(languages, batch);
+  return database.runTransaction((transaction) =>
+    transaction.putDocument(JOURNAL_PREFIX + entries[0].key, entries),
+  );
+};
+
+/** Moves the journal's entries to their buckets. Repeating an interrupted call is safe. */
+export const mergeJournal = async (database: Database): Promise<void> => {
+  const names = database.listDocumentNames(JOURNAL_PREFIX);
+  if (names.length === 0) return;
+  const batches = await Promise.all(
+    names.map((name) => loadEntries(database, name)),
+  );
+  await addToBuckets(database, batches.flat());
+  for (const chunkNames of chunk(names, MAX_DELETIONS_PER_TRANSACTION)) {
+    await database.runTransaction((transaction) => {
+      for (const name of chunkNames) transaction.deleteDocument(name);
+    });
   }
-  await database.runTransaction((transaction) => {
-    for (const [name, bucket] of buckets) transaction.putDocument(name, bucket);
-  });
 };
