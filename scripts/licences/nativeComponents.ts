@@ -17,11 +17,16 @@ export const NATIVE_COMPONENTS = [
     sourceUrl: "https://github.com/FFmpeg/FFmpeg",
   },
   {
-    name: "FFmpeg and FFmpegKit with GnuTLS and GMP (phone build)",
+    name: "FFmpeg and FFmpegKit (phone build)",
     licence: "LGPL-3.0",
-    copyrightHolder:
-      "the FFmpeg developers, Taner Sener and the Free Software Foundation",
+    copyrightHolder: "the FFmpeg developers and Taner Sener",
     sourceUrl: "https://github.com/maitrungduc1410/ffmpeg-kit",
+  },
+  {
+    name: "OpenSSL (phone build)",
+    licence: "Apache-2.0",
+    copyrightHolder: "The OpenSSL Project Authors",
+    sourceUrl: "https://github.com/openssl/openssl",
   },
   {
     name: "whisper.cpp",
