@@ -8,6 +8,7 @@ import { getCaptionPainterModule } from "@/modules/caption-painter/captionPainte
 import { getFfmpegRunnerModule } from "@/modules/ffmpeg-runner/ffmpegRunnerModule";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
+import { addForegroundRetry } from "./addForegroundRetry";
 import { createPhoneFfmpegRunner } from "./createPhoneFfmpegRunner";
 import {
   getAndroidCapabilities,
@@ -17,8 +18,8 @@ import { PHONE_SOCKETS } from "../dlna/phoneSockets";
 
 export const createPhoneMediaToolkit = ({
   files,
-}: AdapterDependencies): MediaToolkit =>
-  createFfmpegMediaToolkit({
+}: AdapterDependencies): MediaToolkit => {
+  const toolkit = createFfmpegMediaToolkit({
     files,
     runner: addHttpsRelay(createPhoneFfmpegRunner(files.resolveUri), {
       sockets: PHONE_SOCKETS,
@@ -35,3 +36,5 @@ export const createPhoneMediaToolkit = ({
         ? IOS_CAPABILITIES
         : getAndroidCapabilities(await getFfmpegRunnerModule().listDecoders()),
   });
+  return Platform.OS === "ios" ? addForegroundRetry(toolkit) : toolkit;
+};
