@@ -1,3 +1,4 @@
+import { createEventEmitter } from "@/adapters/common/createEventEmitter";
 import { ApiRefusalError } from "@/src/domain/apiErrors";
 import type { CastPresentation } from "@/src/domain/cast/castPresentation";
 import type { CastStatus } from "@/src/domain/cast/castStatus";
@@ -52,11 +53,8 @@ type FakeTv = {
 };
 
 export const createFakeCaster = (): Caster & { tv: FakeTv } => {
-  const listeners = new Set<(event: CastEvent) => void>();
+  const { addListener, emitEvent } = createEventEmitter<CastEvent>();
   let status = INITIAL_STATUS;
-
-  const emitEvent = (event: CastEvent): void =>
-    listeners.forEach((listener) => listener(event));
 
   const tv: FakeTv = {
     isConnected: false,
@@ -86,10 +84,7 @@ export const createFakeCaster = (): Caster & { tv: FakeTv } => {
         tv.reportStatus({ positionMs: command.positionMs });
       else tv.reportStatus({ isPlaying: command.type !== "pause" });
     },
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addListener,
     disconnect() {
       tv.isConnected = false;
     },

@@ -21,6 +21,7 @@ import { getPresentationMessages } from "./getPresentationMessages";
 import { decodeMessage, encodeMessage } from "./jsonMessages";
 import { startWatchdog } from "./startWatchdog";
 import { createLoadError, waitForFirstStatus } from "./waitForFirstStatus";
+import { createEventEmitter } from "../createEventEmitter";
 
 /** Leaves the Player a second of the 5 s within which playback returns to the phone. */
 const TV_TIMEOUT_MS = 4000;
@@ -31,22 +32,15 @@ export const createReceiverConnection = (
   deviceName: string,
   files: FileStore,
 ): CastConnection => {
-  const listeners = new Set<(event: CastEvent) => void>();
+  const { addListener, emitEvent } = createEventEmitter<CastEvent>();
   const fileSender = createFileSender(link.file);
   const watchdog = startWatchdog(TV_TIMEOUT_MS, () => endConnection("lost"));
   let sentPresentation: CastPresentation | undefined;
   let loadId = 0;
   let isClosed = false;
 
-  const emitEvent = (event: CastEvent): void =>
-    listeners.forEach((listener) => listener(event));
   const sendMessage = (message: PhoneMessage): void =>
     link.control.sendMessage(encodeMessage(message));
-
-  const addListener: CastConnection["addListener"] = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
 
   const disconnect = (): void => {
     isClosed = true;
@@ -81,7 +75,7 @@ export const createReceiverConnection = (
         return void fileSender
           .sendRange(message.offset, message.length)
           .catch(() => endConnection("failed"));
-      // The phone replies instead of using a timer, which stops while Android's screen is off.
+      // The phone replies instead of using a timer, which some Android phones stop for a hidden app.
       case "heartbeat":
         return sendMessage(message);
       case "failed":

@@ -31,6 +31,7 @@ import {
   describeBurnedCopy,
   describeOriginalMedia,
 } from "./subtitleDelivery";
+import { createEventEmitter } from "../createEventEmitter";
 
 /** Consecutive taps on an offset stepper cause one reload. */
 const RELOAD_DEBOUNCE_MS = 1000;
@@ -40,7 +41,7 @@ export const createDlnaConnection = (
   dependencies: DlnaDependencies,
   renderer: Renderer,
 ): CastConnection => {
-  const listeners = new Set<(event: CastEvent) => void>();
+  const { addListener, emitEvent } = createEventEmitter<CastEvent>();
   const controller = new AbortController();
   const { signal } = controller;
   const { stop: stopRenderer } = createAvTransport(
@@ -50,9 +51,6 @@ export const createDlnaConnection = (
   let player: RendererPlayer | undefined;
   let burnedCopyUri: string | undefined;
   let lines: Line[] = [];
-
-  const emitEvent = (event: CastEvent): void =>
-    listeners.forEach((listener) => listener(event));
 
   const updateLines = ({ tracks }: CastPresentation): void => {
     lines = buildLines(tracks.a, 0);
@@ -141,10 +139,7 @@ export const createDlnaConnection = (
   return {
     deviceName: renderer.name,
     disconnect,
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addListener,
     setPresentation(presentation) {
       updateLines(presentation);
       scheduleSubtitleUpdate(presentation);

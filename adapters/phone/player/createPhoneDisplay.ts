@@ -12,19 +12,21 @@ import { Appearance, Platform } from "react-native";
 
 import type { Display } from "@/src/services/display";
 
+import { createEventEmitter } from "../../common/createEventEmitter";
 import { keepScreenAwake } from "../../common/player/keepScreenAwake";
 
 /** Some Android devices turn the backlight off at 0. */
 const MINIMUM_BRIGHTNESS = 0.01;
 
 export const createPhoneDisplay = (): Display => {
-  const fullScreenListeners = new Set<(isFullScreen: boolean) => void>();
+  const fullScreenChanges = createEventEmitter<boolean>();
   let originalBrightness: Promise<number> | undefined;
 
   return {
     canSetBrightness: true,
     getBrightness: getBrightnessAsync,
     keepScreenAwake,
+    addFullScreenListener: fullScreenChanges.addListener,
     setColorScheme: (theme) =>
       Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
 
@@ -46,12 +48,7 @@ export const createPhoneDisplay = (): Display => {
     async setFullScreen(isFullScreen) {
       if (isFullScreen) await lockAsync(OrientationLock.LANDSCAPE);
       else await unlockAsync();
-      for (const listener of fullScreenListeners) listener(isFullScreen);
-    },
-
-    addFullScreenListener(listener) {
-      fullScreenListeners.add(listener);
-      return () => void fullScreenListeners.delete(listener);
+      fullScreenChanges.emitEvent(isFullScreen);
     },
   };
 };

@@ -1,14 +1,14 @@
 import { createVideoPlayer } from "expo-video";
 import { Platform } from "react-native";
 
-import { getPlaybackSupport } from "@/modules/playback-support";
+import { getPlaybackSupport } from "@/modules/playback-support/playbackSupportModule";
 import { createFakeVideoPlayer } from "@/test/support/createFakeVideoPlayer";
 import { PLAYER_CONTRACT, runPlayerCase } from "@/test/support/playerContract";
 
 import { createPhonePlayer } from "./createPhonePlayer";
 
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
-jest.mock("@/modules/playback-support", () => ({
+jest.mock("@/modules/playback-support/playbackSupportModule", () => ({
   getPlaybackSupport: jest.fn(),
 }));
 

@@ -1,6 +1,6 @@
 import { createVideoPlayer } from "expo-video";
 
-import { getPlaybackSupport } from "@/modules/playback-support";
+import { getPlaybackSupport } from "@/modules/playback-support/playbackSupportModule";
 import type { Player } from "@/src/services/player";
 
 import { subscribeToVideoPlayer } from "./subscribeToVideoPlayer";
