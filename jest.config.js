@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   "expo",
   "htmlparser2",
   "iso-639-2",
+  "mime/",
   "p-",
   "pretty-bytes",
   "quick-lru",

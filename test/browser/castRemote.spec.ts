@@ -121,3 +121,12 @@ test.describe("a TV with limitations", () => {
     await expect(getPaywallHeading(page)).toBeVisible();
   });
 });
+
+test("the Cast screen says when the search has no connection", async ({
+  page,
+}) => {
+  await openFilm(page, TRACKS);
+  await page.route("**/receivers", (route) => route.abort());
+  await pressButton(page, "Cast");
+  await expect(page.getByText("Finding TVs needs a connection")).toBeVisible();
+});

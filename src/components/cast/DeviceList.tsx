@@ -24,7 +24,7 @@ type Props = { disabled: boolean; onSelect: (device: CastDevice) => void };
 const DeviceList = ({ disabled, onSelect }: Props): ReactNode => {
   const palette = usePalette();
   const { supportsDlna } = useAppContext().services.caster;
-  const { devices, hasFailed, searchAgain } = useCastDevices();
+  const { devices, errorMessage, searchAgain } = useCastDevices();
   const hint = supportsDlna
     ? "Turn the TV on and join the same Wi-Fi."
     : "A browser finds only TVs that have Cuewren open.";
@@ -49,11 +49,8 @@ const DeviceList = ({ disabled, onSelect }: Props): ReactNode => {
 
   return (
     <TitledGroup title="TVs on this network">
-      {hasFailed ? (
-        <OfflineBanner
-          message="Finding TVs needs a connection"
-          onRetry={searchAgain}
-        />
+      {errorMessage ? (
+        <OfflineBanner message={errorMessage} onRetry={searchAgain} />
       ) : (
         <Card>
           {!devices?.length && emptyRow}
