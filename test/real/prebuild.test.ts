@@ -127,7 +127,7 @@ describe("Android", () => {
     ]);
   });
 
-  test("declares only the playback and background work services, neither exported", async () => {
+  test("declares only the expected services", async () => {
     const services = (await readLinkedManifests()).flatMap(
       ({ application }) => application?.[0].service ?? [],
     );
@@ -139,6 +139,8 @@ describe("Android", () => {
     ).toEqual([
       ["mediaPlayback", "false"],
       ["connectedDevice|dataSync|mediaProcessing", "false"],
+      // WebRTC's screen sharing service. The app lacks its permission and never starts it.
+      ["mediaProjection", undefined],
     ]);
   });
 
@@ -166,6 +168,17 @@ describe("Android", () => {
     expect(
       readFileSync(getProjectPath("android/gradle.properties"), "utf8"),
     ).toMatch(/^reactNativeArchitectures=arm64-v8a,armeabi-v7a$/m);
+  });
+
+  test("compiles playback-support against the Media3 version of expo-video", () => {
+    const readGradleFile = (directory) =>
+      readFileSync(getProjectPath(`${directory}/android/build.gradle`), "utf8");
+    const [, expectedVersion] = /androidxMedia3Version = "(.+)"/.exec(
+      readGradleFile("node_modules/expo-video"),
+    );
+    expect(readGradleFile("modules/playback-support")).toContain(
+      `media3-exoplayer:${expectedVersion}'`,
+    );
   });
 
   test("does not mirror the layout for a right-to-left system language", () => {
