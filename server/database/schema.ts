@@ -13,6 +13,7 @@ import {
   varchar,
 } from "drizzle-orm/pg-core";
 
+import type { VerifyRequest } from "@/src/data/apiContract";
 import type { CueContent } from "@/src/data/cue";
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
@@ -64,12 +65,20 @@ export const lessonFileChunks = pgTable(
   (table) => [primaryKey({ columns: [table.fileName, table.chunkIndex] })],
 );
 
-export const subscriptions = pgTable("subscriptions", {
-  /** A SHA-256 of the store's identifier, because Google's identifier is the receipt itself. */
-  id: text().primaryKey(),
-  /** Null when the store last reported the subscription as inactive. */
-  expiresAt: timestamp({ withTimezone: true }),
-});
+export const subscriptions = pgTable(
+  "subscriptions",
+  {
+    /** A SHA-256 of the store's identifier, because Google's identifier is the receipt itself. */
+    id: text().primaryKey(),
+    /** Null when the store last reported the subscription as inactive. */
+    expiresAt: timestamp({ withTimezone: true }),
+    /** Null when the subscription is inactive or was last verified by release 1.0.0. */
+    storeReceipt: json().$type<VerifyRequest>(),
+    /** From this time on, a translation request makes the server ask the store again. */
+    nextCheckAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [index("subscriptions_next_check_at_index").on(table.nextCheckAt)],
+);
 
 export const subscriptionInstalls = pgTable(
   "subscription_installs",

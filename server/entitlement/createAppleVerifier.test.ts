@@ -6,6 +6,7 @@ import {
 import express, { type RequestHandler } from "express";
 
 import { PREMIUM_PRODUCT_ID } from "@/src/data/subscriptionProduct";
+import { ageSubscriptions } from "@/test/support/server/ageSubscriptions";
 import { startBackend, startMockServer } from "@/test/support/server/backends";
 import {
   createAppleTestAuthority,
@@ -13,9 +14,11 @@ import {
   generateEcKeyPair,
 } from "@/test/support/server/createAppleTestAuthority";
 import {
+  createPremiumInstall,
   FUTURE_TIMESTAMP,
   PAST_TIMESTAMP,
   postReceipt,
+  postTranslation,
 } from "@/test/support/server/requests";
 
 import {
@@ -60,9 +63,8 @@ const respondWithStatus =
     response.json({ data: [{ lastTransactions: [item] }] });
   };
 
-/** Posts `receipt` to a backend whose App Store Server API is `handleStatusRequest`. */
-const verifyReceipt = async (
-  receipt: string,
+/** Starts a backend whose App Store Server API is `handleStatusRequest`. */
+const startAppleBackend = async (
   handleStatusRequest = respondWithStatus(Status.ACTIVE),
   environments: SignedEnvironment[] = [Environment.PRODUCTION],
 ) => {
@@ -89,11 +91,13 @@ const verifyReceipt = async (
         environment,
       ),
   });
-  const backend = await startBackend({
-    receiptVerifiers: { apple, google: null },
-  });
-  return postReceipt(backend, receipt, { store: "apple" });
+  return startBackend({ receiptVerifiers: { apple, google: null } });
 };
+
+const verifyReceipt = async (
+  receipt: string,
+  ...backendArguments: Parameters<typeof startAppleBackend>
+) => postReceipt(await startAppleBackend(...backendArguments), receipt);
 
 test("grants an active subscription", async () => {
   expect(await verifyReceipt(signTransaction())).toMatchObject(PREMIUM);
@@ -192,4 +196,17 @@ test("responds 503 when Apple drops the connection", async () => {
   );
 
   expect(result.status).toBe(503);
+});
+
+test("ends translation when a recheck finds the purchase revoked", async () => {
+  const backend = await startAppleBackend(
+    jest
+      .fn(respondWithStatus(Status.REVOKED))
+      .mockImplementationOnce(respondWithStatus(Status.ACTIVE)),
+  );
+  const installId = await createPremiumInstall(backend, signTransaction());
+
+  await ageSubscriptions(backend, "1 hour");
+
+  expect((await postTranslation(backend, installId)).status).toBe(403);
 });

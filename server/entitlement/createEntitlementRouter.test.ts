@@ -2,6 +2,7 @@ import countBy from "lodash/countBy";
 import times from "lodash/times";
 import { randomUUID } from "node:crypto";
 
+import { ageSubscriptions } from "@/test/support/server/ageSubscriptions";
 import { executeSql, startBackend } from "@/test/support/server/backends";
 import {
   createPremiumInstall,
@@ -14,8 +15,6 @@ import {
 } from "@/test/support/server/requests";
 
 const ONE_INSTALL = { settings: { INSTALLS_PER_SUBSCRIPTION: "1" } };
-const AGE_VERIFICATIONS =
-  "update subscription_installs set verified_at = verified_at - interval '169 hours'";
 
 test("grants a reinstall that presents the same receipt", async () => {
   const backend = await startBackend();
@@ -50,7 +49,7 @@ test("re-verifies a registered install at the install limit", async () => {
 test("stops counting an install 7 days after its last verification", async () => {
   const backend = await startBackend(ONE_INSTALL);
   await createPremiumInstall(backend);
-  await executeSql(backend.databaseUrl, AGE_VERIFICATIONS);
+  await ageSubscriptions(backend, "168 hours");
 
   expect((await postReceipt(backend, createReceipt())).status).toBe(200);
 });
@@ -58,21 +57,28 @@ test("stops counting an install 7 days after its last verification", async () =>
 test("ends an entitlement 7 days after its last verification", async () => {
   const backend = await startBackend();
   const installId = await createPremiumInstall(backend);
-  await executeSql(backend.databaseUrl, AGE_VERIFICATIONS);
+  await ageSubscriptions(backend, "168 hours");
 
   expect((await postTranslation(backend, installId)).status).toBe(403);
 });
 
-test("ends an entitlement when its subscription expires", async () => {
-  const backend = await startBackend();
-  const installId = await createPremiumInstall(backend);
-  await executeSql(
-    backend.databaseUrl,
-    `update subscriptions set expires_at = '${PAST_TIMESTAMP}'`,
-  );
+test.each([
+  ["keeps", "6 days", 2],
+  ["deletes", "8 days", 1],
+])(
+  "%s a subscription that has been unused for %s",
+  async (_outcome, interval, expectedCount) => {
+    const backend = await startBackend();
+    await createPremiumInstall(backend);
+    await ageSubscriptions(backend, interval);
 
-  expect((await postTranslation(backend, installId)).status).toBe(403);
-});
+    await createPremiumInstall(backend, createReceipt({ purchaseId: "other" }));
+
+    expect(
+      await executeSql(backend.databaseUrl, "select id from subscriptions"),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 test("ends every install's entitlement when the store reports the subscription inactive", async () => {
   const backend = await startBackend();

@@ -1,5 +1,4 @@
 import { Router } from "express";
-import pTimeout from "p-timeout";
 
 import {
   type VerifyRequest,
@@ -7,9 +6,10 @@ import {
   type VerifyResponse,
 } from "@/src/data/apiContract";
 
-import { InvalidReceiptError, type StoreSubscription } from "./receiptVerifier";
+import { fetchSubscription } from "./fetchSubscription";
 import {
   deactivateSubscription,
+  deleteUnusedSubscriptions,
   deriveSubscriptionId,
   registerInstall,
 } from "./subscriptions";
@@ -18,45 +18,27 @@ import { limitByAddress } from "../http/rateLimits";
 import { getInstallId, parseInput, parseJsonBody } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 
-const STORE_UNAVAILABLE_MESSAGE =
-  "We can't reach the store right now. Please try again.";
-
 /** An unknown state is a 503, never `premium: false`, so that the app keeps its last verification. */
-const fetchSubscription = async (
-  { config, receiptVerifiers, logger }: ServerContext,
-  { store, receipt }: VerifyRequest,
-): Promise<StoreSubscription> => {
-  const verifier = receiptVerifiers[store];
-  if (!verifier) throw new HttpError(503, STORE_UNAVAILABLE_MESSAGE);
-  try {
-    return await pTimeout(verifier.verifyReceipt(receipt), {
-      milliseconds: config.STORE_TIMEOUT_MS,
-    });
-  } catch (cause) {
-    if (cause instanceof InvalidReceiptError) {
-      logger.info({ store, reason: cause.message }, "Receipt refused");
-      throw new HttpError(422, "This purchase couldn't be verified");
-    }
-    throw new HttpError(503, STORE_UNAVAILABLE_MESSAGE, { cause });
-  }
-};
-
 const verifyEntitlement = async (
   context: ServerContext,
   installId: string,
-  request: VerifyRequest,
+  storeReceipt: VerifyRequest,
 ): Promise<VerifyResponse> => {
   const { config, database } = context;
-  const { storeId, expiresAt } = await fetchSubscription(context, request);
-  const subscriptionId = deriveSubscriptionId(request.store, storeId);
+  const subscription = await fetchSubscription(context, storeReceipt);
+  if (!subscription)
+    throw new HttpError(422, "This purchase couldn't be verified");
+  const { storeId, expiresAt } = subscription;
+  const subscriptionId = deriveSubscriptionId(storeReceipt.store, storeId);
 
-  if (!expiresAt || expiresAt <= new Date()) {
+  await deleteUnusedSubscriptions(database);
+  if (!expiresAt) {
     await deactivateSubscription(database, subscriptionId);
     return { premium: false, expiresAt: null };
   }
   const isRegistered = await registerInstall(
     database,
-    { subscriptionId, expiresAt, installId },
+    { subscriptionId, storeReceipt, expiresAt, installId },
     config.INSTALLS_PER_SUBSCRIPTION,
   );
   if (!isRegistered) {

@@ -1,22 +1,21 @@
 import express, { type RequestHandler } from "express";
-import { generateKeyPairSync } from "node:crypto";
+import { generateKeyPairSync, randomUUID } from "node:crypto";
 
 import { PREMIUM_PRODUCT_ID } from "@/src/data/subscriptionProduct";
-import {
-  executeSql,
-  startBackend,
-  startMockServer,
-} from "@/test/support/server/backends";
+import { ageSubscriptions } from "@/test/support/server/ageSubscriptions";
+import { startBackend, startMockServer } from "@/test/support/server/backends";
 import {
   FUTURE_TIMESTAMP,
   PAST_TIMESTAMP,
   postReceipt,
+  postTranslation,
 } from "@/test/support/server/requests";
 
 import { createGoogleVerifier } from "./createGoogleVerifier";
 import { createLogger } from "../logging";
 
 const PURCHASE_TOKEN = "secret-purchase-token";
+const INSTALL_ID = randomUUID();
 const PURCHASE_PATH = `/androidpublisher/v3/applications/app.cuewren/purchases/subscriptionsv2/tokens/${PURCHASE_TOKEN}`;
 const NOT_PREMIUM = { status: 200, body: { premium: false, expiresAt: null } };
 
@@ -77,9 +76,10 @@ const verifyToken = async (
     logger: createLogger("info", { write: (line) => logLines.push(line) }),
   });
   const response = await postReceipt(backend, PURCHASE_TOKEN, {
+    installId: INSTALL_ID,
     store: "google",
   });
-  return { ...response, logLines, databaseUrl: backend.databaseUrl };
+  return { ...response, logLines, backend };
 };
 
 test.each(["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])(
@@ -172,10 +172,14 @@ test("logs a failure without the purchase token", async () => {
   expect(logLines.join()).not.toContain(PURCHASE_TOKEN);
 });
 
-test("stores a hash in place of the purchase token", async () => {
-  const { databaseUrl } = await verifyToken(respondWithPurchase("ACTIVE"));
+test("ends translation when a recheck finds the purchase revoked", async () => {
+  const handler = jest
+    .fn(respondWithPurchase("EXPIRED"))
+    .mockImplementationOnce(respondWithPurchase("ACTIVE"));
+  const { backend } = await verifyToken(handler);
+  expect((await postTranslation(backend, INSTALL_ID)).status).toBe(200);
 
-  expect(await executeSql(databaseUrl, "select id from subscriptions")).toEqual(
-    [{ id: expect.stringMatching(/^[0-9a-f]{64}$/) }],
-  );
+  await ageSubscriptions(backend, "1 hour");
+
+  expect((await postTranslation(backend, INSTALL_ID)).status).toBe(403);
 });

@@ -1,7 +1,8 @@
-import { and, desc, eq, gt, lte, ne } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, lte, ne, or } from "drizzle-orm";
 import { createHash } from "node:crypto";
 
-import type { StoreName } from "@/src/data/apiContract";
+import type { StoreName, VerifyRequest } from "@/src/data/apiContract";
+import { OFFLINE_VALIDITY_MS } from "@/src/domain/premium/entitlement";
 
 import {
   type Database,
@@ -10,17 +11,25 @@ import {
 } from "../database/connection";
 import { subscriptionInstalls, subscriptions } from "../database/schema";
 
-/** The app honours a verification for 7 days, so an install counts as active for that long. */
-const VERIFICATION_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
+/** The longest time for which a refunded subscription can translate while its store is reachable. */
+const RECHECK_INTERVAL_MS = 60 * 60 * 1000;
+const RECHECK_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+export type ActiveSubscription = { id: string; nextCheckAt: Date };
 
 type InstallRegistration = {
   subscriptionId: string;
+  storeReceipt: VerifyRequest;
   expiresAt: Date;
   installId: string;
 };
 
+/** An install counts as active for as long as the app honours its last verification. */
 const getVerificationCutoff = (): Date =>
-  new Date(Date.now() - VERIFICATION_VALIDITY_MS);
+  new Date(Date.now() - OFFLINE_VALIDITY_MS);
+
+const getNextCheckAt = (expiresAt: Date): Date =>
+  new Date(Math.min(Date.now() + RECHECK_INTERVAL_MS, expiresAt.getTime()));
 
 export const deriveSubscriptionId = (
   store: StoreName,
@@ -33,15 +42,20 @@ export const deriveSubscriptionId = (
  */
 export const registerInstall = (
   database: PooledDatabase,
-  { subscriptionId, expiresAt, installId }: InstallRegistration,
+  { subscriptionId, storeReceipt, expiresAt, installId }: InstallRegistration,
   maxInstallCount: number,
 ): Promise<boolean> =>
   runPooledTransaction(database, async (transaction) => {
+    const state = {
+      storeReceipt,
+      expiresAt,
+      nextCheckAt: getNextCheckAt(expiresAt),
+    };
     // The upsert locks the subscription's row, which serialises concurrent registrations.
     await transaction
       .insert(subscriptions)
-      .values({ id: subscriptionId, expiresAt })
-      .onConflictDoUpdate({ target: subscriptions.id, set: { expiresAt } });
+      .values({ id: subscriptionId, ...state })
+      .onConflictDoUpdate({ target: subscriptions.id, set: state });
 
     const hasSubscription = eq(
       subscriptionInstalls.subscriptionId,
@@ -75,6 +89,23 @@ export const registerInstall = (
     return true;
   });
 
+export const extendSubscription = async (
+  database: Database,
+  subscriptionId: string,
+  expiresAt: Date,
+): Promise<void> => {
+  await database
+    .update(subscriptions)
+    .set({ expiresAt, nextCheckAt: getNextCheckAt(expiresAt) })
+    // A slow answer from the store must not undo a deactivation that was recorded meanwhile.
+    .where(
+      and(
+        eq(subscriptions.id, subscriptionId),
+        isNotNull(subscriptions.expiresAt),
+      ),
+    );
+};
+
 /** Ends the entitlement of every install that uses the subscription. */
 export const deactivateSubscription = async (
   database: Database,
@@ -82,16 +113,26 @@ export const deactivateSubscription = async (
 ): Promise<void> => {
   await database
     .update(subscriptions)
-    .set({ expiresAt: null })
+    .set({ expiresAt: null, storeReceipt: null })
     .where(eq(subscriptions.id, subscriptionId));
 };
 
-export const findActiveSubscriptionId = async (
+/** `nextCheckAt` is later than every verification, so these subscriptions have no active install. */
+export const deleteUnusedSubscriptions = async (
+  database: Database,
+): Promise<void> => {
+  await database
+    .delete(subscriptions)
+    .where(lte(subscriptions.nextCheckAt, getVerificationCutoff()));
+};
+
+/** Includes a subscription past its last known expiry if its receipt can show whether it has renewed. */
+export const findActiveSubscription = async (
   database: Database,
   installId: string,
-): Promise<string | undefined> => {
-  const rows = await database
-    .select({ id: subscriptions.id })
+): Promise<ActiveSubscription | undefined> => {
+  const [subscription] = await database
+    .select({ id: subscriptions.id, nextCheckAt: subscriptions.nextCheckAt })
     .from(subscriptionInstalls)
     .innerJoin(
       subscriptions,
@@ -101,10 +142,32 @@ export const findActiveSubscriptionId = async (
       and(
         eq(subscriptionInstalls.installId, installId),
         gt(subscriptionInstalls.verifiedAt, getVerificationCutoff()),
-        gt(subscriptions.expiresAt, new Date()),
+        isNotNull(subscriptions.expiresAt),
+        or(
+          gt(subscriptions.expiresAt, new Date()),
+          isNotNull(subscriptions.storeReceipt),
+        ),
       ),
     )
     .orderBy(desc(subscriptions.expiresAt))
     .limit(1);
-  return rows.at(0)?.id;
+  return subscription;
+};
+
+/**
+ * Returns the receipt when a check is due, and postpones the next check in case this one fails.
+ * The update is atomic, so one request of all instances asks the store.
+ */
+export const claimRecheck = async (
+  database: Database,
+  { id, nextCheckAt }: ActiveSubscription,
+): Promise<VerifyRequest | null> => {
+  const now = new Date();
+  if (nextCheckAt > now) return null;
+  const [subscription] = await database
+    .update(subscriptions)
+    .set({ nextCheckAt: new Date(now.getTime() + RECHECK_RETRY_DELAY_MS) })
+    .where(and(eq(subscriptions.id, id), lte(subscriptions.nextCheckAt, now)))
+    .returning({ storeReceipt: subscriptions.storeReceipt });
+  return subscription?.storeReceipt ?? null;
 };

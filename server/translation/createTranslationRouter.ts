@@ -7,7 +7,7 @@ import {
 import { TRANSLATION_LANGUAGE_TAGS } from "@/src/data/translationLanguages";
 
 import { translateBatch } from "./translateBatch";
-import { findActiveSubscriptionId } from "../entitlement/subscriptions";
+import { runWithSubscription } from "../entitlement/runWithSubscription";
 import { HttpError } from "../errors";
 import { limitByAddress } from "../http/rateLimits";
 import { getInstallId, parseInput, parseJsonBody } from "../http/requestInput";
@@ -30,19 +30,18 @@ export const createTranslationRouter = (context: ServerContext): Router =>
           "Translation into this language isn't available",
         );
       }
-      const subscriptionId = await findActiveSubscriptionId(
-        context.database,
-        installId,
-      );
-      if (!subscriptionId)
-        throw new HttpError(403, "Translation needs Premium");
 
       try {
-        const results = await translateBatch(
+        const results = await runWithSubscription(
           context,
-          subscriptionId,
-          batch,
-          disconnection.signal,
+          installId,
+          (subscriptionId) =>
+            translateBatch(
+              context,
+              subscriptionId,
+              batch,
+              disconnection.signal,
+            ),
         );
         response.json({ results } satisfies TranslateResponse);
       } catch (error) {

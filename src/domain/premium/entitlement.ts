@@ -1,6 +1,6 @@
 import type { Entitlement } from "@/src/data/entitlement";
 
-const OFFLINE_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
+export const OFFLINE_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Network time corrections move a clock back by far less than this. */
 const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60 * 1000;
