@@ -28,3 +28,7 @@ export const createCuePageKey = (ownerId: string, pageIndex: number): string =>
 
 export const parseCueOwnerId = (key: string): string | null =>
   /^cues\/(.+)\/\d+$/.exec(key)?.[1] ?? null;
+
+/** The page index completes the name of a draft document. */
+export const createDraftNamePrefix = (trackId: string): string =>
+  `draft/${trackId}/`;

@@ -3,10 +3,12 @@ import type { CueContent } from "@/src/data/cue";
 import { listCuePageKeys, serializeCuePages } from "./cuePages";
 import {
   createCuePageKey,
+  createDraftNamePrefix,
   createRecordKey,
   DOCUMENT_KEY_PREFIX,
   type Entries,
 } from "./keys";
+import { listPageKeys } from "./pages";
 import {
   TABLE_SCHEMAS,
   type TableName,
@@ -34,10 +36,13 @@ export type Transaction = RecordReader & {
     id: string,
     changes: Partial<TableRecord<Table>>,
   ): void;
+  /** Deleting a track also deletes its draft. */
   deleteRecord(table: TableName, id: string): void;
   /** `ownerId` is the id of a track or of a generation job. */
   appendCues(ownerId: string, cues: readonly CueContent[]): void;
   deleteCues(ownerId: string): void;
+  /** Deletes the documents that hold the editor's unsaved changes to a track. */
+  deleteDraft(trackId: string): void;
   /** A document is a JSON value under 1 MB that is read on demand instead of at start-up. */
   putDocument(name: string, value: unknown): void;
   deleteDocument(name: string): void;
@@ -69,6 +74,7 @@ export const createTransaction = (
     },
     deleteRecord(table, id) {
       entries.set(createRecordKey(table, id), null);
+      if (table === "tracks") transaction.deleteDraft(id);
     },
     appendCues(ownerId, cues) {
       const pageCount = listCuePageKeys(ownerId, hasKey).length;
@@ -78,6 +84,12 @@ export const createTransaction = (
     },
     deleteCues(ownerId) {
       for (const key of listCuePageKeys(ownerId, hasKey))
+        entries.set(key, null);
+    },
+    deleteDraft(trackId) {
+      const createPageKey = (pageIndex: number): string =>
+        DOCUMENT_KEY_PREFIX + createDraftNamePrefix(trackId) + pageIndex;
+      for (const key of listPageKeys(createPageKey, hasKey))
         entries.set(key, null);
     },
     putDocument(name, value) {

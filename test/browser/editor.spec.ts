@@ -176,6 +176,50 @@ test("going back in the browser with changes asks first", async ({ page }) => {
   await expect(getField(page, "Text")).toHaveValue("Neu");
 });
 
+test.describe("after a reload with unsaved changes", () => {
+  const getNotice = (page: Page) =>
+    page.getByText("Your unsaved changes are back.");
+
+  const hasStoredDraft = async (page: Page) => {
+    const keys = await page.evaluate(() =>
+      window.services.keyValueStore.getAllKeys(),
+    );
+    return keys.some((key) => key.startsWith("document/draft/"));
+  };
+
+  test.beforeEach(async ({ page }) => {
+    await openEditor(page, [[0, 8000, "Hallo"]]);
+    await getField(page, "Text").fill("Guten Tag");
+    await expect.poll(() => hasStoredDraft(page)).toBe(true);
+    page.on("dialog", (dialog) => dialog.accept());
+    await page.reload();
+  });
+
+  test("the editor restores them with a notice", async ({ page }) => {
+    await expect(getField(page, "Text")).toHaveValue("Guten Tag");
+    await expect(getNotice(page)).toBeVisible();
+  });
+
+  test("Discard returns to the stored text", async ({ page }) => {
+    await pressButton(page, "Discard");
+
+    await expect(getField(page, "Text")).toHaveValue("Hallo");
+    await expect(getNotice(page)).toBeHidden();
+  });
+
+  test("leaving without saving deletes them", async ({ page }) => {
+    const editorUrl = page.url();
+    await getField(page, "Text").fill("Guten Abend");
+    await pressButton(page, "Back");
+    await pressButton(page, "Discard changes");
+    await expect.poll(() => hasStoredDraft(page)).toBe(false);
+
+    await page.goto(editorUrl);
+
+    await expect(getField(page, "Text")).toHaveValue("Hallo");
+  });
+});
+
 test("the editor has no accessibility violations while it shows an error", async ({
   page,
 }) => {

@@ -77,7 +77,7 @@ describe("the harness", () => {
       );
     };
     expect(await findProblems(deleteNonAtomically, "kill")).toMatch(
-      "Write 1: Orphan cue page",
+      "Write 1: Orphan page cues/",
     );
   });
 

@@ -6,12 +6,15 @@ import {
 
 import { buildLoadedTrack } from "./records";
 
-/** Opens `rows` in the editor with the first row selected, and applies `commands`. */
-export const runEditorCommands = (rows, ...commands) =>
+/** Opens `cues` in the editor with the first cue selected, and applies `commands`. */
+export const editStoredCues = (cues, ...commands) =>
   [{ type: "select", index: 0 }, ...commands].reduce(
     reduceEditorState,
-    createEditorState(createDraft(buildLoadedTrack(rows).cues, 0)),
+    createEditorState(createDraft(cues, 0)),
   );
+
+export const runEditorCommands = (rows, ...commands) =>
+  editStoredCues(buildLoadedTrack(rows).cues, ...commands);
 
 export const typeText = (text) => ({ type: "typeText", text });
 

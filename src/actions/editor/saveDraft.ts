@@ -7,7 +7,7 @@ import { hasText } from "@/src/domain/subtitles/cueList";
 
 import type { AppContext } from "../appContext";
 import { showToast } from "../toasts";
-import { saveTrackRevision } from "../tracks/saveTrackRevision";
+import { insertTrackRevision } from "../tracks/saveTrackRevision";
 
 /** Stores `draft` as a new revision of `track`. An invalid draft is rejected and nothing is stored. */
 export const saveDraft = async (
@@ -25,7 +25,10 @@ export const saveDraft = async (
   if (!cues.some(hasText))
     throw new UserFacingError("Not saved. Add a line with some text first.");
 
-  const revision = await saveTrackRevision(context, track, { cues });
+  const revision = await context.database.runTransaction((transaction) => {
+    transaction.deleteDraft(track.id);
+    return insertTrackRevision(context, transaction, track, { cues });
+  });
   showToast(context, `Saved as revision ${revision.revision}`);
   return revision;
 };

@@ -1,13 +1,16 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import {
+  act,
   configure,
   fireEventAsync,
   render,
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
+import { loadEditorSource } from "@/src/actions/editor/storedDraft";
 import { AppContextProvider } from "@/src/hooks/useAppContext";
 import { createFakePlayer } from "@/test/support/createFakePlayer";
 import {
@@ -54,11 +57,11 @@ const renderEditor = async () => {
     </AppContextProvider>,
   );
   await waitFor(() => expect(screen.getByLabelText("Hear")).toBeEnabled());
-  return player;
+  return { context, player, track };
 };
 
 test("the preview seeks to the line's start plus the offset", async () => {
-  const player = await renderEditor();
+  const { player } = await renderEditor();
 
   expect(player.getPositionMs()).toBe(3000);
 });
@@ -70,4 +73,15 @@ test("a time set from the playhead excludes the offset", async () => {
   await fireEventAsync.press(screen.getByLabelText("Set start from playhead"));
 
   expect(screen.getByLabelText("Start")).toHaveDisplayValue("0:01.100");
+});
+
+test("moving to the background stores the draft at once", async () => {
+  const { context, track } = await renderEditor();
+  await fireEventAsync.changeText(screen.getByLabelText("Text"), "Guten Tag");
+
+  for (const [, listener] of AppState.addEventListener.mock.calls)
+    await act(() => listener("background"));
+
+  const { restoredDraft } = await loadEditorSource(context, track.id);
+  expect(restoredDraft.cues[0].text).toBe("Guten Tag");
 });

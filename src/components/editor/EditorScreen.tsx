@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
-import { useCues } from "@/src/hooks/useCues";
 import { useRecord } from "@/src/hooks/useRecords";
 
-import TrackEditor from "./TrackEditor";
+import EditorLoader from "./EditorLoader";
 import MissingItemScreen from "../library/MissingItemScreen";
 import PremiumGuard from "../premium/PremiumGuard";
 import Button from "../ui/Button";
-import LoadingView from "../ui/LoadingView";
 import ScreenLayout from "../ui/ScreenLayout";
 import StatusView from "../ui/StatusView";
 
@@ -21,7 +19,6 @@ const renderInLayout = (content: ReactNode): ReactNode => (
 const EditorScreen = ({ navigation, route }: Props): ReactNode => {
   const track = useRecord("tracks", route.params.trackId);
   const item = useRecord("mediaItems", route.params.mediaId);
-  const cues = useCues(track?.id ?? null);
 
   if (!item) return <MissingItemScreen title="Editor" />;
   if (track?.mediaId !== item.id) {
@@ -36,11 +33,7 @@ const EditorScreen = ({ navigation, route }: Props): ReactNode => {
   }
   return (
     <PremiumGuard feature="editing" renderLocked={renderInLayout}>
-      {cues ? (
-        <TrackEditor item={item} track={track} cues={cues} />
-      ) : (
-        renderInLayout(<LoadingView label="Loading subtitles" />)
-      )}
+      <EditorLoader item={item} track={track} />
     </PremiumGuard>
   );
 };

@@ -1,8 +1,11 @@
 import { type ReactNode, useEffect, useReducer, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { saveDraft } from "@/src/actions/editor/saveDraft";
-import type { Cue } from "@/src/data/cue";
+import {
+  discardDraft,
+  type EditorSource,
+} from "@/src/actions/editor/storedDraft";
 import type { MediaItem } from "@/src/data/mediaItem";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 import { createDraft } from "@/src/domain/editor/draft";
@@ -12,28 +15,37 @@ import {
   reduceEditorState,
 } from "@/src/domain/editor/editorState";
 import { listErrorIndexes } from "@/src/domain/editor/validateCues";
+import { useDraftAutosave } from "@/src/hooks/editor/useDraftAutosave";
 import { useLeaveGuard } from "@/src/hooks/editor/useLeaveGuard";
 import { usePlayhead } from "@/src/hooks/editor/usePlayhead";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { SPACING } from "@/src/theme/metrics";
 
 import EditorPanes from "./EditorPanes";
 import HeaderActions from "./HeaderActions";
+import Banner from "../ui/Banner";
 import ConfirmSheet from "../ui/ConfirmSheet";
 import ScreenLayout from "../ui/ScreenLayout";
 
-type Props = { item: MediaItem; track: SubtitleTrack; cues: readonly Cue[] };
+type Props = { item: MediaItem; track: SubtitleTrack; source: EditorSource };
 
-const TrackEditor = ({ item, track, cues }: Props): ReactNode => {
+const TrackEditor = ({ item, track, source }: Props): ReactNode => {
+  const { storedCues, restoredDraft } = source;
   const navigation = useAppNavigation();
   const playhead = usePlayhead(track);
   const runSaveDraft = useAction(saveDraft);
+  const runDiscardDraft = useAction(discardDraft);
   const [state, dispatch] = useReducer(reduceEditorState, null, () =>
-    createEditorState(createDraft(cues, item.lastPositionMs - track.offsetMs)),
+    createEditorState(
+      createDraft(storedCues, item.lastPositionMs - track.offsetMs),
+      restoredDraft,
+    ),
   );
   const [status, setStatus] = useState<"editing" | "saving" | "saved">(
     "editing",
   );
+  const pendingAutosave = useDraftAutosave(source, state.draft);
   const leaveRequest = useLeaveGuard(hasChanges(state) && status !== "saved");
 
   // Navigation waits for the render that lifts the guard.
@@ -47,8 +59,16 @@ const TrackEditor = ({ item, track, cues }: Props): ReactNode => {
     if (errorIndex !== undefined)
       dispatch({ type: "select", index: errorIndex });
     setStatus("saving");
+    // A later autosave would store the draft again after saving has deleted it.
+    pendingAutosave.flush();
     const revision = await runSaveDraft(track, state.draft);
     setStatus(revision ? "saved" : "editing");
+  };
+
+  const handleDiscard = (): void => {
+    pendingAutosave.cancel();
+    void runDiscardDraft(track.id);
+    leaveRequest?.confirmLeave();
   };
 
   return (
@@ -72,6 +92,19 @@ const TrackEditor = ({ item, track, cues }: Props): ReactNode => {
         playhead={playhead}
         onCommand={dispatch}
       />
+      {state.draft.cues === restoredDraft?.cues && (
+        <View style={styles.notice}>
+          <Banner
+            severity="warning"
+            icon="history"
+            message="Your unsaved changes are back."
+            action={{
+              label: "Discard",
+              onPress: () => dispatch({ type: "undo" }),
+            }}
+          />
+        </View>
+      )}
       {leaveRequest && (
         <ConfirmSheet
           title="Discard your changes?"
@@ -79,12 +112,16 @@ const TrackEditor = ({ item, track, cues }: Props): ReactNode => {
           confirmLabel="Discard changes"
           cancelLabel="Keep editing"
           isDestructive
-          onConfirm={leaveRequest.confirmLeave}
+          onConfirm={handleDiscard}
           onClose={leaveRequest.cancelLeave}
         />
       )}
     </ScreenLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.sm },
+});
 
 export default TrackEditor;

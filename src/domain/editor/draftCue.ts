@@ -29,6 +29,18 @@ export const createDraftCue = (cue: Cue): DraftCue => ({
   isRetimed: false,
 });
 
+/** True when `cue` equals the result of `createDraftCue`. Splitting, merging and adding set `isRetimed`. */
+export const isUneditedCue = (cue: DraftCue): boolean => {
+  const source = cue.sourceCues.at(0);
+  return (
+    source !== undefined &&
+    !cue.isRetimed &&
+    cue.text === source.text &&
+    cue.italics === source.italics &&
+    cue.rubies === source.rubies
+  );
+};
+
 export const getTimeInput = (cue: DraftCue, field: TimeField): string =>
   cue.timeInputs?.[field] ?? formatTimeInput(cue[field]);
 

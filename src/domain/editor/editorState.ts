@@ -20,10 +20,14 @@ export type EditorCommand =
   | { type: "undo" }
   | { type: "redo" };
 
-export const createEditorState = (draft: Draft): EditorState => ({
-  draft,
+/** Restoring is the first undo step, so undoing it discards `restoredDraft`. */
+export const createEditorState = (
+  draft: Draft,
+  restoredDraft: Draft | null = null,
+): EditorState => ({
+  draft: restoredDraft ?? draft,
   initialCues: draft.cues,
-  undoSteps: [],
+  undoSteps: restoredDraft ? [{ before: draft, after: restoredDraft }] : [],
   redoSteps: [],
   typedField: null,
 });

@@ -44,6 +44,16 @@ const findFileProblems = (disk, records) => {
   ];
 };
 
+/** Returns the id of the track to which a draft document belongs. */
+const parseDraftOwnerId = (key) =>
+  /^document\/draft\/(.+)\/\d+$/.exec(key)?.[1];
+
+const readDraftPages = ({ entries }, trackId) =>
+  [...entries]
+    .filter(([key]) => parseDraftOwnerId(key) === trackId)
+    .map(([, json]) => json)
+    .filter((json) => json !== "");
+
 const findKeyProblems = (disk, records) => {
   const cueOwnerIds = records
     .filter(
@@ -53,9 +63,9 @@ const findKeyProblems = (disk, records) => {
   return [...disk.entries].flatMap(([key, json]) => {
     if (json === "") return [`Tombstone ${key}`];
     if (key.startsWith("quarantine/")) return [`Invalid value ${key}`];
-    const ownerId = parseCueOwnerId(key);
+    const ownerId = parseCueOwnerId(key) ?? parseDraftOwnerId(key);
     return ownerId && !cueOwnerIds.includes(ownerId)
-      ? [`Orphan cue page ${key}`]
+      ? [`Orphan page ${key}`]
       : [];
   });
 };
@@ -84,7 +94,7 @@ export const findIntegrityProblems = (disk) => {
 };
 
 /**
- * Serializes each record with its cues so that separate runs are comparable: a file URI becomes a hash
+ * Serializes each record with its cues and draft so that separate runs are comparable: a file URI becomes a hash
  * of the file, a reference becomes a description of its target, and ids and timestamps are omitted.
  */
 export const serializeState = (disk) => {
@@ -111,7 +121,12 @@ export const serializeState = (disk) => {
   return records
     .map(({ table, id, record }) =>
       JSON.stringify(
-        { table, record, cues: readStoredCues(disk, id) },
+        {
+          table,
+          record,
+          cues: readStoredCues(disk, id),
+          draft: readDraftPages(disk, id),
+        },
         normalizeValue,
       ),
     )

@@ -8,6 +8,10 @@ import { createClip } from "@/src/actions/clips/createClip";
 import { importDictionary } from "@/src/actions/dictionary/importDictionary";
 import { saveDraft } from "@/src/actions/editor/saveDraft";
 import {
+  autosaveDraft,
+  loadEditorSource,
+} from "@/src/actions/editor/storedDraft";
+import {
   resumeGeneration,
   startGeneration,
 } from "@/src/actions/generate/startGeneration";
@@ -23,7 +27,7 @@ import { PREMIUM_PRODUCT_ID } from "@/src/data/subscriptionProduct";
 import { UserFacingError } from "@/src/domain/errors";
 import { createSelectedLine } from "@/src/domain/playback/selectedLine";
 import { buildClipPlan } from "@/test/support/clipPlans";
-import { runEditorCommands, typeText } from "@/test/support/editorStates";
+import { editStoredCues, typeText } from "@/test/support/editorStates";
 import { buildWord } from "@/test/support/savedLines";
 
 import { createDisk } from "./createFaultyStorage";
@@ -81,14 +85,20 @@ export const importFiles = async (context, names, folderId = null) => {
   if (failure) throw new UserFacingError(failure.message);
 };
 
+/** Replaces the first line of the track with `origin`, without saving a revision. */
+export const autosaveTrackEdit = async (context, origin, text) => {
+  const source = await loadEditorSource(context, getTrack(context, origin).id);
+  const { draft } = editStoredCues(source.storedCues, typeText(text));
+  await autosaveDraft(context, source, draft);
+};
+
 export const editFilmTrack = async (context) => {
   const track = getTrack(context, "file");
   const cues = await context.database.loadCues(track.id);
-  const rows = cues.map(({ startMs, endMs, text }) => [startMs, endMs, text]);
   await saveDraft(
     context,
     track,
-    runEditorCommands(rows, typeText("Hoy no.")).draft,
+    editStoredCues(cues, typeText("Hoy no.")).draft,
   );
 };
 
@@ -143,6 +153,8 @@ export const createPopulatedDisk = async (cueCount = 6) => {
   await editFilmTrack(context);
   await translateFilmTrack(context, "en");
   await generateFilmTrack(context);
+  await autosaveTrackEdit(context, "file", "Hoy");
+  await autosaveTrackEdit(context, "translated", "Today");
   await createFilmClip(context);
   await saveFilmLine(context, 0);
   await importDictionary(context, "picked://Spanish 1.zip");

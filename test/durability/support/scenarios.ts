@@ -3,6 +3,7 @@ import range from "lodash/range";
 import { deleteClip } from "@/src/actions/clips/deleteClip";
 import { importDictionary } from "@/src/actions/dictionary/importDictionary";
 import { deleteDictionary } from "@/src/actions/dictionary/manageDictionaries";
+import { discardDraft } from "@/src/actions/editor/storedDraft";
 import { deleteMediaItem } from "@/src/actions/library/deleteMediaItem";
 import { deleteFolder } from "@/src/actions/library/folders";
 import { restoreConvertedCopy } from "@/src/actions/library/mediaFileStatus";
@@ -12,6 +13,7 @@ import { saveTrackRevision } from "@/src/actions/tracks/saveTrackRevision";
 import { buildCues } from "@/test/support/records";
 
 import {
+  autosaveTrackEdit,
   createFilmClip,
   editFilmTrack,
   generateFilmTrack,
@@ -38,6 +40,14 @@ export const CORE_SCENARIOS = [
   {
     name: "importing subtitles",
     runAction: (context) => importFiles(context, ["Film.pt.srt"]),
+  },
+  {
+    name: "autosaving a draft",
+    runAction: (context) => autosaveTrackEdit(context, "file", "Hoy no"),
+  },
+  {
+    name: "discarding a draft",
+    runAction: (context) => discardDraft(context, getTrack(context, "file").id),
   },
   { name: "saving an edit", runAction: editFilmTrack },
   {
