@@ -72,8 +72,8 @@ describe("records", () => {
     });
     expect([
       database.listRecords("mediaItems"),
-      database.invalidRecordCount,
-    ]).toEqual([[], 0]);
+      database.listInvalidValues(),
+    ]).toEqual([[], []]);
   });
 
   test("that fail their schema are preserved when their key is written again", async () => {
@@ -82,7 +82,9 @@ describe("records", () => {
     });
     await seedMediaItem(await createTestContext({ keyValueStore }));
     const { database } = await createTestContext({ keyValueStore });
-    expect(await database.loadQuarantinedValues()).toEqual(['{"title":7}']);
+    expect(await database.loadQuarantinedValues()).toMatchObject([
+      { json: '{"title":7}' },
+    ]);
   });
 });
 

@@ -19,6 +19,11 @@ import {
   QUARANTINE_KEY_PREFIX,
 } from "./keys";
 import { migrateStorage, MIGRATIONS } from "./migrations";
+import {
+  createQuarantineKey,
+  parseQuarantineEntries,
+  type QuarantinedValue,
+} from "./quarantine";
 import type { RecordStore } from "./recordStore";
 import { createStorageCache } from "./storageCache";
 import type { TableName, TableRecord } from "./tables";
@@ -31,8 +36,6 @@ import {
 export type Database = RecordReader & {
   records: RecordStore;
   cueVersions: CueStore["versions"];
-  /** The number of records that failed their schema when the database was opened. */
-  invalidRecordCount: number;
   listRecords<Table extends TableName>(table: Table): TableRecord<Table>[];
   loadCues(ownerId: string): Promise<Cue[]>;
   /** Returns undefined when the document is missing or fails `schema`. */
@@ -41,8 +44,9 @@ export type Database = RecordReader & {
     schema: z.ZodType<Value>,
   ): Promise<Value | undefined>;
   listDocumentNames(prefix: string): string[];
-  /** Returns the serialized values that failed their schema, now or earlier. */
-  loadQuarantinedValues(): Promise<string[]>;
+  /** Returns the serialized values that failed their schema and are not in quarantine yet. */
+  listInvalidValues(): string[];
+  loadQuarantinedValues(): Promise<QuarantinedValue[]>;
   /** Moves the values that failed their schema to quarantine keys. */
   quarantineInvalidValues(): Promise<void>;
   /**
@@ -103,8 +107,7 @@ export const openDatabase = async ({
     if (changedEntries.size === 0) return;
     const entries = new Map(changedEntries);
     for (const [key, json] of invalidValues) {
-      if (entries.has(key))
-        entries.set(`${QUARANTINE_KEY_PREFIX}${Date.now()}/${key}`, json);
+      if (entries.has(key)) entries.set(createQuarantineKey(key), json);
     }
     await writeEntries(keyValueStore, entries).catch(throwWriteError);
     instanceCoordinator.broadcastChangedKeys([...entries.keys()]);
@@ -130,7 +133,6 @@ export const openDatabase = async ({
   return {
     records,
     cueVersions: cueStore.versions,
-    invalidRecordCount: invalidValues.size,
     getRecord: (table, id) => records.getState()[table].get(id),
     listRecords: (table) => [...records.getState()[table].values()],
     loadCues: (ownerId) => queue.add(() => cueStore.loadCues(ownerId)),
@@ -152,16 +154,17 @@ export const openDatabase = async ({
         .listKeys(DOCUMENT_KEY_PREFIX + prefix)
         .map((key) => key.slice(DOCUMENT_KEY_PREFIX.length)),
 
+    listInvalidValues: () => [...invalidValues.values()],
+
     loadQuarantinedValues: () =>
-      queue.add(async () => {
-        const entries = await readEntries(
-          keyValueStore,
-          cache.listKeys(QUARANTINE_KEY_PREFIX),
-        );
-        return [...entries.values(), ...invalidValues.values()].filter(
-          (json) => json !== null,
-        );
-      }),
+      queue.add(async () =>
+        parseQuarantineEntries(
+          await readEntries(
+            keyValueStore,
+            cache.listKeys(QUARANTINE_KEY_PREFIX),
+          ),
+        ),
+      ),
 
     quarantineInvalidValues: () =>
       runExclusively(async () => {

@@ -11,12 +11,12 @@ export const DOCUMENT_KEY_PREFIX = "document/";
 /** Serialized values by key. Null marks a key that is removed or absent. */
 export type Entries = Map<string, string | null>;
 
+export type RecordKey = { table: TableName; id: string };
+
 export const createRecordKey = (table: TableName, id: string): string =>
   `record/${table}/${id}`;
 
-export const parseRecordKey = (
-  key: string,
-): { table: TableName; id: string } | null => {
+export const parseRecordKey = (key: string): RecordKey | null => {
   const match = /^record\/(\w+)\/(.+)$/.exec(key);
   return match && match[1] in TABLE_SCHEMAS
     ? { table: match[1] as TableName, id: match[2] }

@@ -9,6 +9,7 @@ import {
   type Entries,
 } from "./keys";
 import { listPageKeys } from "./pages";
+import type { QuarantinedValue } from "./quarantine";
 import {
   TABLE_SCHEMAS,
   type TableName,
@@ -46,6 +47,7 @@ export type Transaction = RecordReader & {
   /** A document is a JSON value under 1 MB that is read on demand instead of at start-up. */
   putDocument(name: string, value: unknown): void;
   deleteDocument(name: string): void;
+  deleteQuarantinedValue(value: QuarantinedValue): void;
 };
 
 export const createTransaction = (
@@ -97,6 +99,9 @@ export const createTransaction = (
     },
     deleteDocument(name) {
       entries.set(DOCUMENT_KEY_PREFIX + name, null);
+    },
+    deleteQuarantinedValue({ key }) {
+      entries.set(key, null);
     },
   };
 

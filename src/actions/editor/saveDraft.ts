@@ -4,6 +4,7 @@ import { getRevisionCues } from "@/src/domain/editor/draftCue";
 import { listErrorIndexes } from "@/src/domain/editor/validateCues";
 import { UserFacingError } from "@/src/domain/errors";
 import { hasText } from "@/src/domain/subtitles/cueList";
+import { formatCount } from "@/src/domain/text/formatCount";
 
 import type { AppContext } from "../appContext";
 import { showToast } from "../toasts";
@@ -18,7 +19,7 @@ export const saveDraft = async (
   const errorCount = listErrorIndexes(draft.issues).length;
   if (errorCount > 0) {
     throw new UserFacingError(
-      `Not saved. Fix the times of ${errorCount} ${errorCount === 1 ? "line" : "lines"} first.`,
+      `Not saved. Fix the times of ${formatCount(errorCount, "line")} first.`,
     );
   }
   const cues = getRevisionCues(draft.cues);

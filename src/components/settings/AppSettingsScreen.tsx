@@ -5,6 +5,7 @@ import GeneralGroup from "./GeneralGroup";
 import GesturesGroup from "./GesturesGroup";
 import LanguageGroup from "./LanguageGroup";
 import PlaybackGroup from "./PlaybackGroup";
+import QuarantineCard from "./QuarantineCard";
 import PremiumStatusCard from "../premium/PremiumStatusCard";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
@@ -13,6 +14,7 @@ const AppSettingsScreen = (): ReactNode => (
   <ScreenLayout title="Settings">
     <ScrollContent>
       <PremiumStatusCard />
+      <QuarantineCard />
       <AppearanceGroup />
       <PlaybackGroup />
       <GesturesGroup />

@@ -4,6 +4,7 @@ import type { CueContent } from "@/src/data/cue";
 
 import type { Alignment } from "./alignment";
 import type { SyncResult } from "./syncCues";
+import { formatCount } from "../text/formatCount";
 
 /** One correction, in the learner's words. */
 export type SyncFinding = {
@@ -32,7 +33,7 @@ export const isNoticeableShift = (shiftMs: number): boolean =>
   Math.abs(shiftMs) >= IN_SYNC_TOLERANCE_MS;
 
 export const formatOmittedCount = (lineCount: number): string =>
-  `${lineCount} ${lineCount === 1 ? "line" : "lines"} left out`;
+  `${formatCount(lineCount, "line")} left out`;
 
 const describeOffset = (shiftMs: number): SyncFinding => ({
   kind: "offset",
