@@ -2,6 +2,12 @@ import { castToTv, expectPaused, pauseTv, test } from "./support/cast";
 import { getButton, pressButton } from "./support/controls";
 import { expect } from "./support/fixtures";
 import {
+  buildFile,
+  buildSubtitleFile,
+  importFiles,
+  openItem,
+} from "./support/library";
+import {
   buildNumberedRows,
   getMediaPositionMs,
   getSheet,
@@ -129,4 +135,28 @@ test("the Cast screen says when the search has no connection", async ({
   await page.route("**/receivers", (route) => route.abort());
   await pressButton(page, "Cast");
   await expect(page.getByText("Finding TVs needs a connection")).toBeVisible();
+});
+
+test("Play next casts the next episode, and the remote follows it", async ({
+  page,
+  tv,
+}) => {
+  await page.goto("/");
+  await importFiles(page, [
+    buildFile("Ep 1.mp4"),
+    buildFile("Ep 2.mp4"),
+    buildSubtitleFile("Ep 1.es.srt", "Primer episodio"),
+    buildSubtitleFile("Ep 2.es.srt", "Segundo episodio"),
+  ]);
+  await openItem(page, "Ep 1");
+  await castToTv(page, tv);
+  await tv
+    .locator("video")
+    .evaluate((video: HTMLVideoElement) => (video.currentTime = 89.5));
+
+  await pressButton(page, "Play next");
+
+  await expect(tv.getByTestId("subtitle-a")).toHaveText("Segundo episodio");
+  await expect(getSubtitleRow(page, "Segundo episodio")).toBeVisible();
+  await expect(getButton(page, "Disconnect")).toBeVisible();
 });

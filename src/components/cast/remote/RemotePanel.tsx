@@ -8,11 +8,13 @@ import {
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import type { CastSession } from "@/src/storage/castStore";
 import { MEDIA_COLORS } from "@/src/theme/colors";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/src/theme/metrics";
 import { ThemeProvider } from "@/src/theme/usePalette";
 
+import NextEpisodeRow from "./NextEpisodeRow";
 import RemoteHeader from "./RemoteHeader";
 import RemoteTransport from "./RemoteTransport";
 import TvLimitsButton from "./TvLimitsButton";
@@ -37,6 +39,7 @@ const RemotePanel = ({
   isLandscape,
 }: Props): ReactNode => {
   const { mediaId, limitations } = session;
+  const hasEnded = usePlaybackState(session, (state) => state.hasEnded);
   const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
   const { height } = useWindowDimensions();
   // In portrait, the list's search results need the space above the keyboard.
@@ -53,6 +56,7 @@ const RemotePanel = ({
           contentContainerStyle={styles.content}
         >
           <RemoteHeader session={session} title={title} />
+          {hasEnded && <NextEpisodeRow mediaId={mediaId} />}
           <View style={[styles.controls, isCollapsed && styles.hidden]}>
             {isLandscape && height >= MIN_HEIGHT_FOR_ARTWORK && (
               <View style={styles.artwork}>

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { CAST_TASK_KEY } from "@/src/actions/cast/startCasting";
+import { useCastItemRoute } from "@/src/hooks/cast/useCastItemRoute";
 import { useLineSelection } from "@/src/hooks/player/useLineSelection";
 import { useSelectedTracks } from "@/src/hooks/useSelectedTracks";
 import { useTask } from "@/src/hooks/useTask";
@@ -15,7 +16,6 @@ import RemotePanel from "./RemotePanel";
 import LineSheet from "../../line-sheet/LineSheet";
 import EmptyListView from "../../player/list/EmptyListView";
 import PlaybackList from "../../player/list/PlaybackList";
-import Card from "../../ui/Card";
 import ScreenLayout from "../../ui/ScreenLayout";
 import ScrollContent from "../../ui/ScrollContent";
 import TaskProgress from "../../ui/TaskProgress";
@@ -31,14 +31,13 @@ const RemoteView = ({ session, title }: Props): ReactNode => {
   const task = useTask(CAST_TASK_KEY);
   const tracks = useSelectedTracks(mediaId);
   const { selection, openLine } = useLineSelection(session, mediaId, tracks);
+  useCastItemRoute();
 
   if (task) {
     return (
       <ScreenLayout title={title}>
         <ScrollContent>
-          <Card isPadded>
-            <TaskProgress task={task} />
-          </Card>
+          <TaskProgress task={task} />
         </ScrollContent>
       </ScreenLayout>
     );
