@@ -28,6 +28,8 @@ const settingsSchema = z.object({
   TV_DIRECTORY: z.string().optional(),
 
   REQUESTS_PER_MINUTE: limitSchema.default(1200),
+  CONTENT_REQUESTS_PER_MINUTE: limitSchema.default(20_000),
+  DOWNLOAD_MEGABYTES_PER_HOUR: limitSchema.default(40_000),
   VERIFICATIONS_PER_MINUTE: limitSchema.default(60),
   TRANSLATION_CHARACTERS_PER_DAY: limitSchema.default(300_000),
   INSTALLS_PER_SUBSCRIPTION: limitSchema.default(10),

@@ -4,6 +4,7 @@ import express, { type Express } from "express";
 import { createPairingRouter } from "./cast/createPairingRouter";
 import { createTvRouter } from "./cast/createTvRouter";
 import { createEntitlementRouter } from "./entitlement/createEntitlementRouter";
+import { limitByAddress, limitDownloadedBytes } from "./http/addressLimits";
 import { createHealthRouter } from "./http/createHealthRouter";
 import { createWebAppRouter } from "./http/createWebAppRouter";
 import { handleErrors, rejectUnknownRoute } from "./http/errorHandlers";
@@ -18,7 +19,7 @@ import { createTranslationRouter } from "./translation/createTranslationRouter";
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export const createApp = (context: ServerContext): Express => {
-  const { config, logger } = context;
+  const { config, logger, rateLimiters } = context;
   const app = express();
   app.set("trust proxy", config.TRUSTED_PROXY_COUNT);
 
@@ -32,19 +33,24 @@ export const createApp = (context: ServerContext): Express => {
       maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     }),
   );
+  app.use(
+    ["/practice", "/models"],
+    limitByAddress(rateLimiters.contentRequests),
+    limitDownloadedBytes(rateLimiters.downloadedBytes),
+  );
 
+  // Each router declares its full paths, which the request log records.
   app.use(createPracticeRouter(context));
   app.use(createTranslationRouter(context));
   app.use(createEntitlementRouter(context));
   app.use(
-    "/models",
     createModelsRouter(
       openModelRepository(config),
       createUnredactedLogger(logger),
     ),
   );
-  app.use("/receivers", createPairingRouter(context));
-  app.use("/tv", createTvRouter(config));
+  app.use(createPairingRouter(context));
+  app.use(createTvRouter(config));
   app.use(createHealthRouter(context));
   // The web app handles every remaining page request, so it is the last router.
   if (config.WEB_DIRECTORY) app.use(createWebAppRouter(config.WEB_DIRECTORY));

@@ -18,20 +18,23 @@ const startLoggedBackend = async (
   return { backend: await startBackend({ ...options, logger }), logLines };
 };
 
-test("logs a request as JSON with its route pattern", async () => {
-  const { backend, logLines } = await startLoggedBackend();
+test.each([
+  ["/practice/fixture_coffee/tracks", "/practice/:lessonId/tracks"],
+  ["/models", "/models"],
+  ["/receivers", "/receivers"],
+])(
+  "logs a request for %s as JSON with the route %s",
+  async (urlPath, route) => {
+    const { backend, logLines } = await startLoggedBackend();
 
-  await fetch(`${backend.url}/practice/fixture_coffee/tracks`);
-  await backend.suspend();
+    await fetch(backend.url + urlPath);
+    await backend.suspend();
 
-  expect(logLines.map((line) => JSON.parse(line))).toContainEqual(
-    expect.objectContaining({
-      method: "GET",
-      route: "/practice/:lessonId/tracks",
-      status: 200,
-    }),
-  );
-});
+    expect(logLines.map((line) => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ method: "GET", route, status: 200 }),
+    );
+  },
+);
 
 test("logs no text, receipt or install id, even when an error quotes them", async () => {
   const engineError = new Error("Cannot translate:\n    at secret text", {

@@ -16,7 +16,7 @@ import {
   storeAnswer,
 } from "./receivers";
 import { HttpError } from "../errors";
-import { getAddressKey, limitByAddress } from "../http/rateLimits";
+import { getAddressKey, limitByAddress } from "../http/addressLimits";
 import { parseInput, parseJsonBody } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 
@@ -31,13 +31,13 @@ const answerRequestSchema = pollRequestSchema.extend({
 export const createPairingRouter = (context: ServerContext): Router => {
   const { database, rateLimiters } = context;
   return Router()
-    .use(limitByAddress(rateLimiters.requests), parseJsonBody())
-    .get("/", async (request, response) => {
+    .use("/receivers", limitByAddress(rateLimiters.requests), parseJsonBody())
+    .get("/receivers", async (request, response) => {
       const list = await listReceivers(database, getAddressKey(request.ip));
       response.set("Cache-Control", "no-store").json(list);
     })
     .post(
-      "/",
+      "/receivers",
       limitByAddress(rateLimiters.receiverRegistrations),
       async (request, response) => {
         const registration = await registerReceiver(database, {
@@ -47,20 +47,20 @@ export const createPairingRouter = (context: ServerContext): Router => {
         response.status(201).json(registration);
       },
     )
-    .post("/poll", async (request, response) => {
+    .post("/receivers/poll", async (request, response) => {
       const { token } = parseInput(pollRequestSchema, request.body);
       const receiver = await pollReceiver(database, token);
       if (!receiver) throw new HttpError(404, EXPIRED_MESSAGE);
       response.json(receiver);
     })
-    .post("/answer", async (request, response) => {
+    .post("/receivers/answer", async (request, response) => {
       const body = parseInput(answerRequestSchema, request.body);
       const answer = addObservedCandidates(body.answer, request.ip);
       if (!(await storeAnswer(database, body.token, answer)))
         throw new HttpError(404, EXPIRED_MESSAGE);
       response.json({});
     })
-    .post("/pair", async (request, response) => {
+    .post("/receivers/pair", async (request, response) => {
       const body = parseInput(pairingRequestSchema, request.body);
       const offer = addObservedCandidates(body.offer, request.ip);
       const networkKey = getAddressKey(request.ip);

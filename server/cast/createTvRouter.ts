@@ -11,9 +11,12 @@ export const createTvRouter = ({
 }: ServerConfig): Router => {
   const root = path.resolve(TV_DIRECTORY ?? path.join(WEB_DIRECTORY, "tv"));
   return Router()
-    .use(compression())
-    .get("/", (_request, response) => response.sendFile("index.html", { root }))
+    .use("/tv", compression())
+    .get("/tv", (_request, response) =>
+      response.sendFile("index.html", { root }),
+    )
     .use(
+      "/tv",
       express.static(root, {
         // A service worker's default scope, /tv/, would exclude the page at /tv.
         setHeaders: (response) => response.set("Service-Worker-Allowed", "/tv"),

@@ -14,7 +14,7 @@ import {
   registerInstall,
 } from "./subscriptions";
 import { HttpError } from "../errors";
-import { limitByAddress } from "../http/rateLimits";
+import { limitByAddress } from "../http/addressLimits";
 import { getInstallId, parseInput, parseJsonBody } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 

@@ -1,8 +1,11 @@
 import { getTableName } from "drizzle-orm";
-import type { RequestHandler } from "express";
-import ipaddr from "ipaddr.js";
 import type { Pool } from "pg";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from "rate-limiter-flexible";
 
 import type { ServerConfig } from "../config";
 import { rateLimits } from "../database/schema";
@@ -13,21 +16,24 @@ export type RateLimiters = Record<
   | "verifications"
   | "translationCharacters"
   | "receiverRegistrations"
-  | "pairingGuesses",
-  RateLimiterPostgres
+  | "pairingGuesses"
+  | "contentRequests"
+  | "downloadedBytes",
+  RateLimiterAbstract
 >;
 
 const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 60 * 60;
 const DAY_SECONDS = 24 * 60 * 60;
 const RECEIVER_REGISTRATIONS_PER_MINUTE = 60;
 const WRONG_CODES_PER_TEN_MINUTES = 10;
 
-/** Creates fixed-window counters in PostgreSQL, which all instances share. */
+/** Creates fixed-window counters. All instances share those that are in PostgreSQL. */
 export const createRateLimiters = (
   pool: Pool,
   config: ServerConfig,
 ): RateLimiters => {
-  const createLimiter = (
+  const createSharedLimiter = (
     keyPrefix: string,
     points: number,
     windowSeconds: number,
@@ -43,31 +49,40 @@ export const createRateLimiters = (
     });
 
   return {
-    requests: createLimiter(
+    requests: createSharedLimiter(
       "requests",
       config.REQUESTS_PER_MINUTE,
       MINUTE_SECONDS,
     ),
-    verifications: createLimiter(
+    verifications: createSharedLimiter(
       "verifications",
       config.VERIFICATIONS_PER_MINUTE,
       MINUTE_SECONDS,
     ),
-    translationCharacters: createLimiter(
+    translationCharacters: createSharedLimiter(
       "translation",
       config.TRANSLATION_CHARACTERS_PER_DAY,
       DAY_SECONDS,
     ),
-    receiverRegistrations: createLimiter(
+    receiverRegistrations: createSharedLimiter(
       "receivers",
       RECEIVER_REGISTRATIONS_PER_MINUTE,
       MINUTE_SECONDS,
     ),
-    pairingGuesses: createLimiter(
+    pairingGuesses: createSharedLimiter(
       "pairing",
       WRONG_CODES_PER_TEN_MINUTES,
       10 * MINUTE_SECONDS,
     ),
+    // The catalogue and the models stay available without the database, so these two are in memory.
+    contentRequests: new RateLimiterMemory({
+      points: config.CONTENT_REQUESTS_PER_MINUTE,
+      duration: MINUTE_SECONDS,
+    }),
+    downloadedBytes: new RateLimiterMemory({
+      points: config.DOWNLOAD_MEGABYTES_PER_HOUR * 1_000_000,
+      duration: HOUR_SECONDS,
+    }),
   };
 };
 
@@ -81,26 +96,3 @@ export const convertLimiterError = (
         retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
       })
     : error;
-
-/** An IPv6 client controls a whole /64 network, so its key is that prefix. */
-export const getAddressKey = (clientAddress: string | undefined): string => {
-  if (!clientAddress || !ipaddr.isValid(clientAddress)) return "unknown";
-  const address = ipaddr.process(clientAddress);
-  return address instanceof ipaddr.IPv6
-    ? address.parts.slice(0, 4).join(":")
-    : address.toString();
-};
-
-export const limitByAddress =
-  (limiter: RateLimiterPostgres): RequestHandler =>
-  async (request, _response, next) => {
-    try {
-      await limiter.consume(getAddressKey(request.ip));
-    } catch (error) {
-      throw convertLimiterError(
-        error,
-        "Too many requests. Please try again in a minute.",
-      );
-    }
-    next();
-  };

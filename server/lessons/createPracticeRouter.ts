@@ -12,7 +12,7 @@ import {
 import { createCachedLoader } from "./createCachedLoader";
 import { sendLessonFile } from "./sendLessonFile";
 import { HttpError } from "../errors";
-import { limitByAddress } from "../http/rateLimits";
+import { limitByAddress } from "../http/addressLimits";
 import { parseInput } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 
@@ -36,7 +36,6 @@ export const createPracticeRouter = ({
   router.param("lessonId", skipMalformedId);
   router.param("fileName", skipMalformedId);
 
-  // Served from memory and not rate limited: counting a request would cost more than serving it.
   router.get("/practice", compression(), async (request, response) => {
     const { level, topic } = parseInput(practiceFilterSchema, request.query);
     const origin = `${request.protocol}://${request.host}`;
@@ -62,7 +61,6 @@ export const createPracticeRouter = ({
 
   router.get(
     `${LESSON_FILES_PATH}/:fileName`,
-    limitByAddress(rateLimiters.requests),
     (request: Request<{ fileName: string }>, response) =>
       sendLessonFile(database, request, response),
   );

@@ -1,5 +1,6 @@
 import type { Request, Response } from "express";
 import path from "node:path";
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 
 import { type ByteRange, findFileLength, readFileRange } from "./lessonFiles";
@@ -52,7 +53,9 @@ export const sendLessonFile = async (
   if (request.method === "HEAD") return void response.end();
 
   try {
-    await pipeline(readFileRange(database, fileName, range), response);
+    // limitDownloadedBytes counts only a source that is a stream.
+    const source = Readable.from(readFileRange(database, fileName, range));
+    await pipeline(source, response);
   } catch (error) {
     // A player closes its connection on every seek.
     const { code } = error as NodeJS.ErrnoException;

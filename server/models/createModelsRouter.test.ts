@@ -20,9 +20,10 @@ beforeAll(async () => {
   mkdirSync(directory);
   const repository = createModelRepository(directory, {});
   writeFileSync(repository.getModelPath("fast"), CONTENT);
-  url = await serveApp(
+  const origin = await serveApp(
     express().use(createModelsRouter(repository, { error: jest.fn() })),
   );
+  url = `${origin}/models`;
 });
 
 test("the list has each ready file's size and checksum", async () => {

@@ -4,15 +4,16 @@ import type { Logger } from "pino";
 import { MODEL_FILE_IDS } from "@/src/data/speechModel";
 
 import type { ModelRepository } from "./modelRepository";
+import { HttpError } from "../errors";
 
-/** Mounted at `/models`. Only `POST /:id/preparation` causes a request to a publisher. */
+/** Only `POST /models/:id/preparation` causes a request to a publisher. */
 export const createModelsRouter = (
   repository: ModelRepository,
   logger: Pick<Logger, "error">,
 ): Router => {
   const router = Router();
 
-  router.get("/", async (_request, response) => {
+  router.get("/models", async (_request, response) => {
     const models = await Promise.all(
       MODEL_FILE_IDS.map(repository.describeModel),
     );
@@ -20,19 +21,17 @@ export const createModelsRouter = (
   });
 
   for (const id of MODEL_FILE_IDS) {
-    router.post(`/${id}/preparation`, async (_request, response) => {
+    router.post(`/models/${id}/preparation`, async (_request, response) => {
       repository.prepareModel(id).catch((error: unknown) => {
         logger.error({ err: error, modelId: id }, "Model preparation failed");
       });
       response.status(202).json(await repository.describeModel(id));
     });
 
-    router.get(`/${id}/file`, async (_request, response) => {
+    router.get(`/models/${id}/file`, async (_request, response) => {
       const { status } = await repository.describeModel(id);
-      if (status !== "ready") {
-        response.status(404).json({ message: "This model isn't ready yet" });
-        return;
-      }
+      if (status !== "ready")
+        throw new HttpError(404, "This model isn't ready yet");
       // The app stores the file itself, so a copy in its HTTP cache would double the storage.
       response.set("Cache-Control", "no-store, no-transform");
       response.sendFile(repository.getModelPath(id), { dotfiles: "allow" });

@@ -9,7 +9,7 @@ import { TRANSLATION_LANGUAGE_TAGS } from "@/src/data/translationLanguages";
 import { translateBatch } from "./translateBatch";
 import { runWithSubscription } from "../entitlement/runWithSubscription";
 import { HttpError } from "../errors";
-import { limitByAddress } from "../http/rateLimits";
+import { limitByAddress } from "../http/addressLimits";
 import { getInstallId, parseInput, parseJsonBody } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 

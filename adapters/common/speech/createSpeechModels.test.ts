@@ -33,7 +33,7 @@ const setUpModels = async () => {
   const backendUrl = await serveApp(
     express()
       .get("/models/accurate/file", handleRangeRequest)
-      .use("/models", createModelsRouter(repository, { error: jest.fn() })),
+      .use(createModelsRouter(repository, { error: jest.fn() })),
   );
   const files = createNodeFileStore(createTemporaryDirectory());
   return {
