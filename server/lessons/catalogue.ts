@@ -9,7 +9,7 @@ import { lessons, lessonTracks } from "../database/schema";
 
 export const LESSON_FILES_PATH = "/practice/files";
 
-type CatalogueLesson = typeof lessons.$inferSelect & {
+export type CatalogueLesson = typeof lessons.$inferSelect & {
   translationLangs: string[];
 };
 

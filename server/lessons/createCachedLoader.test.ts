@@ -40,6 +40,21 @@ test("returns the previous value when a reload fails", async () => {
   expect(await getValue()).toBe("old");
 });
 
+test("returns the previous value when a reload hangs", async () => {
+  const loadValue = jest
+    .fn()
+    .mockResolvedValueOnce("old")
+    .mockReturnValue(new Promise(() => {}));
+  const getValue = createCachedLoader(loadValue, MAX_AGE_MS, jest.fn());
+  await getValue();
+  jest.advanceTimersByTime(MAX_AGE_MS);
+
+  const value = getValue();
+  jest.runAllTimers();
+
+  expect(await value).toBe("old");
+});
+
 test("does not cache a failed first load", async () => {
   const loadValue = jest
     .fn()

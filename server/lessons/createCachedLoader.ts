@@ -1,6 +1,11 @@
+import pTimeout from "p-timeout";
+
+const RELOAD_TIMEOUT_MS = 1000;
+
 /**
  * Caches the result of `loadValue` for `maxAgeMs`. Concurrent callers share one load. When a
  * reload fails, the previous value is returned and the error is passed to `onReloadError`.
+ * The previous value is also returned to a caller that has waited for RELOAD_TIMEOUT_MS.
  */
 export const createCachedLoader = <Value>(
   loadValue: () => Promise<Value>,
@@ -25,6 +30,11 @@ export const createCachedLoader = <Value>(
     pendingLoad ??= reloadValue().finally(() => {
       pendingLoad = undefined;
     });
-    return pendingLoad;
+    if (!entry) return pendingLoad;
+    const staleValue = entry.value;
+    return pTimeout(pendingLoad, {
+      milliseconds: RELOAD_TIMEOUT_MS,
+      fallback: () => staleValue,
+    });
   };
 };

@@ -48,6 +48,34 @@ test.each(["?level=Z9", "?topic=Food&topic=Travel"])(
   },
 );
 
+test.each([
+  ["gzip", "gzip"],
+  ["identity", null],
+])(
+  "sends the catalogue to a client that accepts %s",
+  async (acceptedEncoding, expectedEncoding) => {
+    const { headers, body } = await fetchJson(`${backend.url}/practice`, {
+      headers: { "Accept-Encoding": acceptedEncoding },
+    });
+
+    expect([headers.get("Content-Encoding"), body.length]).toEqual([
+      expectedEncoding,
+      2,
+    ]);
+  },
+);
+
+test("responds 304 when the catalogue is unchanged", async () => {
+  const { headers } = await fetchJson(`${backend.url}/practice`);
+
+  const response = await fetch(`${backend.url}/practice`, {
+    cache: "no-cache",
+    headers: { "If-None-Match": headers.get("ETag") ?? "" },
+  });
+
+  expect(response.status).toBe(304);
+});
+
 test("includes a lesson's metadata", async () => {
   expect(await fetchVideos("?level=A2")).toMatchObject([
     {

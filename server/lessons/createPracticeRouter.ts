@@ -1,19 +1,12 @@
 import compression from "compression";
 import { type Request, type RequestParamHandler, Router } from "express";
 
-import { practiceFilterSchema } from "@/src/data/apiContract";
-
-import {
-  formatLesson,
-  LESSON_FILES_PATH,
-  selectLessons,
-  selectTracks,
-} from "./catalogue";
+import { LESSON_FILES_PATH, selectLessons, selectTracks } from "./catalogue";
 import { createCachedLoader } from "./createCachedLoader";
+import { createCatalogueHandler } from "./createCatalogueHandler";
 import { sendLessonFile } from "./sendLessonFile";
 import { HttpError } from "../errors";
 import { limitByAddress } from "../http/addressLimits";
-import { parseInput } from "../http/requestInput";
 import type { ServerContext } from "../serverContext";
 
 const CATALOGUE_MAX_AGE_MS = 5000;
@@ -28,22 +21,17 @@ export const createPracticeRouter = ({
   rateLimiters,
 }: ServerContext): Router => {
   const router = Router();
-  const getLessons = createCachedLoader(
-    () => selectLessons(database),
+  const getCatalogueHandler = createCachedLoader(
+    async () => createCatalogueHandler(await selectLessons(database)),
     CATALOGUE_MAX_AGE_MS,
     (error) => logger.warn({ err: error }, "Catalogue reload failed"),
   );
   router.param("lessonId", skipMalformedId);
   router.param("fileName", skipMalformedId);
 
-  router.get("/practice", compression(), async (request, response) => {
-    const { level, topic } = parseInput(practiceFilterSchema, request.query);
-    const origin = `${request.protocol}://${request.host}`;
-    const videos = (await getLessons())
-      .filter((lesson) => !level || lesson.level === level)
-      .filter((lesson) => !topic || lesson.topic === topic)
-      .map((lesson) => formatLesson(lesson, origin));
-    response.set("Cache-Control", "no-cache").json(videos);
+  router.get("/practice", async (request, response) => {
+    const handleRequest = await getCatalogueHandler();
+    handleRequest(request, response);
   });
 
   router.get(

@@ -1,4 +1,5 @@
-import { and, eq, notExists, or } from "drizzle-orm";
+import { and, eq, notExists, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { createHash } from "node:crypto";
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
@@ -87,14 +88,17 @@ export async function* readFileRange(
 export const deleteUnreferencedFiles = async (
   database: Database,
 ): Promise<void> => {
-  const referencingLessons = database
-    .select({ id: lessons.id })
-    .from(lessons)
-    .where(
-      or(
-        eq(lessons.mediaRef, lessonFiles.name),
-        eq(lessons.thumbnailRef, lessonFiles.name),
-      ),
+  const isAbsentFrom = (column: PgColumn): SQL =>
+    notExists(
+      database
+        .select({ id: lessons.id })
+        .from(lessons)
+        .where(eq(column, lessonFiles.name)),
     );
-  await database.delete(lessonFiles).where(notExists(referencingLessons));
+  // One subquery with OR would make PostgreSQL compare every file with every lesson.
+  await database
+    .delete(lessonFiles)
+    .where(
+      and(isAbsentFrom(lessons.mediaRef), isAbsentFrom(lessons.thumbnailRef)),
+    );
 };
