@@ -1,5 +1,7 @@
+import express from "express";
 import { type ChildProcess, spawn } from "node:child_process";
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
+import { readdirSync } from "node:fs";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
 
@@ -7,11 +9,13 @@ import {
   createTemporaryDatabase,
   type TemporaryDatabase,
 } from "@/dev/server/localDatabases";
+import { startMockServer } from "@/test/support/server/backends";
 import {
   createReceipt,
   fetchJson,
   postReceipt,
 } from "@/test/support/server/requests";
+import { createTemporaryDirectory } from "@/test/support/temporaryDirectory";
 
 import type { Environment } from "./config";
 import { BUNDLED_MANIFEST_PATH, readManifest } from "./lessons/lessonManifest";
@@ -37,8 +41,8 @@ const spawnReleaseServer = (settings?: Environment) => {
   return child;
 };
 
-const startReleaseServer = async () => {
-  const { stdout, stderr } = spawnReleaseServer();
+const startReleaseServer = async (settings?: Environment) => {
+  const { stdout, stderr } = spawnReleaseServer(settings);
   for await (const line of createInterface(stdout)) {
     const { port } = JSON.parse(line);
     if (port) return { url: `http://127.0.0.1:${port}` };
@@ -74,6 +78,26 @@ test("exits with status 0 on SIGTERM", async () => {
   serverProcess.kill("SIGTERM");
 
   expect(await once(serverProcess, "exit")).toEqual([0, null]);
+});
+
+test("exits on SIGTERM during a model download and leaves no partial file", async () => {
+  const events = new EventEmitter();
+  const cacheDirectory = createTemporaryDirectory();
+  const server = await startReleaseServer({
+    SPEECH_MODEL_CACHE_DIR: cacheDirectory,
+    SILERO_BASE_URL: await startMockServer(
+      express().use(() => events.emit("request")),
+    ),
+  });
+  await Promise.all([
+    once(events, "request"),
+    fetchJson(`${server.url}/models/vad/preparation`, { method: "POST" }),
+  ]);
+
+  serverProcess.kill("SIGTERM");
+  await once(serverProcess, "exit");
+
+  expect(readdirSync(cacheDirectory)).toEqual([]);
 });
 
 test("exits with status 1 and names an invalid setting", async () => {

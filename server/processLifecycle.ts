@@ -7,7 +7,11 @@ const SHUTDOWN_GRACE_PERIOD_MS = 15_000;
 
 export const closeOnTermination = (server: RunningServer): void => {
   // Ctrl+C arrives more than once when a parent process forwards it.
-  const closeServer = once(() => server.close(SHUTDOWN_GRACE_PERIOD_MS));
+  const closeServer = once(async () => {
+    await server.close(SHUTDOWN_GRACE_PERIOD_MS);
+    // A model download or an unanswered store request would keep the process alive.
+    process.exit(0);
+  });
   process.on("SIGINT", closeServer);
   process.on("SIGTERM", closeServer);
 };

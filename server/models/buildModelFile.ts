@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { rmSync } from "node:fs";
+import { mkdir, mkdtemp, rename } from "node:fs/promises";
 import path from "node:path";
 
 import { convertCheckpoint } from "./convert/convertCheckpoint";
@@ -37,6 +38,9 @@ export const buildModelFile = async (
   await mkdir(path.dirname(modelPath), { recursive: true });
   const stagingDirectory = await mkdtemp(`${modelPath}.staging-`);
   const stagingPath = path.join(stagingDirectory, "model");
+  const removeStagingDirectory = (): void =>
+    rmSync(stagingDirectory, { recursive: true });
+  process.once("exit", removeStagingDirectory);
   try {
     if (source.format === "ggml") {
       await downloadPinnedFile(source.file, stagingPath, onProgress);
@@ -45,6 +49,7 @@ export const buildModelFile = async (
     }
     await rename(stagingPath, modelPath);
   } finally {
-    await rm(stagingDirectory, { recursive: true });
+    process.off("exit", removeStagingDirectory);
+    removeStagingDirectory();
   }
 };
