@@ -44,7 +44,7 @@ const listWorkerAndTvSources = async (): Promise<string[]> => {
       ...listFiles("adapters/browser", ".worker.ts"),
       "tv/index.ts",
     ],
-    external: ["node:*", "worker_threads"],
+    external: ["node:*", "module", "worker_threads"],
     bundle: true,
     format: "esm",
     outdir: "workers",

@@ -65,6 +65,18 @@ export const NATIVE_COMPONENTS = [
     sourceUrl: "https://github.com/square/okhttp",
   },
   {
+    name: "HarfBuzz (browser build)",
+    licence: "MIT",
+    copyrightHolder: "The HarfBuzz Project Authors",
+    sourceUrl: "https://github.com/harfbuzz/harfbuzz",
+  },
+  {
+    name: "WOFF2 and Brotli (browser build)",
+    licence: "MIT",
+    copyrightHolder: "The WOFF2 Authors and the Brotli Authors",
+    sourceUrl: "https://github.com/google/woff2",
+  },
+  {
     name: "Noto fonts (browser build)",
     licence: "OFL-1.1",
     copyrightHolder: "The Noto Project Authors, Google LLC and Adobe",
