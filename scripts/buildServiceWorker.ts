@@ -39,6 +39,7 @@ const buildServiceWorker = async (siteDirectory: string): Promise<void> => {
       "metadata.json",
       "tv/**",
       "workers/fonts/**",
+      "workers/renderStudySheet-*.js",
     ],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     navigateFallback: hasApp ? "/index.html" : null,
@@ -46,10 +47,10 @@ const buildServiceWorker = async (siteDirectory: string): Promise<void> => {
     clientsClaim: true,
     // A release waits for the old one's tabs to close, so that an app never meets newer workers.
     skipWaiting: !hasApp,
-    // The large engines and the PDF fonts are cached when they are first used.
+    // The large engines, the PDF renderer and its fonts are cached when they are first used.
     runtimeCaching: [
       {
-        urlPattern: /\/workers\/(.+\.wasm$|fonts\/)/,
+        urlPattern: /\/workers\/(.+\.wasm$|fonts\/|renderStudySheet-)/,
         handler: "NetworkFirst",
         options: { cacheName: "engines", networkTimeoutSeconds: 5 },
       },

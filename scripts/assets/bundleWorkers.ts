@@ -15,7 +15,7 @@ const bundleWorkers: AssetBuilder = async (publicDirectory) => {
       .map((filePath) => path.join(ADAPTERS_DIRECTORY, filePath)),
     outdir: path.join(publicDirectory, "workers"),
     entryNames: "[name]",
-    external: ["node:*", "worker_threads"],
+    external: ["node:*", "module", "worker_threads"],
     bundle: true,
     splitting: true,
     format: "esm",

@@ -8,27 +8,18 @@ import {
   PDF_FONT_DIRECTORY,
   PDF_FONT_FAMILIES,
   PDF_FONT_MANIFEST_NAME,
-} from "@/adapters/browser/pdf/pdfFontFamilies";
+} from "@/adapters/browser/pdf/fonts/pdfFontFamilies";
 
 import type { AssetBuilder } from "../buildAssets";
 
 const FONT_STYLES = ["normal", "italic"] as const;
 
-const getPackageDirectory = (family: FontFamily): string =>
-  path.dirname(
-    {
-      amiri: require.resolve("@fontsource/amiri"),
-      "noto-emoji": require.resolve("@fontsource-variable/noto-emoji"),
-      "noto-sans": require.resolve("@fontsource-variable/noto-sans"),
-      "noto-sans-hebrew":
-        require.resolve("@fontsource-variable/noto-sans-hebrew"),
-      "noto-sans-jp": require.resolve("@fontsource-variable/noto-sans-jp"),
-      "noto-sans-kr": require.resolve("@fontsource-variable/noto-sans-kr"),
-      "noto-sans-sc": require.resolve("@fontsource-variable/noto-sans-sc"),
-      "noto-sans-tc": require.resolve("@fontsource-variable/noto-sans-tc"),
-      "noto-sans-thai": require.resolve("@fontsource-variable/noto-sans-thai"),
-    }[family],
-  );
+const isVariableFont = (family: FontFamily): boolean => family !== "amiri";
+
+const getPackageDirectory = (family: FontFamily): string => {
+  const scope = isVariableFont(family) ? "@fontsource-variable" : "@fontsource";
+  return path.dirname(require.resolve(`${scope}/${family}`));
+};
 
 /** Parses a CSS `unicode-range` value such as `U+0000-00FF,U+0131`. */
 const parseUnicodeRanges = (value: string): FontSubset["ranges"] =>
@@ -43,14 +34,13 @@ const listSubsets = async (family: FontFamily): Promise<FontSubset[]> => {
   const rangesBySubset: Record<string, string> = JSON.parse(
     await readFile(path.join(directory, "unicode.json"), "utf8"),
   );
-  const weight = family === "amiri" ? "400" : "wght";
+  const weight = isVariableFont(family) ? "wght" : "400";
   return Object.entries(rangesBySubset)
     .reverse()
     .flatMap(([subsetId, unicodeRanges]) => {
       const name = `${family}-${subsetId.replace(/[[\]]/g, "")}`;
       return FONT_STYLES.map((style) => ({
         family,
-        name,
         style,
         fileName: `${name}-${weight}-${style}.woff2`,
         ranges: parseUnicodeRanges(unicodeRanges),
@@ -61,11 +51,11 @@ const listSubsets = async (family: FontFamily): Promise<FontSubset[]> => {
     );
 };
 
-/** Copies the PDF renderer's WebAssembly module and fonts, and writes the manifest of the fonts. */
+/** Copies HarfBuzz and the PDF fonts, and writes the manifest of the fonts. */
 const copyPdfAssets: AssetBuilder = async (publicDirectory) => {
   await cp(
-    require.resolve("takumi-pdf/takumi_pdf_wasm_bg.wasm"),
-    path.join(publicDirectory, "workers", "takumi-pdf.wasm"),
+    require.resolve("harfbuzzjs/dist/harfbuzz.wasm"),
+    path.join(publicDirectory, "workers", "harfbuzz.wasm"),
   );
   const fontDirectory = path.join(publicDirectory, PDF_FONT_DIRECTORY);
   const manifest = (

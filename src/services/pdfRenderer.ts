@@ -3,11 +3,11 @@ import type { StudySheet } from "@/src/domain/export/studySheet";
 
 export type PdfRenderer = {
   /**
-   * Prints the HTML of `sheet` on numbered A4 pages and returns the PDF file. Rejects with a
+   * Prints `sheet` on numbered A4 pages and returns the PDF file. Rejects with a
    * UserFacingError when the renderer has no font for a character.
    */
   renderStudySheet(
     sheet: StudySheet,
-    options?: Pick<TaskOptions, "signal">,
+    options?: TaskOptions,
   ): Promise<Uint8Array>;
 };

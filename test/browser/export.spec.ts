@@ -65,11 +65,11 @@ test("PDF downloads a document with the item's title", async ({ page }) => {
 test("a script without a font gets a message instead of a PDF", async ({
   page,
 }) => {
-  await openExport(page, "ሰላም");
+  await openExport(page, "ᎣᏏᏲ");
 
   await pressButton(page, "PDF");
 
-  await expect(page.getByText("Can't print “ሰ” in a PDF")).toBeVisible();
+  await expect(page.getByText("Can't print “Ꭳ” in a PDF")).toBeVisible();
 });
 
 test("a free learner who follows a link to Export sees the lock", async ({

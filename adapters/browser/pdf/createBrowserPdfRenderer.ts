@@ -1,34 +1,27 @@
+import { proxy } from "comlink";
+
 import { UserFacingError } from "@/src/domain/errors";
 import type { PdfRenderer } from "@/src/services/pdfRenderer";
 
 import type { PdfWorkerApi } from "./pdf.worker";
-import { startWorker } from "../media/startWorker";
-import { WorkerLoadError } from "../media/workerErrors";
+import { runInWorker } from "../media/startWorker";
 
-/** takumi-pdf reports a missing glyph only through the message of a plain Error. */
-const MISSING_GLYPH_MESSAGE = /^No registered font covers (.)/u;
+const USER_FACING_ERROR_NAMES = ["UserFacingError", "WorkerLoadError"];
 
-const convertToUserFacingError = (error: Error): Error => {
-  if (error.name === "WorkerLoadError")
-    return new WorkerLoadError({ cause: error });
-  const character = MISSING_GLYPH_MESSAGE.exec(error.message)?.[1];
-  if (character === undefined) return error;
-  return new UserFacingError(
-    `Can't print “${character}” in a PDF from a browser. Export as TXT instead.`,
-    { cause: error },
-  );
+/** An error keeps its name but loses its class when it crosses the worker boundary. */
+const rethrowWorkerError = (error: Error): never => {
+  throw USER_FACING_ERROR_NAMES.includes(error.name)
+    ? new UserFacingError(error.message, { cause: error })
+    : error;
 };
 
-/** A page cannot save its print output as a file, so a WebAssembly renderer prints the HTML. */
+/** A page cannot save its print output as a file, so a worker typesets the sheet. */
 export const createBrowserPdfRenderer = (): PdfRenderer => ({
-  async renderStudySheet(sheet, options) {
-    const worker = startWorker<PdfWorkerApi>("pdf", options?.signal);
-    try {
-      return await worker.callWorker((api) => api.renderStudySheet(sheet));
-    } catch (error) {
-      throw convertToUserFacingError(error as Error);
-    } finally {
-      worker.terminateWorker();
-    }
-  },
+  renderStudySheet: (sheet, { signal, onProgress } = {}) =>
+    runInWorker<PdfWorkerApi, Uint8Array>("pdf", signal, (api) =>
+      api.renderStudySheet(
+        sheet,
+        proxy((fraction: number) => onProgress?.(fraction)),
+      ),
+    ).catch(rethrowWorkerError),
 });

@@ -2,12 +2,11 @@ import type { FilePrintOptions } from "expo-print";
 import type { PlatformOSType } from "react-native";
 
 import type { StudySheet } from "@/src/domain/export/studySheet";
-import {
-  PAGE_POINTS,
-  STUDY_SHEET_CSS,
-} from "@/src/domain/export/studySheetStyle";
+import { PAGE } from "@/src/domain/export/studySheetStyle";
 import { escapeMarkup } from "@/src/domain/export/writeCueMarkup";
-import { writeStudySheetHtml } from "@/src/domain/export/writeStudySheetHtml";
+
+import { STUDY_SHEET_CSS } from "./studySheetCss";
+import { writeStudySheetHtml } from "./writeStudySheetHtml";
 
 const UNSCALED_TEXT_ZOOM = 100;
 
@@ -16,7 +15,7 @@ export const createPrintOptions = (
   sheet: StudySheet,
   platform: PlatformOSType,
 ): FilePrintOptions => {
-  const { width, height, margin } = PAGE_POINTS;
+  const { width, height, margin } = PAGE;
   const pageRule = platform === "ios" ? "" : `@page { margin: ${margin}pt; }`;
   return {
     html: `<!DOCTYPE html>
@@ -24,7 +23,6 @@ export const createPrintOptions = (
 <title>${escapeMarkup(sheet.title)}</title>
 <style>
 ${pageRule}
-body { margin: 0; font-family: sans-serif; -webkit-text-size-adjust: none; }
 ${STUDY_SHEET_CSS}
 </style>
 ${writeStudySheetHtml(sheet)}`,

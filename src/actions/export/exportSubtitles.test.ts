@@ -5,7 +5,11 @@ import {
   seedTrack,
 } from "@/test/support/createTestContext";
 
-import { cancelExport, exportSubtitles } from "./exportSubtitles";
+import {
+  cancelExport,
+  EXPORT_TASK_KEY,
+  exportSubtitles,
+} from "./exportSubtitles";
 
 let context;
 let sharedFiles;
@@ -68,6 +72,21 @@ test("a PDF of more than 20,000 rows is refused", async () => {
   ]);
 
   await expect(exportRows("pdf", rows)).rejects.toThrow("too long for a PDF");
+});
+
+test("the task shows the PDF renderer's progress", async () => {
+  let progress;
+  context.services.pdfRenderer.renderStudySheet.mockImplementation(
+    async (_sheet, { onProgress }) => {
+      onProgress(0.4);
+      progress = context.tasks.getState()[EXPORT_TASK_KEY].progress;
+      return new Uint8Array();
+    },
+  );
+
+  await exportRows("pdf", [[0, 1000]]);
+
+  expect(progress).toBe(0.4);
 });
 
 test("a cancelled export shares nothing", async () => {

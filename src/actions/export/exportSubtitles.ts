@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy";
 
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
-import { throwIfCancelled } from "@/src/domain/cancellation";
+import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
 import { UserFacingError } from "@/src/domain/errors";
 import { createSafeFileName } from "@/src/domain/export/createSafeFileName";
 import {
@@ -25,7 +25,7 @@ import { runTask } from "../runTask";
 
 export const EXPORT_TASK_KEY = "export";
 
-/** A PDF is laid out in memory as one document. */
+/** A phone's web view lays out a PDF in memory as one document. */
 const MAX_PDF_ROW_COUNT = 20_000;
 const MAX_PDF_TEXT_LENGTH = 2_500_000;
 
@@ -71,7 +71,7 @@ const createFileBytes = async (
   { services }: AppContext,
   { title, format }: ExportRequest,
   tracks: LoadedTrack[],
-  signal: AbortSignal,
+  options: TaskOptions,
 ): Promise<Uint8Array> => {
   const encoder = new TextEncoder();
   const { cues, offsetMs } = tracks[0];
@@ -81,7 +81,7 @@ const createFileBytes = async (
   const sheet = buildStudySheet(title, tracks);
   if (format === "txt") return encoder.encode(writeTxt(sheet));
   assertPrintableSize(sheet);
-  return services.pdfRenderer.renderStudySheet(sheet, { signal });
+  return services.pdfRenderer.renderStudySheet(sheet, options);
 };
 
 /** `Film.es.srt` is the form in which players, Cuewren included, match a subtitle file to its media. */
@@ -105,7 +105,7 @@ export const exportSubtitles = (
   const label = `Preparing the ${format.toUpperCase()} file`;
   return runTask(context, { key: EXPORT_TASK_KEY, label }, async (task) => {
     const tracks = await loadTracks(context, request);
-    const bytes = await createFileBytes(context, request, tracks, task.signal);
+    const bytes = await createFileBytes(context, request, tracks, task);
     const uri = createAppUri("temporary", `${system.createId()}.${format}`);
     try {
       await files.writeFile(uri, bytes);

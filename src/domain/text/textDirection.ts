@@ -1,7 +1,7 @@
 export type TextDirection = "ltr" | "rtl";
 
 const LETTER_OR_DIRECTION_MARK = /[\p{L}\u200E\u200F]/u;
-const RIGHT_TO_LEFT_CHARACTER =
+export const RIGHT_TO_LEFT_CHARACTER =
   /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Returns the direction of the first strong character, as the Unicode bidi algorithm does. */
