@@ -24,7 +24,6 @@ beforeEach(async () => {
   const writeOutput = ({ outputUri }) =>
     context.services.files.writeFile(outputUri, new Uint8Array(1));
   context = await createTestContext({
-    display: { keepScreenAwake: () => () => {} },
     media: { renderClip: writeOutput, captureFrame: writeOutput },
   });
   await seedMediaItem(context, { source: "stream", uri: INPUT.sourceUri });

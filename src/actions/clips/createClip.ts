@@ -29,13 +29,11 @@ const getThumbnailPositionMs = ({ captions }: ClipPlan): number => {
 };
 
 const writeClipFiles = async (
-  { services: { display, media } }: AppContext,
+  { services: { media } }: AppContext,
   { sourceUri, plan }: ClipInput,
   { fileUri, thumbnailUri }: { fileUri: string; thumbnailUri: string },
   controls: TaskControls,
 ): Promise<void> => {
-  // A phone suspends the app when its screen locks, and invalidates the hardware encoder.
-  const allowScreenSleep = display.keepScreenAwake();
   try {
     await media.renderClip({ sourceUri, plan, outputUri: fileUri }, controls);
     // Decoding the thumbnail also proves that the clip has a picture.
@@ -52,8 +50,6 @@ const writeClipFiles = async (
     throw cause instanceof UserFacingError
       ? cause
       : new UserFacingError("This device couldn't render the clip.", { cause });
-  } finally {
-    allowScreenSleep();
   }
 };
 

@@ -12,7 +12,7 @@ type CopyRequest = Omit<ConversionRequest, "outputUri"> & { mediaId: string };
 
 /** Checks the free space, executes `plan` and returns the new file's URI. */
 export const createConvertedCopy = async (
-  { services: { display, files, media, system } }: AppContext,
+  { services: { files, media, system } }: AppContext,
   { mediaId, sourceUri, probe, plan }: CopyRequest,
   options: TaskOptions,
 ): Promise<string> => {
@@ -26,8 +26,6 @@ export const createConvertedCopy = async (
     "converted",
     `${mediaId}-${system.createId()}.${getOutputExtension(plan)}`,
   );
-  // A phone suspends the app when its screen locks, and invalidates the hardware encoder.
-  const allowScreenSleep = display.keepScreenAwake();
   try {
     await media.convertMedia({ sourceUri, probe, plan, outputUri }, options);
   } catch (error) {
@@ -35,8 +33,6 @@ export const createConvertedCopy = async (
     throw error instanceof UserFacingError
       ? error
       : createConversionError(probe, plan, error);
-  } finally {
-    allowScreenSleep();
   }
   return outputUri;
 };

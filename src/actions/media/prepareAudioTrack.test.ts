@@ -9,7 +9,6 @@ import { prepareAudioTrack } from "./prepareAudioTrack";
 const setUpItem = async () => {
   const probe = buildProbe("mp4", "h264", ["aac", "aac", "aac"]);
   const context = await createTestContext({
-    display: { keepScreenAwake: () => jest.fn() },
     media: {
       probeMedia: async () => probe,
       convertMedia: ({ outputUri }) =>

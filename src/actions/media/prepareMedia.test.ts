@@ -20,9 +20,7 @@ const setUpPreparation = async ({
   probe = buildProbe("matroska", "h264", ["aac"]),
   ...mediaOverrides
 } = {}) => {
-  const context = await createTestContext({
-    display: { keepScreenAwake: () => jest.fn() },
-  });
+  const context = await createTestContext({});
   const { files } = context.services;
   const writeOutput = ({ outputUri }) =>
     files.writeFile(outputUri, Uint8Array.of(1));

@@ -42,9 +42,7 @@ describe.each(FORMAT_CASES)(
     test.each(Object.entries(CAPABILITIES))(
       "is prepared in a format that %s plays",
       async (platform, capabilities) => {
-        const context = await createTestContext({
-          display: { keepScreenAwake: () => jest.fn() },
-        });
+        const context = await createTestContext({});
         const { files } = context.services;
         const media = createNodeMediaToolkit(files, capabilities);
         context.services.media = media;
