@@ -1,5 +1,5 @@
-import { listClipFileUris } from "@/src/domain/clips/describeClip";
 import { listItemFileUris } from "@/src/domain/library/itemFileUris";
+import { deleteRecordWithDependents } from "@/src/storage/deleteRecordWithDependents";
 
 import type { AppContext } from "../appContext";
 import { deletePrivateFiles, releaseUnusedFiles } from "./mediaFiles";
@@ -13,28 +13,15 @@ export const deleteMediaItem = async (
   mediaId: string,
 ): Promise<void> => {
   const { database } = context;
-  const belongsToItem = (record: { mediaId: string }): boolean =>
-    record.mediaId === mediaId;
-
   const fileUris = await database.runTransaction((transaction) => {
     const item = transaction.getRecord("mediaItems", mediaId);
     if (!item) return { ownedUris: [], pickedUris: [] };
-    transaction.deleteRecord("mediaItems", mediaId);
-    transaction.deleteRecord("playerPrefs", mediaId);
-    transaction.deleteRecord("streamEntries", mediaId);
-    for (const table of ["tracks", "generationJobs"] as const) {
-      for (const { id } of database.listRecords(table).filter(belongsToItem)) {
-        transaction.deleteRecord(table, id);
-        transaction.deleteCues(id);
-      }
-    }
-    const clips = database.listRecords("clips").filter(belongsToItem);
-    for (const clip of clips) transaction.deleteRecord("clips", clip.id);
+    const clipUris = deleteRecordWithDependents(database, transaction, {
+      table: "mediaItems",
+      id: mediaId,
+    });
     return {
-      ownedUris: [
-        ...listItemFileUris(item),
-        ...clips.flatMap(listClipFileUris),
-      ],
+      ownedUris: [...listItemFileUris(item), ...clipUris],
       pickedUris: item.source === "local" ? [item.uri] : [],
     };
   });

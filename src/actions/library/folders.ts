@@ -1,5 +1,6 @@
 import { UserFacingError } from "@/src/domain/errors";
 import type { Database } from "@/src/storage/database";
+import { deleteRecordWithDependents } from "@/src/storage/deleteRecordWithDependents";
 import type { RecordReader } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
@@ -54,11 +55,10 @@ export const deleteFolder = (
   folderId: string,
 ): Promise<void> =>
   database.runTransaction((transaction) => {
-    transaction.deleteRecord("folders", folderId);
-    for (const item of database.listRecords("mediaItems")) {
-      if (item.folderId === folderId)
-        transaction.updateRecord("mediaItems", item.id, { folderId: null });
-    }
+    deleteRecordWithDependents(database, transaction, {
+      table: "folders",
+      id: folderId,
+    });
   });
 
 /** Returns null, the top level of the library, when the folder has been deleted. */
