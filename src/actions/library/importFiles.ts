@@ -47,10 +47,11 @@ const selectMatchingItem = (
 /** Resets the progress and returns controls whose labels keep naming the current file. */
 const startFileProgress = (
   controls: TaskControls,
-  fileLabel: string,
+  fileName: string,
+  counter: string,
 ): TaskControls => {
   const setLabel = (stage: string): void =>
-    controls.setLabel(`${stage}: ${fileLabel}`);
+    controls.setLabel(`${stage}${counter}: ${fileName}`);
   setLabel("Importing");
   controls.onProgress(0);
   return { ...controls, setLabel };
@@ -76,7 +77,7 @@ const importFiles = async (
     throwIfCancelled(batch.controls.signal);
     const counter =
       mediaFiles.length > 1 ? ` (${index + 1} of ${mediaFiles.length})` : "";
-    const controls = startFileProgress(batch.controls, file.name + counter);
+    const controls = startFileProgress(batch.controls, file.name, counter);
     const sidecarFiles = matches
       .filter((match) => match.mediaFiles.includes(file))
       .map((match) => match.subtitleFile);
