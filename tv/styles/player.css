@@ -16,6 +16,14 @@
   justify-content: center;
 }
 
+.sign-row {
+  transition: transform 0.25s;
+}
+
+.below-info-bar .sign-row {
+  transform: translateY(13.5rem);
+}
+
 .subtitle-box {
   max-width: 100%;
 }
@@ -24,7 +32,7 @@
   filter: blur(0.3em);
 }
 
-/* The bar is at the top, so it never covers or moves subtitles in their usual position. */
+/* The bar is at the top, so it never covers or moves dialogue in its usual position. */
 #info-bar {
   position: absolute;
   top: 3rem;

@@ -37,6 +37,7 @@ export const renderInfoBar = (state: TvState): void => {
   const isPausedByLearner = !view.isPlaying && !presentation.settings.autoPause;
   const isVisible = state.isInfoRequested || isPausedByLearner || view.hasEnded;
   getElement("info-bar").classList.toggle("dismissed", !isVisible);
+  getElement("subtitles").classList.toggle("below-info-bar", isVisible);
   if (!isVisible) return;
 
   const icon = getElement("playback-icon");

@@ -1,16 +1,17 @@
 import isEqual from "lodash/isEqual";
 
+import type { Cue } from "@/src/data/cue";
 import type { TrackSlot } from "@/src/data/subtitleTrack";
 import { SILENT_TV_MESSAGE } from "@/src/domain/cast/castStatus";
 import { getAudioStyles } from "@/src/domain/subtitle-layout/audioStyles";
+import {
+  listTextBoxes,
+  separateSigns,
+} from "@/src/domain/subtitle-layout/textBoxes";
 
 import { getElement, setChildren, setText, showScreen } from "./elements";
 import { renderInfoBar } from "./renderInfoBar";
-import {
-  type DisplayedTrack,
-  renderSubtitles,
-  type SubtitleFrame,
-} from "./renderSubtitles";
+import { renderSubtitles, type SubtitleFrame } from "./renderSubtitles";
 import type { TvState, TvStore } from "../playback/tvStore";
 
 const isAudioOnly = ({ mediaInfo }: TvState): boolean =>
@@ -24,30 +25,29 @@ const getNotice = (state: TvState): string => {
   return state.isSilent ? SILENT_TV_MESSAGE : "";
 };
 
-/** Applies the listen-first modes. */
-const getDisplayedTrack = (
-  { view, presentation, revealedCue }: TvState,
+const getDisplayedCues = (
+  { view, presentation, mediaInfo }: TvState,
   slot: TrackSlot,
-): DisplayedTrack => {
+): readonly Cue[] | null => {
+  if (!presentation.tracks[slot] || !mediaInfo) return null;
   const visibility = presentation.settings.trackVisibility[slot];
-  const activeCues = slot === "a" ? view.cuesA : view.cuesB;
-  return {
-    slot,
-    cues: visibility === "whilePaused" && view.isPlaying ? [] : activeCues,
-    isConcealed: visibility === "blurred" && revealedCue !== view.currentCue,
-  };
+  if (visibility === "whilePaused" && view.isPlaying) return [];
+  return slot === "a" ? view.cuesA : view.cuesB;
 };
 
 const getSubtitleFrame = (state: TvState): SubtitleFrame => {
-  const { tracks, settings } = state.presentation;
+  const { trackStyles, trackVisibility } = state.presentation.settings;
+  const isRevealed = state.revealedCue === state.view.currentCue;
+  const trackBoxes = listTextBoxes(
+    { a: getDisplayedCues(state, "a"), b: getDisplayedCues(state, "b") },
+    isAudioOnly(state) ? getAudioStyles(trackStyles) : trackStyles,
+  );
   return {
     pictureSize: { width: window.innerWidth, height: window.innerHeight },
-    tracks: (["a", "b"] as const)
-      .filter((slot) => tracks[slot] && state.mediaInfo)
-      .map((slot) => getDisplayedTrack(state, slot)),
-    trackStyles: isAudioOnly(state)
-      ? getAudioStyles(settings.trackStyles)
-      : settings.trackStyles,
+    boxes: separateSigns(trackBoxes).map((box) => ({
+      ...box,
+      isConcealed: trackVisibility[box.slot] === "blurred" && !isRevealed,
+    })),
   };
 };
 

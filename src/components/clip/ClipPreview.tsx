@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { findCaption } from "@/src/domain/captions/captionTimeline";
 import type { ClipPlan } from "@/src/domain/clips/clipPlan";
 import { getDurationMs } from "@/src/domain/clips/clipRange";
+import { listTextBoxes } from "@/src/domain/subtitle-layout/textBoxes";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { useRangePreview } from "@/src/hooks/playback/useRangePreview";
 import { useLayoutSize } from "@/src/hooks/useLayoutSize";
@@ -52,8 +53,10 @@ const ClipPreview = ({ mediaId, plan, posterMs }: Props): ReactNode => {
           {captions.length > 0 && (
             <SubtitleOverlay
               pictureSize={frameSize}
-              cues={findCaption(captions, elapsedMs).cues}
-              trackStyles={plan.trackStyles}
+              boxes={listTextBoxes(
+                findCaption(captions, elapsedMs).cues,
+                plan.trackStyles,
+              )}
               testIdPrefix="clip-subtitle"
             />
           )}

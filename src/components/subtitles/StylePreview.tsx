@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import type { TrackStyles } from "@/src/data/subtitleStyle";
+import { listTextBoxes } from "@/src/domain/subtitle-layout/textBoxes";
 import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 import { LEVEL_COLORS } from "@/src/theme/colors";
 import { RADII } from "@/src/theme/metrics";
@@ -46,8 +47,7 @@ const StylePreview = ({ trackStyles }: Props): ReactNode => {
       </Svg>
       <SubtitleOverlay
         pictureSize={size}
-        cues={SAMPLE_CUES}
-        trackStyles={trackStyles}
+        boxes={listTextBoxes(SAMPLE_CUES, trackStyles)}
         testIdPrefix="preview"
       />
     </View>

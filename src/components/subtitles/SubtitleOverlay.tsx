@@ -1,93 +1,83 @@
+import partition from "lodash/partition";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { TrackStyles } from "@/src/data/subtitleStyle";
-import { TRACK_SLOTS, type TrackSlot } from "@/src/data/subtitleTrack";
-import type { StyledText } from "@/src/domain/subtitle-layout/cueParagraphs";
-import { getFitScale } from "@/src/domain/subtitle-layout/fitTextBoxes";
 import { stackTracks } from "@/src/domain/subtitle-layout/stackTracks";
 import {
   type ControlInsets,
   getSubtitleArea,
-  getSubtitleFontSize,
+  ONE_LINE_BOX_HEIGHT_EM,
   type Size,
-  TEXT_BOX_EM,
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import {
+  addFontSizes,
+  type TextBox,
+} from "@/src/domain/subtitle-layout/textBoxes";
 
 import TrackTextBox from "./TrackTextBox";
 
-const ONE_LINE_HEIGHT_EM =
-  TEXT_BOX_EM.lineHeight + 2 * TEXT_BOX_EM.paddingVertical;
-
-type Props = {
+type Props<Box> = {
   /** The size of the parent view, which the overlay fills. */
   pictureSize: Size;
-  /** Null for a slot without a track. An empty array reserves one line, so the other track does not move. */
-  cues: Record<TrackSlot, readonly StyledText[] | null>;
-  trackStyles: TrackStyles;
+  boxes: readonly Box[];
   insets?: ControlInsets;
-  concealedSlots?: Record<TrackSlot, boolean>;
-  /** The text boxes' test ids are this prefix, a hyphen and the slot. */
+  /** A box's test id is this prefix, a hyphen and its `id`. */
   testIdPrefix?: string;
-  /** Wraps a track's text box, which is null between cues. */
-  wrapTextBox?: (textBox: ReactNode, slot: TrackSlot) => ReactNode;
+  /** `content` is null while `box` has no cues. */
+  wrapBox?: (content: ReactNode, box: Box) => ReactNode;
 };
 
-/** Tracks A and B over a picture. It uses no app context. */
-const SubtitleOverlay = ({
+/** Text boxes over a picture. It uses no app context. */
+const SubtitleOverlay = <Box extends TextBox>({
   pictureSize,
-  cues,
-  trackStyles,
+  boxes,
   insets,
-  concealedSlots,
   testIdPrefix = "subtitle",
-  wrapTextBox,
-}: Props): ReactNode => {
+  wrapBox,
+}: Props<Box>): ReactNode => {
   if (pictureSize.width === 0) return null;
 
   const area = getSubtitleArea(pictureSize, insets);
-  const tracks = TRACK_SLOTS.filter((slot) => cues[slot]).map((slot) => ({
-    slot,
-    cues: (cues[slot] ?? []).filter((cue) => cue.text.trim() !== ""),
-    style: trackStyles[slot],
-    fontSize: getSubtitleFontSize(pictureSize, trackStyles[slot].sizePct),
-  }));
-  const fitScale = getFitScale(tracks, area);
-  const { rows, spaceBelow } = stackTracks(tracks);
+  const [signBoxes, dialogueBoxes] = partition(
+    addFontSizes(boxes, pictureSize, area),
+    (box) => box.isSign,
+  );
+  const { rows, spaceBelow } = stackTracks(dialogueBoxes);
   // The column is reversed instead of its children: a browser cancels a drag on a reordered element.
-  const isReversed = rows[0]?.track !== tracks[0];
+  const isReversed = rows[0]?.track !== dialogueBoxes[0];
   const spacesFromTop = [...rows.map((row) => row.spaceAbove), spaceBelow];
   const spaces = isReversed ? [...spacesFromTop].reverse() : spacesFromTop;
 
-  const renderTrack = (track: (typeof tracks)[number]): ReactNode => {
-    const fontSize = track.fontSize * fitScale;
-    const textBox =
-      track.cues.length === 0 ? null : (
-        <TrackTextBox
-          {...track}
-          testID={`${testIdPrefix}-${track.slot}`}
-          fontSize={fontSize}
-          isConcealed={concealedSlots?.[track.slot]}
-        />
+  const renderBox = (box: Box & { fontSize: number }): ReactNode => {
+    const content =
+      box.cues.length === 0 ? null : (
+        <TrackTextBox {...box} testID={`${testIdPrefix}-${box.id}`} />
       );
     return (
       <View
-        style={[styles.track, { minHeight: fontSize * ONE_LINE_HEIGHT_EM }]}
+        key={box.id}
+        style={[
+          styles.row,
+          { minHeight: box.fontSize * ONE_LINE_BOX_HEIGHT_EM },
+        ]}
       >
-        {wrapTextBox ? wrapTextBox(textBox, track.slot) : textBox}
+        {wrapBox ? wrapBox(content, box) : content}
       </View>
     );
   };
 
   return (
-    <View style={[styles.area, area, isReversed && styles.reversed]}>
-      {tracks.map((track, index) => (
-        <Fragment key={track.slot}>
-          <View style={[styles.space, { flexGrow: spaces[index] }]} />
-          {renderTrack(track)}
-        </Fragment>
-      ))}
-      <View style={[styles.space, { flexGrow: spaces[tracks.length] }]} />
+    <View style={[styles.area, area]}>
+      {signBoxes.map(renderBox)}
+      <View style={[styles.dialogue, isReversed && styles.reversed]}>
+        {dialogueBoxes.map((box, index) => (
+          <Fragment key={box.id}>
+            <View style={[styles.space, { flexGrow: spaces[index] }]} />
+            {renderBox(box)}
+          </Fragment>
+        ))}
+        <View style={[styles.space, { flexGrow: spaces.at(-1) }]} />
+      </View>
     </View>
   );
 };
@@ -99,8 +89,9 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "box-none",
   },
+  dialogue: { flex: 1, gap: 1, pointerEvents: "box-none" },
   reversed: { flexDirection: "column-reverse" },
-  track: { alignItems: "center", pointerEvents: "box-none" },
+  row: { alignItems: "center", pointerEvents: "box-none" },
   space: { pointerEvents: "none" },
 });
 

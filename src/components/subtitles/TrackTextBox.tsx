@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { SubtitleStyle } from "@/src/data/subtitleStyle";
-import type { TrackSlot } from "@/src/data/subtitleTrack";
-import type { StyledText } from "@/src/domain/subtitle-layout/cueParagraphs";
 import {
   getTextBoxColor,
   TEXT_BOX_EM,
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import type { TextBox } from "@/src/domain/subtitle-layout/textBoxes";
 import { TRACK_FONT_WEIGHTS } from "@/src/domain/subtitle-layout/trackFontWeights";
 import {
   SUBTITLE_FONT_FAMILIES,
@@ -16,14 +14,7 @@ import {
 
 import CueText from "./CueText";
 
-type Props = {
-  slot: TrackSlot;
-  cues: readonly StyledText[];
-  style: SubtitleStyle;
-  fontSize: number;
-  isConcealed?: boolean;
-  testID: string;
-};
+type Props = TextBox & { fontSize: number; testID: string };
 
 /** The cues that one track displays at a moment, on their background. */
 const TrackTextBox = ({

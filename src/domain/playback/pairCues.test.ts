@@ -45,3 +45,18 @@ test("applies each track's offset", () => {
   );
   expect(getPairedTexts(trackA, trackB)).toEqual([["aligned"]]);
 });
+
+test("pairs speech with speech and a simultaneous sign with a sign", () => {
+  const trackA = buildLoadedTrack([
+    [0, 4000, "職員室", { isSign: true }],
+    [0, 4000, "おはよう"],
+  ]);
+  const trackB = buildLoadedTrack([
+    [0, 4000, "Staff room", { isSign: true }],
+    [0, 4000, "Good morning"],
+  ]);
+  expect(getPairedTexts(trackA, trackB)).toEqual([
+    ["Staff room"],
+    ["Good morning"],
+  ]);
+});

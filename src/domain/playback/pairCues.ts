@@ -4,7 +4,7 @@ import type { LoadedTrack } from "./loadedTrack";
 
 /**
  * Returns, for each cue of `track`, the cues of `otherTrack` that overlap it by at least half of
- * the shorter cue's duration, after offsets.
+ * the shorter cue's duration, after offsets. Signs pair only with signs.
  */
 export const pairCues = (
   track: LoadedTrack,
@@ -38,6 +38,7 @@ export const pairCues = (
       ...candidates,
       ...otherTrack.cues.slice(nextIndex, endIndex),
     ].filter((candidate) => {
+      if (Boolean(candidate.isSign) !== Boolean(cue.isSign)) return false;
       const overlapMs =
         Math.min(endMs, candidate.endMs) - Math.max(startMs, candidate.startMs);
       return (

@@ -118,3 +118,13 @@ test("a sign stays displayed beside a held line", () => {
   simulation.playUntilStopped();
   expect(getDisplayedTexts(simulation)).toEqual(["EXIT", "speech"]);
 });
+
+test("a sign of track B stays displayed during an auto pause", () => {
+  const tracks = {
+    ...TRACKS,
+    b: buildLoadedTrack([[0, 5000, "Exit", { isSign: true }]]),
+  };
+  const simulation = createPlaybackSimulation({ tracks, autoPause: true });
+  simulation.playUntilStopped();
+  expect(getDisplayedTexts(simulation)).toEqual(["uno", "Exit"]);
+});

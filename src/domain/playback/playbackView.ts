@@ -87,13 +87,15 @@ const findRetainedLine = (
     : findHeldLine(lines, state);
 };
 
+const filterSigns = (cues: readonly Cue[]): Cue[] =>
+  cues.filter((cue) => cue.isSign);
+
 /** Drops blank cues, and signs before speech when there are too many. Returns `previous` if it is equal. */
 export const selectDisplayedCues = (
   cues: readonly Cue[],
   previous: readonly Cue[],
 ): readonly Cue[] => {
-  const signs = cues.filter((cue) => cue.isSign);
-  const displayed = [...cues.filter(isSpokenCue), ...signs]
+  const displayed = [...cues.filter(isSpokenCue), ...filterSigns(cues)]
     .slice(0, MAXIMUM_DISPLAYED_CUE_COUNT)
     .sort((first, second) => first.index - second.index);
   const isUnchanged =
@@ -113,12 +115,13 @@ export const getPlaybackView = (
   const { lines, indexA, indexB } = timeline;
   const retainedLine = findRetainedLine(lines, state, autoModes);
   const activeCuesA = indexA.findCues(positionMs, positionMs);
+  const activeCuesB = indexB.findCues(positionMs, positionMs);
   const cuesA = retainedLine
-    ? [...retainedLine.cues, ...activeCuesA.filter((cue) => cue.isSign)]
+    ? [...retainedLine.cues, ...filterSigns(activeCuesA)]
     : activeCuesA;
   const cuesB = retainedLine
-    ? findTranslation(timeline, retainedLine)
-    : indexB.findCues(positionMs, positionMs);
+    ? [...findTranslation(timeline, retainedLine), ...filterSigns(activeCuesB)]
+    : activeCuesB;
 
   return {
     isPlaying: phase === "playing" || phase === "repeatDelay",

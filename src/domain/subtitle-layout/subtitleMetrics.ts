@@ -14,6 +14,9 @@ export const TEXT_BOX_EM = {
   rubyFontSize: 0.55,
 };
 
+export const ONE_LINE_BOX_HEIGHT_EM =
+  TEXT_BOX_EM.lineHeight + 2 * TEXT_BOX_EM.paddingVertical;
+
 const FONT_SIZE_PER_SHORT_SIDE = 0.052;
 const MIN_BASE_FONT_SIZE = 17;
 const MARGIN_PER_SHORT_SIDE = 0.035;

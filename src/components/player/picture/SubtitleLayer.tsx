@@ -9,6 +9,12 @@ import type {
   ControlInsets,
   Size,
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
+import {
+  listTextBoxes,
+  separateSigns,
+  type TextBox,
+  type TextBoxId,
+} from "@/src/domain/subtitle-layout/textBoxes";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import type { GestureTracker } from "@/src/hooks/player/createGestureTracker";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
@@ -18,10 +24,6 @@ import SubtitleOverlay from "../../subtitles/SubtitleOverlay";
 import Touchable from "../../ui/Touchable";
 import type { PlayerPartProps } from "../playerPartProps";
 
-/** Returns the cue that a tap acts on. Speech takes precedence over a simultaneous sign. */
-const findMainCue = (cues: readonly Cue[]): Cue | undefined =>
-  cues.find((cue) => !cue.isSign) ?? cues[0];
-
 type Props = PlayerPartProps & {
   pictureSize: Size;
   insets: ControlInsets;
@@ -29,7 +31,7 @@ type Props = PlayerPartProps & {
   tracker: GestureTracker;
 };
 
-/** Connects the overlay to playback, applies the listen-first modes and makes each track tappable. */
+/** Connects the overlay to playback, applies the listen-first modes and makes each box tappable. */
 const SubtitleLayer = ({
   session,
   mediaId,
@@ -48,7 +50,7 @@ const SubtitleLayer = ({
     b: usePlaybackState(session, (state) => state.cuesB),
   };
   const [revealedCueIds, setRevealedCueIds] = useState<
-    Partial<Record<TrackSlot, string>>
+    Partial<Record<TextBoxId, string>>
   >({});
 
   const getDisplayedCues = (slot: TrackSlot): readonly Cue[] | null => {
@@ -58,33 +60,47 @@ const SubtitleLayer = ({
       : activeCues[slot];
   };
 
-  const isConcealed = (slot: TrackSlot): boolean =>
-    trackVisibility[slot] === "blurred" &&
-    revealedCueIds[slot] !== findMainCue(activeCues[slot])?.id;
+  const trackBoxes = listTextBoxes(
+    { a: getDisplayedCues("a"), b: getDisplayedCues("b") },
+    hasVideo ? trackStyles : getAudioStyles(trackStyles),
+  );
+  const boxes = separateSigns(trackBoxes).map((box) => ({
+    ...box,
+    isConcealed:
+      trackVisibility[box.slot] === "blurred" &&
+      revealedCueIds[box.id] !== box.cues[0]?.id,
+  }));
 
-  const handlePress = (slot: TrackSlot): void => {
-    const cue = findMainCue(activeCues[slot]);
+  const handlePress = ({
+    id,
+    slot,
+    cues: [cue],
+    isConcealed,
+  }: TextBox<Cue>): void => {
     if (!cue || tracker.hasTouchMoved()) return;
-    if (isConcealed(slot))
-      setRevealedCueIds({ ...revealedCueIds, [slot]: cue.id });
+    if (isConcealed) setRevealedCueIds({ ...revealedCueIds, [id]: cue.id });
     else onOpenLine(slot, cue);
   };
 
   // The target stays mounted between cues, because a browser drops a touch whose target is removed.
-  const wrapTextBox = (textBox: ReactNode, slot: TrackSlot): ReactNode => (
+  const wrapBox = (content: ReactNode, box: TextBox<Cue>): ReactNode => (
     <Touchable
       aria-label={
-        isConcealed(slot) ? `Reveal track ${slot.toUpperCase()}` : undefined
+        box.isConcealed ? `Reveal track ${box.slot.toUpperCase()}` : undefined
       }
-      onPress={() => handlePress(slot)}
-      style={textBox ? styles.touchTarget : styles.hidden}
+      onPress={() => handlePress(box)}
+      style={content ? styles.touchTarget : styles.hidden}
     >
-      {textBox && (
+      {content && (
         <View
-          ref={(element) => tracker.registerTextBox(slot, element)}
+          ref={
+            box.isSign
+              ? undefined
+              : (element) => tracker.registerTextBox(box.slot, element)
+          }
           style={styles.textBox}
         >
-          {textBox}
+          {content}
         </View>
       )}
     </Touchable>
@@ -94,10 +110,8 @@ const SubtitleLayer = ({
     <SubtitleOverlay
       pictureSize={pictureSize}
       insets={insets}
-      cues={{ a: getDisplayedCues("a"), b: getDisplayedCues("b") }}
-      trackStyles={hasVideo ? trackStyles : getAudioStyles(trackStyles)}
-      concealedSlots={{ a: isConcealed("a"), b: isConcealed("b") }}
-      wrapTextBox={wrapTextBox}
+      boxes={boxes}
+      wrapBox={wrapBox}
     />
   );
 };

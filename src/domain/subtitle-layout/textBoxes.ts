@@ -1,0 +1,85 @@
+import partition from "lodash/partition";
+
+import type { CueContent } from "@/src/data/cue";
+import type { SubtitleStyle, TrackStyles } from "@/src/data/subtitleStyle";
+import type { TrackSlot } from "@/src/data/subtitleTrack";
+
+import type { StyledText } from "./cueParagraphs";
+import { getFitScale } from "./fitTextBoxes";
+import { getSubtitleFontSize, type Size } from "./subtitleMetrics";
+
+const SIGN_SIZE_FACTOR = 0.85;
+
+export type TextBoxId = TrackSlot | `sign-${TrackSlot}`;
+
+/** Cues of one track that are drawn on one background. A box without cues reserves one line. */
+export type TextBox<BoxCue extends StyledText = StyledText> = {
+  id: TextBoxId;
+  slot: TrackSlot;
+  isSign: boolean;
+  cues: readonly BoxCue[];
+  style: SubtitleStyle;
+  isConcealed?: boolean;
+};
+
+/** Returns one box for each slot whose entry in `cues` is not null. */
+export const listTextBoxes = <BoxCue extends StyledText>(
+  cues: Record<TrackSlot, readonly BoxCue[] | null>,
+  trackStyles: TrackStyles,
+): TextBox<BoxCue>[] =>
+  (["a", "b"] as const).flatMap((slot) =>
+    cues[slot]
+      ? [
+          {
+            id: slot,
+            slot,
+            isSign: false,
+            cues: cues[slot],
+            style: trackStyles[slot],
+          },
+        ]
+      : [],
+  );
+
+/** Moves the signs of each box to a box of their own at the top of the picture. */
+export const separateSigns = <BoxCue extends CueContent>(
+  boxes: readonly TextBox<BoxCue>[],
+): TextBox<BoxCue>[] => {
+  const signBoxes: TextBox<BoxCue>[] = [];
+  const dialogueBoxes: TextBox<BoxCue>[] = [];
+  for (const box of boxes) {
+    const { slot, style } = box;
+    const [signs, dialogue] = partition(box.cues, (cue) => cue.isSign);
+    dialogueBoxes.push({ ...box, cues: dialogue });
+    if (signs.length === 0) continue;
+    signBoxes.push({
+      id: `sign-${slot}`,
+      slot,
+      isSign: true,
+      cues: signs,
+      style: {
+        ...style,
+        sizePct: style.sizePct * SIGN_SIZE_FACTOR,
+        verticalPos: 0,
+      },
+    });
+  }
+  return [...signBoxes, ...dialogueBoxes];
+};
+
+/** Adds the font size of each box, reduced if `boxes` would not fit in `area`. */
+export const addFontSizes = <Box extends TextBox>(
+  boxes: readonly Box[],
+  pictureSize: Size,
+  area: Size,
+): (Box & { fontSize: number })[] => {
+  const sizedBoxes = boxes.map((box) => ({
+    ...box,
+    fontSize: getSubtitleFontSize(pictureSize, box.style.sizePct),
+  }));
+  const fitScale = getFitScale(sizedBoxes, area);
+  return sizedBoxes.map((box) => ({
+    ...box,
+    fontSize: box.fontSize * fitScale,
+  }));
+};
