@@ -2,7 +2,6 @@ import type { Page } from "@playwright/test";
 
 import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { waitForIconFont } from "./support/iconFont";
 import {
   getMediaPositionMs,
   getSheet,
@@ -102,7 +101,6 @@ test("Retry loads the catalogue after a server outage", async ({
   backend,
 }) => {
   await page.goto("/");
-  await waitForIconFont(page);
   await backend.suspend();
   await page.getByRole("tab", { name: "Practice" }).click();
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
@@ -116,7 +114,6 @@ test("Retry opens a lesson after a server outage", async ({
   page,
   backend,
 }) => {
-  await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, COFFEE_LESSON);
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();

@@ -1,6 +1,5 @@
 import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { waitForIconFont } from "./support/iconFont";
 import { getPaywallHeading, subscribeToPremium } from "./support/premium";
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -46,7 +45,6 @@ test("Restore completes a purchase that the server could not verify", async ({
   backend,
 }) => {
   await page.goto("/premium");
-  await waitForIconFont(page);
   await backend.suspend();
   await pressButton(page, "Subscribe");
   await expect(
@@ -65,7 +63,6 @@ test.describe("after 8 days offline in an open app", () => {
     await page.route(VERIFY_URL, (route) => route.abort());
     await page.goto("/premium");
     await expect(page.getByText("You have Premium")).toBeVisible();
-    await waitForIconFont(page);
     await page.clock.fastForward(EIGHT_DAYS_MS);
   });
 
