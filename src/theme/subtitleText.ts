@@ -12,3 +12,8 @@ export const SUBTITLE_TEXT_SHADOW: TextStyle = {
   textShadowOffset: { width: 0, height: 1 },
   textShadowRadius: 3,
 };
+
+export const TEXT_DIRECTION_STYLES = {
+  ltr: { writingDirection: "ltr", textAlign: "left" },
+  rtl: { writingDirection: "rtl", textAlign: "right" },
+} as const;

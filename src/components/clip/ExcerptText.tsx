@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { getTextDirection } from "@/src/domain/text/textDirection";
+import { TEXT_DIRECTION_STYLES } from "@/src/theme/subtitleText";
 
 import AppText from "../ui/AppText";
 
@@ -13,10 +14,7 @@ const ExcerptText = ({ text, numberOfLines }: Props): ReactNode => {
     <AppText
       variant="label"
       numberOfLines={numberOfLines}
-      style={{
-        writingDirection: direction,
-        textAlign: direction === "rtl" ? "right" : "left",
-      }}
+      style={TEXT_DIRECTION_STYLES[direction]}
     >
       {text}
     </AppText>

@@ -2,6 +2,7 @@ import prettyBytes from "pretty-bytes";
 
 import type { Dictionary } from "@/src/data/dictionary";
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
+import { formatCount } from "@/src/domain/text/formatCount";
 import { describeLanguage, type Language } from "@/src/domain/text/languages";
 
 export const ANY_LANGUAGE_OPTION: Language = {
@@ -18,6 +19,6 @@ export const formatDictionaryLanguage = ({ language }: Dictionary): string =>
 export const formatDictionaryDetail = (dictionary: Dictionary): string =>
   [
     formatDictionaryLanguage(dictionary),
-    `${dictionary.termCount.toLocaleString("en")} ${dictionary.termCount === 1 ? "entry" : "entries"}`,
+    formatCount(dictionary.termCount, "entry", "entries"),
     prettyBytes(dictionary.sizeBytes),
   ].join(" · ");

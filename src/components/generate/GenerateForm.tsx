@@ -6,7 +6,7 @@ import type { GenerationJob } from "@/src/data/generationJob";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { SPEECH_MODELS } from "@/src/data/speechModel";
 import { isJobResumable } from "@/src/domain/speech/jobState";
-import { describeLanguage } from "@/src/domain/text/languages";
+import { describeAudioTrack } from "@/src/domain/tracks/describeAudioTrack";
 import { useIsModelStored } from "@/src/hooks/generate/useIsModelStored";
 import { useAction } from "@/src/hooks/useAction";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
@@ -54,8 +54,7 @@ const GenerateForm = ({ item, previousJob }: Props): ReactNode => {
             {item.audioTracks.map((track, index) => (
               <RadioRow
                 key={index}
-                title={track.label ?? `Audio track ${index + 1}`}
-                detail={describeLanguage(track.language).name}
+                title={describeAudioTrack(track, index)}
                 isSelected={index === audioTrackIndex}
                 onPress={() => setAudioTrackIndex(index)}
               />

@@ -9,20 +9,21 @@ import {
   isJobResumable,
   NO_SPEECH_MESSAGE,
 } from "@/src/domain/speech/jobState";
+import { formatCount } from "@/src/domain/text/formatCount";
 import { describeLanguage } from "@/src/domain/text/languages";
 import { useAction } from "@/src/hooks/useAction";
 import { useRecord } from "@/src/hooks/useRecords";
 
-import OutcomeCard from "./OutcomeCard";
 import StartJobButton from "./StartJobButton";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
+import OutcomeCard from "../ui/OutcomeCard";
 
 type Props = { job: GenerationJob; onWatch: () => void };
 
 const describeResult = (job: GenerationJob, track: SubtitleTrack): string =>
   [
-    `${track.cueCount} ${track.cueCount === 1 ? "line" : "lines"}`,
+    formatCount(track.cueCount, "line"),
     describeLanguage(track.language).name,
     `Done in ${formatDuration(job.elapsedMs)}`,
   ].join(" · ");

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { deleteFolder, renameFolder } from "@/src/actions/library/folders";
 import { type Folder, folderNameSchema } from "@/src/data/folder";
+import { formatCount } from "@/src/domain/text/formatCount";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { useRecords } from "@/src/hooks/useRecords";
@@ -27,7 +28,7 @@ const FolderRow = ({ folder }: Props): ReactNode => {
       <View style={styles.text}>
         <AppText variant="title">{folder.name}</AppText>
         <AppText variant="secondary" color="textSecondary">
-          {itemCount === 1 ? "1 item" : `${itemCount} items`}
+          {formatCount(itemCount, "item")}
         </AppText>
       </View>
       <IconButton

@@ -5,6 +5,7 @@ import type { ChosenWord } from "@/src/data/chosenWord";
 import { highlightWords } from "@/src/domain/saved/highlightWords";
 import { unwrapText } from "@/src/domain/saved/unwrapText";
 import { getTextDirection } from "@/src/domain/text/textDirection";
+import { TEXT_DIRECTION_STYLES } from "@/src/theme/subtitleText";
 import { usePalette } from "@/src/theme/usePalette";
 
 import AppText from "../ui/AppText";
@@ -19,13 +20,7 @@ const SavedText = ({ text, words = [], ...textProps }: Props): ReactNode => {
   const palette = usePalette();
   const direction = getTextDirection(text);
   return (
-    <AppText
-      {...textProps}
-      style={{
-        writingDirection: direction,
-        textAlign: direction === "rtl" ? "right" : "left",
-      }}
-    >
+    <AppText {...textProps} style={TEXT_DIRECTION_STYLES[direction]}>
       {highlightWords(unwrapText(text), words).map((segment, index) =>
         segment.isHighlighted ? (
           <Text key={index} style={{ color: palette.brand }}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Cue } from "@/src/data/cue";
 import type { LoadedTrack } from "@/src/domain/playback/loadedTrack";
+import { formatCount } from "@/src/domain/text/formatCount";
 import { useListedCues } from "@/src/hooks/subtitles/useListedCues";
 import { RADII, SPACING, TOAST_SHADOW } from "@/src/theme/metrics";
 
@@ -78,7 +79,8 @@ const SubtitleList = ({
             color="textSecondary"
             style={styles.resultCount}
           >
-            {cues.length || "No"} {cues.length === 1 ? "line" : "lines"} found
+            {cues.length > 0 ? formatCount(cues.length, "line") : "No lines"}{" "}
+            found
           </AppText>
         )}
       </View>

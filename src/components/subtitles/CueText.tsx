@@ -5,11 +5,10 @@ import {
   splitCueParagraphs,
   type StyledText,
 } from "@/src/domain/subtitle-layout/cueParagraphs";
+import { TEXT_DIRECTION_STYLES } from "@/src/theme/subtitleText";
 
 import ConcealedParagraph from "./ConcealedParagraph";
 import RubyParagraph from "./RubyParagraph";
-
-const START_EDGES = { ltr: "left", rtl: "right" } as const;
 
 type Props = {
   cue: StyledText;
@@ -34,8 +33,8 @@ const CueText = ({
       const { direction, runs } = paragraph;
       const style = {
         ...textStyle,
-        writingDirection: direction,
-        textAlign: isCentered ? ("center" as const) : START_EDGES[direction],
+        ...TEXT_DIRECTION_STYLES[direction],
+        ...(isCentered && styles.centered),
       };
       const textProps = { style, allowFontScaling };
 
@@ -72,6 +71,7 @@ const CueText = ({
 );
 
 const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
   italic: { fontStyle: "italic" },
 });
 

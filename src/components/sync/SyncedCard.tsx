@@ -7,8 +7,8 @@ import { describeTrack } from "@/src/domain/tracks/describeTrack";
 import { useAction } from "@/src/hooks/useAction";
 
 import FindingRow from "./FindingRow";
-import OutcomeCard from "../generate/OutcomeCard";
 import Button from "../ui/Button";
+import OutcomeCard from "../ui/OutcomeCard";
 
 type Props = { revision: SubtitleTrack; findings: SyncFinding[] };
 

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import type { ReferenceKind } from "@/src/domain/sync/reference";
 
-import OutcomeCard from "../generate/OutcomeCard";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
+import OutcomeCard from "../ui/OutcomeCard";
 
 const IN_SYNC_MESSAGES: Record<ReferenceKind, string> = {
   track:

@@ -5,10 +5,10 @@ import type { MediaItem } from "@/src/data/mediaItem";
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 
+import { isItemFinished } from "../playback/resumePosition";
 import { getPrimarySubtag } from "../text/languages";
 
 const MAX_BADGE_LANGUAGE_COUNT = 2;
-const END_TOLERANCE_MS = 500;
 
 /** An earlier position would be displayed as 0:00. */
 export const MIN_DISPLAYED_POSITION_MS = 1000;
@@ -20,8 +20,7 @@ export const describeLastPosition = ({
 }: MediaItem): string => {
   if (lastPositionMs < MIN_DISPLAYED_POSITION_MS)
     return lastPlayedAt ? "Started" : "Not started";
-  if (durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS)
-    return "Finished";
+  if (isItemFinished({ lastPositionMs, durationMs })) return "Finished";
   return `Stopped at ${formatDuration(lastPositionMs)}`;
 };
 

@@ -5,9 +5,7 @@ import type { ChosenWord } from "@/src/data/chosenWord";
 import type { SavedLine } from "@/src/data/savedLine";
 
 import { findEarliestDueLine, getTimeUntilDueMs } from "./reviewQueue";
-
-const formatCount = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? "" : "s"}`;
+import { formatCount } from "../text/formatCount";
 
 export const formatLineCount = (count: number): string =>
   formatCount(count, "line");

@@ -1,6 +1,7 @@
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { SubtitleTrack, TrackSlot } from "@/src/data/subtitleTrack";
 
+import { formatCount } from "../text/formatCount";
 import { describeLanguage } from "../text/languages";
 
 export const SLOT_LABELS: Record<TrackSlot, string> = {
@@ -26,7 +27,7 @@ export const describeTrack = (
   track: SubtitleTrack,
 ): { title: string; detail: string } => {
   const name = getTrackName(track);
-  const lineCount = `${track.cueCount} ${track.cueCount === 1 ? "line" : "lines"}`;
+  const lineCount = formatCount(track.cueCount, "line");
   return {
     title: track.revision > 1 ? `${name}, revision ${track.revision}` : name,
     detail: [ORIGIN_LABELS[track.origin], track.label, lineCount]

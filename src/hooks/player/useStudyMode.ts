@@ -4,7 +4,13 @@ import { usePremiumGate } from "../premium/usePremiumGate";
 import { useAction } from "../useAction";
 import { usePlayerPrefs } from "../usePlayerPrefs";
 
-export type StudyMode = "autoPause" | "autoRepeat" | "autoSkip";
+export const STUDY_MODES = [
+  { mode: "autoPause", label: "Auto pause" },
+  { mode: "autoSkip", label: "Auto skip" },
+  { mode: "autoRepeat", label: "Auto repeat" },
+] as const;
+
+export type StudyMode = (typeof STUDY_MODES)[number]["mode"];
 
 type StudyModeControl = {
   isEnabled: boolean;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { STUDY_MODES } from "@/src/hooks/player/useStudyMode";
 import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 
@@ -24,24 +25,15 @@ const StudySwitches = ({
   const { isLocked } = usePremiumGate("autoRepeat");
   return (
     <View style={styles.row}>
-      <StudySwitch
-        mediaId={mediaId}
-        mode="autoPause"
-        label="Auto pause"
-        disabled={disabled}
-      />
-      <StudySwitch
-        mediaId={mediaId}
-        mode="autoSkip"
-        label="Auto skip"
-        disabled={disabled}
-      />
-      <StudySwitch
-        mediaId={mediaId}
-        mode="autoRepeat"
-        label="Auto repeat"
-        disabled={disabled}
-      />
+      {STUDY_MODES.map(({ mode, label }) => (
+        <StudySwitch
+          key={mode}
+          mediaId={mediaId}
+          mode={mode}
+          label={label}
+          disabled={disabled}
+        />
+      ))}
       {!isLocked && (
         <Touchable
           aria-label="Repeat options"

@@ -1,12 +1,8 @@
-import compact from "lodash/compact";
-import uniq from "lodash/uniq";
 import type { ReactNode } from "react";
 
 import { getAudioTrackTaskKey } from "@/src/actions/media/prepareAudioTrack";
 import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
-import type { MediaItem } from "@/src/data/mediaItem";
-import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
-import { describeLanguage } from "@/src/domain/text/languages";
+import { describeAudioTrack } from "@/src/domain/tracks/describeAudioTrack";
 import { usePlaybackState } from "@/src/hooks/playback/usePlaybackState";
 import { usePlayerPrefs } from "@/src/hooks/usePlayerPrefs";
 import { useTask } from "@/src/hooks/useTask";
@@ -14,17 +10,6 @@ import { useTask } from "@/src/hooks/useTask";
 import ChipGroup from "../../ui/ChipGroup";
 import TaskProgress from "../../ui/TaskProgress";
 import TitledGroup from "../../ui/TitledGroup";
-
-const describeAudioTrack = (
-  { language, label }: MediaItem["audioTracks"][number],
-  index: number,
-): string => {
-  const languageName =
-    language === UNDETERMINED_LANGUAGE ? null : describeLanguage(language).name;
-  return (
-    uniq(compact([languageName, label])).join(" · ") || `Audio ${index + 1}`
-  );
-};
 
 type Props = { session: PlaybackSession; mediaId: string };
 

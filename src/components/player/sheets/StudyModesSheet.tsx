@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 
-import { useStudyMode } from "@/src/hooks/player/useStudyMode";
+import { STUDY_MODES } from "@/src/hooks/player/useStudyMode";
+import { usePremiumGate } from "@/src/hooks/premium/usePremiumGate";
 
+import StudyModeRow from "./StudyModeRow";
 import BottomSheet from "../../ui/BottomSheet";
 import ListRow from "../../ui/ListRow";
-import SwitchRow from "../../ui/SwitchRow";
 
 type Props = {
   mediaId: string;
@@ -17,27 +18,13 @@ const StudyModesSheet = ({
   onOpenRepeatOptions,
   onClose,
 }: Props): ReactNode => {
-  const autoPause = useStudyMode(mediaId, "autoPause");
-  const autoSkip = useStudyMode(mediaId, "autoSkip");
-  const autoRepeat = useStudyMode(mediaId, "autoRepeat");
-  const rows = [
-    { title: "Auto pause", mode: autoPause },
-    { title: "Auto skip", mode: autoSkip },
-    { title: "Auto repeat", mode: autoRepeat },
-  ];
-
+  const { isLocked } = usePremiumGate("autoRepeat");
   return (
     <BottomSheet title="Auto modes" onClose={onClose}>
-      {rows.map(({ title, mode }) => (
-        <SwitchRow
-          key={title}
-          title={title}
-          value={mode.isEnabled}
-          isLocked={mode.isLocked}
-          onChange={mode.toggleMode}
-        />
+      {STUDY_MODES.map(({ mode, label }) => (
+        <StudyModeRow key={mode} mediaId={mediaId} mode={mode} label={label} />
       ))}
-      {!autoRepeat.isLocked && (
+      {!isLocked && (
         <ListRow
           title="Repeat options"
           icon="chevron-right"

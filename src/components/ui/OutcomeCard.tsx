@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/src/theme/metrics";
 
-import AppIcon, { type GlyphName } from "../ui/AppIcon";
-import AppText from "../ui/AppText";
-import Card from "../ui/Card";
+import AppIcon, { type GlyphName } from "./AppIcon";
+import AppText from "./AppText";
+import Card from "./Card";
 
 type Props = {
   icon: GlyphName;
