@@ -12,3 +12,6 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** The system's font scale enlarges text up to this size, so headings grow less than body text. */
+export const MAX_SCALED_FONT_SIZE = 40;

@@ -1,6 +1,6 @@
 import formatDuration from "format-duration";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { inheritSeriesPrefs } from "@/src/actions/player/inheritSeriesPrefs";
 import type { MediaItem } from "@/src/data/mediaItem";
@@ -8,6 +8,7 @@ import { describeLastPosition } from "@/src/domain/library/describeMediaItem";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useRecord } from "@/src/hooks/useRecords";
+import { useIsStackedLayout } from "@/src/hooks/useScaledWindowSize";
 import { SPACING } from "@/src/theme/metrics";
 
 import MediaBadge from "./MediaBadge";
@@ -16,6 +17,8 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
+
+const THUMBNAIL_WIDTH = { windowFraction: 0.225, maximum: 104 };
 
 type Props = {
   item: MediaItem;
@@ -28,6 +31,12 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const inheritPrefs = useAction(inheritSeriesPrefs);
   const folder = useRecord("folders", item.folderId);
+  const isStacked = useIsStackedLayout();
+  const { width } = useWindowDimensions();
+  const thumbnailWidth = Math.min(
+    width * THUMBNAIL_WIDTH.windowFraction,
+    THUMBNAIL_WIDTH.maximum,
+  );
   const positionLabel = describeLastPosition(item);
   const spokenDetails = [
     formatDuration(item.durationMs),
@@ -48,12 +57,15 @@ const MediaRow = ({ item, subtitleLabel, onOpenMenu }: Props): ReactNode => {
         accessibilityHint={spokenDetails.filter(Boolean).join(". ")}
         onPress={openPlayer}
         onLongPress={() => onOpenMenu(item.id)}
-        style={styles.content}
+        style={[styles.content, !isStacked && styles.row]}
       >
-        <MediaThumbnail item={item} />
-        <View style={styles.text}>
+        <MediaThumbnail
+          item={item}
+          width={isStacked ? THUMBNAIL_WIDTH.maximum : thumbnailWidth}
+        />
+        <View style={[styles.text, !isStacked && styles.fill]}>
           {/* Truncation would hide the episode number at the end of a title. */}
-          <AppText variant="title" style={styles.title}>
+          <AppText variant="label" style={styles.title}>
             {item.title}
           </AppText>
           <AppText variant="time" color="textSecondary">
@@ -83,13 +95,13 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", marginBottom: SPACING.md },
   content: {
     flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
     gap: SPACING.md,
     padding: SPACING.md,
     paddingRight: 0,
   },
-  text: { flex: 1, alignItems: "flex-start" },
+  row: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+  text: { alignItems: "flex-start" },
   title: { maxWidth: "100%" },
   badges: {
     alignSelf: "stretch",

@@ -11,14 +11,16 @@ import AppIcon from "../ui/AppIcon";
 import AppText from "../ui/AppText";
 import StoredImage from "../ui/StoredImage";
 
-type Props = { item: MediaItem };
+type Props = { item: MediaItem; width: number };
 
 /** An item's picture with its duration and the played fraction. */
-const MediaThumbnail = ({ item }: Props): ReactNode => {
+const MediaThumbnail = ({ item, width }: Props): ReactNode => {
   const palette = usePalette();
   const { thumbnailUri, hasVideo, durationMs, lastPositionMs } = item;
   return (
-    <View style={[styles.frame, { backgroundColor: palette.brandMuted }]}>
+    <View
+      style={[styles.frame, { width, backgroundColor: palette.brandMuted }]}
+    >
       <AppIcon
         name={hasVideo ? "movie" : "headphones"}
         size={28}
@@ -54,8 +56,7 @@ const MediaThumbnail = ({ item }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 104,
-    height: 68,
+    aspectRatio: 3 / 2,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.small,

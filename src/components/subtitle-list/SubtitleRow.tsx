@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Cue } from "@/src/data/cue";
+import { useIsStackedLayout } from "@/src/hooks/useScaledWindowSize";
 import { RADII, SPACING } from "@/src/theme/metrics";
 import { TYPOGRAPHY } from "@/src/theme/typography";
 import { usePalette } from "@/src/theme/usePalette";
@@ -34,6 +35,7 @@ const SubtitleRow = ({
   onOpenLine,
 }: Props): ReactNode => {
   const palette = usePalette();
+  const isStacked = useIsStackedLayout();
   const startTime = formatDuration(Math.max(0, cue.startMs + offsetMs));
   return (
     <View
@@ -45,16 +47,17 @@ const SubtitleRow = ({
         accessibilityState={{ selected: isCurrent }}
         onPress={() => onPress(cue)}
         onLongPress={onOpenLine && (() => onOpenLine(cue))}
-        style={styles.line}
+        style={[styles.line, !isStacked && styles.columns]}
       >
         <AppText
           variant="time"
+          maxFontSizeMultiplier={1.4}
           color={isCurrent ? "brand" : "textSecondary"}
           style={styles.time}
         >
           {startTime}
         </AppText>
-        <View style={styles.text}>
+        <View style={[styles.text, !isStacked && styles.fill]}>
           <CueText
             cue={cue}
             isConcealed={isConcealed}
@@ -102,13 +105,13 @@ const styles = StyleSheet.create({
   },
   line: {
     flex: 1,
-    flexDirection: "row",
-    gap: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingVertical: 10,
   },
   time: { minWidth: 40, paddingTop: 3 },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  columns: { flexDirection: "row", gap: SPACING.sm },
+  fill: { flex: 1 },
 });
 
 // FlashList calls `renderItem` for every visible row when the current cue changes.

@@ -2,7 +2,11 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/src/theme/colors";
-import { type TextVariant, TYPOGRAPHY } from "@/src/theme/typography";
+import {
+  MAX_SCALED_FONT_SIZE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from "@/src/theme/typography";
 import { usePalette } from "@/src/theme/usePalette";
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName };
@@ -16,6 +20,9 @@ const AppText = ({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize
+      }
       style={[TYPOGRAPHY[variant], { color: palette[color] }, style]}
       {...textProps}
     />

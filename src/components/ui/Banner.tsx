@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsStackedLayout } from "@/src/hooks/useScaledWindowSize";
 import type { ColorName } from "@/src/theme/colors";
 import { RADII, SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
@@ -27,25 +28,32 @@ type Props = {
 
 const Banner = ({ severity, message, icon, action }: Props): ReactNode => {
   const palette = usePalette();
+  const isStacked = useIsStackedLayout();
   const appearance = SEVERITY_APPEARANCE[severity];
   return (
     <View
-      style={[styles.banner, { backgroundColor: palette[appearance.fill] }]}
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        { backgroundColor: palette[appearance.fill] },
+      ]}
     >
-      <AppIcon
-        name={icon ?? appearance.icon}
-        size={22}
-        color={appearance.content}
-      />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondary"
-        color={appearance.content}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      <View style={[styles.row, !isStacked && styles.fill]}>
+        <AppIcon
+          name={icon ?? appearance.icon}
+          size={22}
+          color={appearance.content}
+        />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          color={appearance.content}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>{" "}
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <AppText variant="label" color={appearance.content}>
@@ -58,16 +66,12 @@ const Banner = ({ severity, message, icon, action }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.card,
-  },
+  banner: { paddingHorizontal: SPACING.md, borderRadius: RADII.card },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  fill: { flex: 1 },
   message: { flex: 1, paddingVertical: SPACING.md },
   action: {
-    alignItems: "center",
+    alignItems: "flex-end",
     justifyContent: "center",
     paddingHorizontal: SPACING.xs,
   },

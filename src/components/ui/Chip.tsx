@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { RADII, SPACING } from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
@@ -7,9 +7,14 @@ import { usePalette } from "@/src/theme/usePalette";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-type Props = { label: string; isSelected: boolean; onPress: () => void };
+type Props = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
 
-const Chip = ({ label, isSelected, onPress }: Props): ReactNode => {
+const Chip = ({ label, isSelected, onPress, style }: Props): ReactNode => {
   const palette = usePalette();
   return (
     <Touchable
@@ -19,6 +24,7 @@ const Chip = ({ label, isSelected, onPress }: Props): ReactNode => {
       style={[
         styles.chip,
         { backgroundColor: isSelected ? palette.brand : palette.surfaceMuted },
+        style,
       ]}
     >
       <AppText variant="label" color={isSelected ? "onBrand" : "textPrimary"}>

@@ -26,13 +26,20 @@ const ChipGroup = <Value extends string | number>({
         label={option.label}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
+        style={styles.chip}
       />
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  group: {
+    maxWidth: 440,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+  },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });
 
 export default ChipGroup;

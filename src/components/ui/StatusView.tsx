@@ -11,7 +11,7 @@ type Props = {
   icon: GlyphName;
   title: string;
   message?: string;
-  /** Omits the icon, so that the buttons fit in a short area. */
+  /** Omits the icon and puts the buttons in a row, so that they fit in a short area. */
   isCompact?: boolean;
   /** The buttons that lead out of this state. */
   children?: ReactNode;
@@ -38,7 +38,11 @@ const StatusView = ({
           <AppIcon name={icon} size={40} color="brand" />
         </View>
       )}
-      <AppText role="heading" variant="heading" style={styles.text}>
+      <AppText
+        role="heading"
+        variant={isCompact ? "title" : "heading"}
+        style={styles.text}
+      >
         {title}
       </AppText>
       {message ? (
@@ -46,7 +50,9 @@ const StatusView = ({
           {message}
         </AppText>
       ) : null}
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, isCompact && styles.compactActions]}>
+        {children}
+      </View>
     </ScrollView>
   );
 };
@@ -63,6 +69,11 @@ const styles = StyleSheet.create({
   iconCircle: { padding: SPACING.lg, borderRadius: RADII.pill },
   text: { maxWidth: 420, textAlign: "center" },
   actions: { minWidth: 180, marginTop: SPACING.sm, gap: SPACING.sm },
+  compactActions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+  },
 });
 
 export default StatusView;

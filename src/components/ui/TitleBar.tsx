@@ -7,6 +7,8 @@ import { SPACING } from "@/src/theme/metrics";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
+const MAX_SHORT_TITLE_LENGTH = 18;
+
 type Props = {
   title: string;
   /** Shows Close instead of Back. */
@@ -27,10 +29,10 @@ const TitleBar = ({ title, isModal, style, children }: Props): ReactNode => {
       />
       <AppText
         role="heading"
-        variant="title"
-        numberOfLines={1}
-        // An episode number is usually at the end of its title.
-        ellipsizeMode="middle"
+        variant={title.length > MAX_SHORT_TITLE_LENGTH ? "label" : "title"}
+        // An episode number is usually at the end of its title, which one line would truncate.
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}

@@ -42,7 +42,12 @@ const SeekBar = ({ session, isCompact }: Props): ReactNode => {
   };
 
   const renderTime = (text: string): ReactNode => (
-    <AppText aria-hidden variant="time" style={styles.time}>
+    <AppText
+      aria-hidden
+      variant="time"
+      maxFontSizeMultiplier={1.4}
+      style={styles.time}
+    >
       {text}
     </AppText>
   );

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { attachSubtitleFile } from "@/src/actions/subtitles/attachSubtitleFile";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useScaledWindowSize } from "@/src/hooks/useScaledWindowSize";
 
 import TrackSheet from "../../subtitle-menu/TrackSheet";
 import Button from "../../ui/Button";
@@ -19,7 +19,7 @@ type Props = { mediaId: string };
 /** Replaces the list while track A is loading, turned off or absent. */
 const EmptyListView = ({ mediaId }: Props): ReactNode => {
   const navigation = useAppNavigation();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useScaledWindowSize();
   const isCompact = height > width && height < COMPACT_HEIGHT_BREAKPOINT;
   const attachFile = useAction(attachSubtitleFile);
   const { tracks, tracksBySlot } = useMediaTracks(mediaId);
