@@ -11,6 +11,7 @@ export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 
 export const CARD_SHADOW = "0 1px 3px rgba(0, 0, 0, 0.08)";
+export const SHEET_SHADOW = "0 -2px 16px rgba(0, 0, 0, 0.4)";
 export const TOAST_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.25)";
 
 /** The `contentContainerStyle` of a screen's list or scroll view. */

@@ -1,4 +1,4 @@
-import { getButton } from "./support/controls";
+import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   buildFile,
@@ -6,7 +6,11 @@ import {
   importFiles,
   openItem,
 } from "./support/library";
-import { openFilm } from "./support/player";
+import {
+  buildNumberedRows,
+  chooseSubtitleMenuRow,
+  openFilm,
+} from "./support/player";
 
 const RELEASE_TITLE = "[Wren] Kinyoubi no Monogatari - 12";
 
@@ -46,5 +50,32 @@ test.describe("on a small phone", () => {
     await openFilm(page);
 
     await expect(getButton(page, "Generate")).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe("on a phone in landscape", () => {
+  test.use({ viewport: { width: 844, height: 390 } });
+  test.beforeEach(({ page }) =>
+    openFilm(page, { trackA: buildNumberedRows("Zeile") }),
+  );
+
+  test("the offset sheet is beside the line that it moves", async ({
+    page,
+  }) => {
+    await chooseSubtitleMenuRow(page, "Offset");
+
+    const lineBounds = await page.getByTestId("subtitle-a").boundingBox();
+    const headingBounds = await page
+      .getByRole("heading", { name: "Subtitle offset" })
+      .boundingBox();
+    expect(headingBounds.x).toBeGreaterThan(lineBounds.x + lineBounds.width);
+  });
+
+  test("the Subtitles menu displays its tools without scrolling", async ({
+    page,
+  }) => {
+    await pressButton(page, "Subtitles");
+
+    await expect(getButton(page, "Translate")).toBeInViewport();
   });
 });

@@ -18,6 +18,8 @@ const SelectableText = ({ text, style, onSelectText }: Props): ReactNode => {
       aria-label="Line text"
       value={text}
       multiline
+      // A textarea has two rows by default. On phones `numberOfLines` is a maximum.
+      numberOfLines={Platform.OS === "web" ? 1 : undefined}
       scrollEnabled={false}
       // Android disables selection in a read-only input, so it is editable there without a keyboard.
       readOnly={Platform.OS !== "android"}

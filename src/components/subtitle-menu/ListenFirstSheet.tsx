@@ -23,7 +23,12 @@ const ListenFirstSheet = ({ mediaId, onClose }: Props): ReactNode => {
   const { trackVisibility } = usePlayerPrefs(mediaId);
   const updatePrefs = useAction(updatePlayerPrefs);
   return (
-    <BottomSheet title="Listen first" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Listen first"
+      layout="form"
+      isLiveAdjustment
+      onClose={onClose}
+    >
       <AppText color="textSecondary">
         Try to catch each line by ear. Blur a track until you tap it, or show it
         only while paused.

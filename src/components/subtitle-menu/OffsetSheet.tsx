@@ -17,7 +17,12 @@ const OffsetSheet = ({ mediaId, onClose }: Props): ReactNode => {
   const [slot, setSlot] = useState<TrackSlot>(tracksBySlot.a ? "a" : "b");
   const track = tracksBySlot[slot];
   return (
-    <BottomSheet title="Subtitle offset" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Subtitle offset"
+      layout="form"
+      isLiveAdjustment
+      onClose={onClose}
+    >
       {tracksBySlot.a && tracksBySlot.b && (
         <SlotPicker slot={slot} onChange={setSlot} />
       )}

@@ -1,17 +1,15 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { attachSubtitleFile } from "@/src/actions/subtitles/attachSubtitleFile";
 import { useAction } from "@/src/hooks/useAction";
 import type { CastLimitations } from "@/src/services/caster";
-import { SPACING } from "@/src/theme/metrics";
-import { usePalette } from "@/src/theme/usePalette";
 
 import SubtitleToolRows from "./SubtitleToolRows";
 import TrackSettingRows from "./TrackSettingRows";
 import TrackSettingSheet, { type TrackSetting } from "./TrackSettingSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
+import SheetColumns from "../ui/SheetColumns";
 
 type Props = {
   mediaId: string;
@@ -24,7 +22,6 @@ const SubtitleMenuSheet = ({
   limitations,
   onClose,
 }: Props): ReactNode => {
-  const palette = usePalette();
   const attachFile = useAction(attachSubtitleFile);
   const [setting, setSetting] = useState<TrackSetting | null>(null);
 
@@ -46,24 +43,23 @@ const SubtitleMenuSheet = ({
 
   return (
     <BottomSheet title="Subtitles" onClose={onClose}>
-      <TrackSettingRows
-        mediaId={mediaId}
-        limitations={limitations}
-        onOpenSetting={setSetting}
+      <SheetColumns
+        leading={
+          <TrackSettingRows
+            mediaId={mediaId}
+            limitations={limitations}
+            onOpenSetting={setSetting}
+          />
+        }
+        trailing={
+          <>
+            <ListRow title="Load a file" icon="file-open" onPress={loadFile} />
+            <SubtitleToolRows mediaId={mediaId} onNavigate={onClose} />
+          </>
+        }
       />
-      <View style={[styles.divider, { backgroundColor: palette.divider }]} />
-      <ListRow title="Load a file" icon="file-open" onPress={loadFile} />
-      <SubtitleToolRows mediaId={mediaId} onNavigate={onClose} />
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  divider: {
-    height: StyleSheet.hairlineWidth,
-    marginHorizontal: SPACING.lg,
-    marginVertical: SPACING.xs,
-  },
-});
 
 export default SubtitleMenuSheet;

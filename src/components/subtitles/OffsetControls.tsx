@@ -49,27 +49,40 @@ const OffsetControls = ({ offsetMs, onChange }: Props): ReactNode => {
         formatValue={formatOffset}
         onChange={replaceOffset}
       />
-      <TextField
-        label="Offset in seconds"
-        keyboardType="numbers-and-punctuation"
-        maxLength={7}
-        selectTextOnFocus
-        value={typedSeconds ?? String(offsetMs / 1000)}
-        error={inputError}
-        onChangeText={handleTextChange}
-      />
-      <Button
-        label="Reset offset"
-        variant="secondary"
-        disabled={offsetMs === 0}
-        onPress={() => replaceOffset(0)}
-      />
+      <View style={styles.inputRow}>
+        <View style={styles.field}>
+          <TextField
+            label="Offset in seconds"
+            keyboardType="numbers-and-punctuation"
+            maxLength={7}
+            selectTextOnFocus
+            value={typedSeconds ?? String(offsetMs / 1000)}
+            error={inputError}
+            onChangeText={handleTextChange}
+          />
+        </View>
+        <Button
+          label="Reset offset"
+          variant="secondary"
+          disabled={offsetMs === 0}
+          onPress={() => replaceOffset(0)}
+          style={styles.resetButton}
+        />
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.md },
+  controls: { gap: SPACING.sm },
+  inputRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: SPACING.sm,
+  },
+  field: { flexGrow: 1, flexBasis: 130 },
+  resetButton: { flexGrow: 1 },
 });
 
 export default OffsetControls;

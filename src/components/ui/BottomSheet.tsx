@@ -11,6 +11,8 @@ type Props = {
   onClose: () => void;
   /** "rows" and "form" scroll their children; "list" gives the full height to a child that scrolls itself. */
   layout?: "rows" | "form" | "list";
+  /** Keeps the picture visible: the sheet has no scrim, and in landscape it is at the right edge. */
+  isLiveAdjustment?: boolean;
   children: ReactNode;
 };
 
@@ -22,6 +24,7 @@ const BottomSheet = ({
   title,
   onClose,
   layout = "rows",
+  isLiveAdjustment = false,
   children,
 }: Props): ReactNode => {
   useSheetPortal(
@@ -29,6 +32,7 @@ const BottomSheet = ({
       title={title}
       onClose={onClose}
       isFullHeight={layout === "list"}
+      isLiveAdjustment={isLiveAdjustment}
     >
       {layout === "list" ? (
         children
@@ -47,7 +51,7 @@ const BottomSheet = ({
 
 const styles = StyleSheet.create({
   rows: { paddingBottom: SPACING.md },
-  form: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  form: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
 });
 
 export default BottomSheet;

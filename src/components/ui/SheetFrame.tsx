@@ -1,16 +1,20 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { type ReactNode, useCallback, useRef } from "react";
-import { BackHandler, Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from "@/src/theme/metrics";
+import {
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SHEET_SHADOW,
+  SPACING,
+} from "@/src/theme/metrics";
 import { usePalette } from "@/src/theme/usePalette";
 
-import AppText from "./AppText";
-import IconButton from "./IconButton";
+import SheetHeader from "./SheetHeader";
+import { useAndroidBackHandler } from "./useAndroidBackHandler";
 import { useDialogFocus } from "./useDialogFocus";
 import { useSheetMotion } from "./useSheetMotion";
 
@@ -18,6 +22,7 @@ type Props = {
   title: string;
   onClose: () => void;
   isFullHeight: boolean;
+  isLiveAdjustment: boolean;
   children: ReactNode;
 };
 
@@ -26,28 +31,17 @@ const SheetFrame = ({
   title,
   onClose,
   isFullHeight,
+  isLiveAdjustment,
   children,
 }: Props): ReactNode => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const dialogRef = useRef<View>(null);
   useDialogFocus(dialogRef);
 
   const { panelStyle, dragGesture } = useSheetMotion(onClose);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (process.env.EXPO_OS !== "android") return;
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          onClose();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBackHandler(onClose);
 
   return (
     <View
@@ -63,7 +57,7 @@ const SheetFrame = ({
       style={[
         styles.dialog,
         {
-          backgroundColor: palette.scrim,
+          backgroundColor: isLiveAdjustment ? undefined : palette.scrim,
           paddingTop: insets.top + SPACING.lg,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -85,31 +79,14 @@ const SheetFrame = ({
           style={[
             styles.panel,
             isFullHeight && styles.fill,
+            isLiveAdjustment && width > height && styles.sidePanel,
             { backgroundColor: palette.surface, paddingBottom: insets.bottom },
             panelStyle,
           ]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
-              <View
-                style={[styles.grip, { backgroundColor: palette.divider }]}
-              />
-              <View style={styles.header}>
-                <AppText
-                  role="heading"
-                  variant="title"
-                  numberOfLines={2}
-                  style={styles.fill}
-                >
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  label="Close"
-                  color="textSecondary"
-                  onPress={onClose}
-                />
-              </View>
+              <SheetHeader title={title} onClose={onClose} />
             </View>
           </GestureDetector>
           {children}
@@ -129,20 +106,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    boxShadow: SHEET_SHADOW,
   },
-  grip: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.pill,
-  },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACING.lg,
-    paddingRight: 10,
-    paddingVertical: SPACING.xs,
+  sidePanel: {
+    alignSelf: "flex-end",
+    width: "36%",
+    minWidth: 320,
+    maxWidth: 420,
   },
 });
 

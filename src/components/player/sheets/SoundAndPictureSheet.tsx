@@ -26,7 +26,12 @@ const SoundAndPictureSheet = ({
 }: Props): ReactNode => {
   const { volume, maximumVolume, setVolume } = useVolume(session);
   return (
-    <BottomSheet title="Sound and picture" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Sound and picture"
+      layout="form"
+      isLiveAdjustment
+      onClose={onClose}
+    >
       <AudioTrackPicker session={session} mediaId={mediaId} />
       <SliderField
         label="Volume"

@@ -20,7 +20,12 @@ const SpeedSheet = ({ mediaId, onClose }: Props): ReactNode => {
   const setSpeed = (newSpeed: number): Promise<void> =>
     updatePrefs(mediaId, { speed: newSpeed });
   return (
-    <BottomSheet title="Playback speed" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Playback speed"
+      layout="form"
+      isLiveAdjustment
+      onClose={onClose}
+    >
       <ChipGroup
         label="Common speeds"
         options={PRESET_SPEEDS.map((value) => ({
