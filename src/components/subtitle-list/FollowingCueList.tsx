@@ -42,9 +42,10 @@ const FollowingCueList = ({
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const isNearViewport =
       followedIndex >= startIndex - 1 && followedIndex <= endIndex + 1;
+    const rowHeight = list.getLayout(followedIndex)?.height ?? 0;
     void list.scrollToIndex({
       index: followedIndex,
-      viewPosition: FOLLOWED_ROW_POSITION,
+      viewPosition: rowHeight > listSize.height ? 0 : FOLLOWED_ROW_POSITION,
       animated: isNearViewport && !isMotionReduced,
     });
   }, [followedIndex, isLoaded, isMotionReduced, listSize]);

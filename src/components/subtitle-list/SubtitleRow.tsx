@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Cue } from "@/src/data/cue";
+import { joinWrappedLines } from "@/src/domain/subtitle-list/joinWrappedLines";
 import { useIsStackedLayout } from "@/src/hooks/useScaledWindowSize";
 import { RADII, SPACING } from "@/src/theme/metrics";
 import { TYPOGRAPHY } from "@/src/theme/typography";
@@ -12,6 +13,11 @@ import CueText from "../subtitles/CueText";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
+
+const reflowCue = (cue: Cue): Cue => ({
+  ...cue,
+  text: joinWrappedLines(cue.text),
+});
 
 type Props = {
   cue: Cue;
@@ -59,7 +65,7 @@ const SubtitleRow = ({
         </AppText>
         <View style={[styles.text, !isStacked && styles.fill]}>
           <CueText
-            cue={cue}
+            cue={reflowCue(cue)}
             isConcealed={isConcealed}
             textStyle={
               cue.isSign
@@ -74,7 +80,7 @@ const SubtitleRow = ({
           {pairedCues?.map((pairedCue, index) => (
             <CueText
               key={index}
-              cue={pairedCue}
+              cue={reflowCue(pairedCue)}
               isConcealed={isPairConcealed}
               textStyle={{
                 ...TYPOGRAPHY.secondary,
