@@ -97,7 +97,7 @@ const AccessibleSlider = ({
             onChange(snapToRange(range.minimum + distance, range))
           }
           minimumTrackTintColor={palette.brand}
-          maximumTrackTintColor={palette.outline}
+          maximumTrackTintColor={palette.sliderTrack}
           thumbTintColor={palette.brand}
           style={styles.slider}
         />

@@ -2,7 +2,7 @@ import debounce from "lodash/debounce";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { RADII, SPACING } from "@/src/theme/metrics";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/src/theme/metrics";
 import { TYPOGRAPHY } from "@/src/theme/typography";
 import { usePalette } from "@/src/theme/usePalette";
 
@@ -26,6 +26,7 @@ const SearchField = ({
 }: Props): ReactNode => {
   const palette = usePalette();
   const [query, setQuery] = useState(initialQuery);
+  const [isFocused, setIsFocused] = useState(false);
   const [runDebounced] = useState(() =>
     debounce((callback: () => void) => callback(), DEBOUNCE_MS),
   );
@@ -37,7 +38,15 @@ const SearchField = ({
   };
 
   return (
-    <View style={[styles.field, { backgroundColor: palette.surfaceMuted }]}>
+    <View
+      style={[
+        styles.field,
+        {
+          backgroundColor: palette.surfaceMuted,
+          borderColor: isFocused ? palette.brand : palette.surfaceMuted,
+        },
+      ]}
+    >
       <AppIcon name="search" size={22} color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -49,6 +58,8 @@ const SearchField = ({
         enterKeyHint="search"
         value={query}
         onChangeText={changeQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: palette.textPrimary }]}
       />
       {query !== "" && (
@@ -68,14 +79,16 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACING.md,
+    borderWidth: 2,
     borderRadius: RADII.card,
   },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.card,
+    outlineWidth: 0,
+    outlineStyle: "solid",
     fontSize: TYPOGRAPHY.body.fontSize,
   },
 });

@@ -104,7 +104,7 @@ const Picture = ({
           trackStyles={styleDraft.displayedStyles}
           tracker={tracker}
         />
-        <BufferingIndicator session={session} />
+        <BufferingIndicator session={session} mediaId={mediaId} />
         {hasEnded && <NextEpisodePrompt mediaId={mediaId} />}
         {readout && <ReadoutBadge readout={readout} top={insets.top} />}
       </View>
