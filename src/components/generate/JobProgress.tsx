@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import formatDuration from "format-duration";
 import compact from "lodash/compact";
 import type { ReactNode } from "react";
@@ -20,8 +19,6 @@ import TaskProgress from "../ui/TaskProgress";
 type Props = { job: GenerationJob; onWatch: () => void };
 
 const JobProgress = ({ job, onWatch }: Props): ReactNode => {
-  // A phone suspends the app soon after its screen locks.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const cancelJob = useAction(cancelGeneration);
   const elapsedMs = useElapsedMs(job);
   const task = useTask(getJobKey(job.id)) ?? {
