@@ -5,8 +5,11 @@ import { expect, test } from "./support/fixtures";
 import {
   buildFile,
   buildSubtitleFile,
+  chooseItemOption,
+  getLibraryRows,
   importFiles,
   openItem,
+  submitName,
 } from "./support/library";
 import { chooseSubtitleMenuRow, closeAllSheets } from "./support/player";
 
@@ -62,4 +65,15 @@ test("an episode opened from the Library inherits the speed", async ({
   await openItem(page, "Ep 2");
 
   await expect(page.locator("video")).toHaveJSProperty("playbackRate", 0.75);
+});
+
+test("a whole series moves to a new folder", async ({ page }) => {
+  await pressButton(page, "Back");
+  await chooseItemOption(page, "Ep 1", "Move to folder");
+
+  await page.getByRole("switch", { name: "Move the whole series" }).click();
+  await pressButton(page, "New folder");
+  await submitName(page, "Evenings");
+
+  await expect(getLibraryRows(page)).toContainText(["Evenings", "Evenings"]);
 });

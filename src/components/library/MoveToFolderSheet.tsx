@@ -1,31 +1,56 @@
 import { type ReactNode, useState } from "react";
 
 import { moveItemToFolder } from "@/src/actions/library/folders";
+import { moveEpisodesToItemFolder } from "@/src/actions/series/moveEpisodesToItemFolder";
 import type { MediaItem } from "@/src/data/mediaItem";
+import { listSeriesItems } from "@/src/domain/library/episodes";
 import { useFolders } from "@/src/hooks/library/useFolders";
 import { useAction } from "@/src/hooks/useAction";
+import { useRecords } from "@/src/hooks/useRecords";
 
 import NewFolderSheet from "./NewFolderSheet";
 import BottomSheet from "../ui/BottomSheet";
 import ListRow from "../ui/ListRow";
 import RadioRow from "../ui/RadioRow";
+import SwitchRow from "../ui/SwitchRow";
 
 type Props = { item: MediaItem; onClose: () => void };
 
 const MoveToFolderSheet = ({ item, onClose }: Props): ReactNode => {
   const folders = useFolders();
   const moveItem = useAction(moveItemToFolder);
+  const moveEpisodes = useAction(moveEpisodesToItemFolder);
+  const episodes = listSeriesItems(item, useRecords("mediaItems"));
+  const [shouldMoveSeries, setShouldMoveSeries] = useState(false);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
+  const handleItemMoved = (): void => {
+    if (shouldMoveSeries) void moveEpisodes(episodes, item.id);
+  };
+
   const selectFolder = (folderId: string | null): void => {
-    void moveItem(item.id, folderId);
+    void moveItem(item.id, folderId).then(handleItemMoved);
     onClose();
   };
 
   if (isCreatingFolder)
-    return <NewFolderSheet mediaId={item.id} onClose={onClose} />;
+    return (
+      <NewFolderSheet
+        mediaId={item.id}
+        onCreated={handleItemMoved}
+        onClose={onClose}
+      />
+    );
   return (
     <BottomSheet title="Move to folder" onClose={onClose}>
+      {episodes.length > 1 && (
+        <SwitchRow
+          title="Move the whole series"
+          detail={`${episodes.length} episodes`}
+          value={shouldMoveSeries}
+          onChange={setShouldMoveSeries}
+        />
+      )}
       {[{ id: null, name: "No folder" }, ...folders].map(({ id, name }) => (
         <RadioRow
           key={String(id)}

@@ -9,10 +9,11 @@ import TextPromptSheet from "../ui/TextPromptSheet";
 type Props = {
   /** An item to move into the new folder. */
   mediaId?: string;
+  onCreated?: () => void;
   onClose: () => void;
 };
 
-const NewFolderSheet = ({ mediaId, onClose }: Props): ReactNode => {
+const NewFolderSheet = ({ mediaId, onCreated, onClose }: Props): ReactNode => {
   const context = useAppContext();
   return (
     <TextPromptSheet
@@ -20,7 +21,7 @@ const NewFolderSheet = ({ mediaId, onClose }: Props): ReactNode => {
       label="Name"
       submitLabel="Create"
       schema={folderNameSchema}
-      onSubmit={(name) => createFolder(context, name, mediaId)}
+      onSubmit={(name) => createFolder(context, name, mediaId).then(onCreated)}
       onClose={onClose}
     />
   );

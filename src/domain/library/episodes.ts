@@ -16,7 +16,7 @@ const getSeriesKey = (item: MediaItem): string | undefined =>
   TEXT_BEFORE_FIRST_NUMBER.exec(getEpisodeKey(item))?.[0];
 
 /** A series is the local items of one folder whose titles are equal up to their first number. */
-const listSeriesItems = (
+export const listSeriesItems = (
   current: MediaItem,
   items: readonly MediaItem[],
 ): MediaItem[] => {
