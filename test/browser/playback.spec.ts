@@ -117,6 +117,18 @@ test("auto pause between adjacent cues keeps the first line and its translation 
   await expectPausedAt(page, 10_000);
 });
 
+test("a hidden track A still drives auto pause", async ({ page }) => {
+  await openFilmAsPremium(page);
+  await enableSwitch(page, "Auto pause");
+  await chooseSubtitleMenuRow(page, "Listen first");
+  await page.getByRole("radio", { name: "While paused" }).first().click();
+  await closeAllSheets(page);
+
+  await pressButton(page, "Play");
+
+  await expectPausedAt(page, 1500);
+});
+
 test("auto skip leaves a long gap unplayed", async ({ page }) => {
   await subscribeToPremium(page);
   await openFilm(page, {

@@ -33,6 +33,21 @@ test("acceptance 7: Auto pause opens the Paywall for a free learner", async ({
   await expect(getPaywallHeading(page)).toBeVisible();
 });
 
+for (const buttonName of ["Close", "Subscribe"]) {
+  test(`${buttonName} on the Paywall returns to the same position`, async ({
+    page,
+  }) => {
+    await openFilm(page, TEN_LINES);
+    await getSubtitleRow(page, "Zeile 2").click();
+    await getSwitch(page, "Auto pause").click();
+
+    await pressButton(page, buttonName);
+
+    await expect(getButton(page, "Play")).toBeVisible();
+    expect(await getMediaPositionMs(page)).toBe(5000);
+  });
+}
+
 test("speed, study modes, offset and style survive a reload", async ({
   page,
 }) => {
