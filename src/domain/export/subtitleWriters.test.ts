@@ -43,6 +43,18 @@ test("SRT interrupts text that ffmpeg would read as a tag", () => {
   );
 });
 
+test("SRT numbers the cues of a long track consecutively", () => {
+  const rows = Array.from({ length: 600 }, (_value, index) => [
+    index,
+    index + 1,
+    "a",
+  ]);
+
+  expect(writeSrt(buildCues(rows)).match(/^\d+$/gm)).toEqual(
+    rows.map((_row, index) => String(index + 1)),
+  );
+});
+
 test("WebVTT escapes reserved characters", () => {
   expect(writeVtt(buildCues([[0, 1500, "a < b --> R&D"]]))).toBe(
     "WEBVTT\n\n00:00:00.000 --> 00:00:01.500\na &lt; b --&gt; R&amp;D\n\n",

@@ -9,6 +9,13 @@ type EscapeText = (text: string) => string;
 const BLANK_LINE = /^[^\S\n]*$/gm;
 const ZERO_WIDTH_SPACE = "\u200B";
 
+/** Lines that start with a visible character and have none that SRT or WebVTT treats as syntax. */
+const PLAIN_LINES = /^[^\s<>&{:][^\n<>&{:]*(?:\n[^\s<>&{:][^\n<>&{:]*)*$/;
+
+/** Returns true when both formats hold the text of `cue` verbatim, as they do for most cues. */
+export const isPlainCue = ({ text, italics, rubies }: StyledText): boolean =>
+  !italics && !rubies && PLAIN_LINES.test(text);
+
 /** Escapes `text` for element content in WebVTT and HTML. */
 export const escapeMarkup: EscapeText = (text) =>
   text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;");
@@ -28,7 +35,7 @@ export const writeRuns = (
   escapeText: EscapeText,
 ): string => runs.map((run) => writeRun(run, escapeText)).join("");
 
-/** Nearly every cue is plain or entirely italic, and needs no division into runs. */
+/** A cue that is unstyled or entirely italic needs no division into runs. */
 const writeStyledText = (cue: StyledText, escapeText: EscapeText): string => {
   const { text, italics, rubies } = cue;
   if (!italics && !rubies) return escapeText(text);

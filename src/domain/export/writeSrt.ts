@@ -2,7 +2,8 @@ import type { CueContent } from "@/src/data/cue";
 
 import { applyOffset } from "./applyOffset";
 import { formatTimestamp } from "./formatTimestamp";
-import { writeCueMarkup } from "./writeCueMarkup";
+import { joinCueBlocks } from "./joinCueBlocks";
+import { isPlainCue, writeCueMarkup } from "./writeCueMarkup";
 import { parseArrowTimingLine } from "../subtitles/formats/timedBlocks";
 
 /**
@@ -30,11 +31,11 @@ const writeSrtText = ({ text, italics }: CueContent): string => {
     : markup;
 };
 
-/** Writes `cues` as SubRip with `offsetMs` applied. Italics are kept; the format has no ruby. */
-export const writeSrt = (cues: readonly CueContent[], offsetMs = 0): string => {
-  let document = "";
-  applyOffset(cues, offsetMs).forEach((cue, index) => {
-    document += `${index + 1}\n${formatTimestamp(cue.startMs, ",")} --> ${formatTimestamp(cue.endMs, ",")}\n${writeSrtText(cue)}\n\n`;
-  });
-  return document;
+const writeSrtBlock = (cue: CueContent, index: number): string => {
+  const text = isPlainCue(cue) ? cue.text : writeSrtText(cue);
+  return `${index + 1}\n${formatTimestamp(cue.startMs, ",")} --> ${formatTimestamp(cue.endMs, ",")}\n${text}\n\n`;
 };
+
+/** Writes `cues` as SubRip with `offsetMs` applied. Italics are kept; the format has no ruby. */
+export const writeSrt = (cues: readonly CueContent[], offsetMs = 0): string =>
+  joinCueBlocks(applyOffset(cues, offsetMs), writeSrtBlock);

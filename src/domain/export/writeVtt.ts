@@ -2,7 +2,8 @@ import type { CueContent } from "@/src/data/cue";
 
 import { applyOffset } from "./applyOffset";
 import { formatTimestamp } from "./formatTimestamp";
-import { escapeMarkup, writeCueMarkup } from "./writeCueMarkup";
+import { joinCueBlocks } from "./joinCueBlocks";
+import { escapeMarkup, isPlainCue, writeCueMarkup } from "./writeCueMarkup";
 
 const MARKUP_CHARACTER = /[&<>{]/;
 
@@ -12,9 +13,11 @@ const escapeVttText = (text: string): string =>
     ? escapeMarkup(text).replace(/\{(?=\\)/g, "&#123;")
     : text;
 
-const writeVttCue = (cue: CueContent): string =>
-  `${formatTimestamp(cue.startMs, ".")} --> ${formatTimestamp(cue.endMs, ".")}\n${writeCueMarkup(cue, escapeVttText)}\n\n`;
+const writeVttBlock = (cue: CueContent): string => {
+  const text = isPlainCue(cue) ? cue.text : writeCueMarkup(cue, escapeVttText);
+  return `${formatTimestamp(cue.startMs, ".")} --> ${formatTimestamp(cue.endMs, ".")}\n${text}\n\n`;
+};
 
 /** Writes `cues` as WebVTT with `offsetMs` applied. Italics and ruby are kept. */
 export const writeVtt = (cues: readonly CueContent[], offsetMs = 0): string =>
-  `WEBVTT\n\n${applyOffset(cues, offsetMs).map(writeVttCue).join("")}`;
+  `WEBVTT\n\n${joinCueBlocks(applyOffset(cues, offsetMs), writeVttBlock)}`;
