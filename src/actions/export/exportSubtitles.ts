@@ -1,33 +1,25 @@
-import sumBy from "lodash/sumBy";
-
 import { UNDETERMINED_LANGUAGE } from "@/src/data/primitives";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
-import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
+import type { TaskOptions } from "@/src/domain/cancellation";
 import { UserFacingError } from "@/src/domain/errors";
+import { assertPrintableSize } from "@/src/domain/export/assertPrintableSize";
 import { createSafeFileName } from "@/src/domain/export/createSafeFileName";
 import {
   canHoldTwoTracks,
   EXPORT_MIME_TYPES,
   type ExportFormat,
 } from "@/src/domain/export/exportFormats";
-import {
-  buildStudySheet,
-  type StudySheet,
-} from "@/src/domain/export/studySheet";
+import { buildStudySheet } from "@/src/domain/export/studySheet";
 import { writeSrt } from "@/src/domain/export/writeSrt";
 import { writeTxt } from "@/src/domain/export/writeTxt";
 import { writeVtt } from "@/src/domain/export/writeVtt";
-import { createAppUri } from "@/src/domain/files/appUri";
 import type { LoadedTrack } from "@/src/domain/playback/loadedTrack";
 
 import type { AppContext } from "../appContext";
 import { runTask } from "../runTask";
+import { shareTemporaryFile } from "./shareTemporaryFile";
 
 export const EXPORT_TASK_KEY = "export";
-
-/** A phone's web view lays out a PDF in memory as one document. */
-const MAX_PDF_ROW_COUNT = 20_000;
-const MAX_PDF_TEXT_LENGTH = 2_500_000;
 
 type ExportRequest = {
   title: string;
@@ -54,17 +46,6 @@ const loadTracks = async (
   );
   if (!hasContent) throw new UserFacingError("There are no lines to export");
   return tracks;
-};
-
-const assertPrintableSize = ({ rows }: StudySheet): void => {
-  const textLength = sumBy(rows, (row) =>
-    sumBy(row.cells.flat(), (cue) => cue.text.length),
-  );
-  if (rows.length > MAX_PDF_ROW_COUNT || textLength > MAX_PDF_TEXT_LENGTH) {
-    throw new UserFacingError(
-      "These subtitles are too long for a PDF. Export them as TXT instead.",
-    );
-  }
 };
 
 const createFileBytes = async (
@@ -100,24 +81,20 @@ export const exportSubtitles = (
   context: AppContext,
   request: ExportRequest,
 ): Promise<void> => {
-  const { files, sharing, system } = context.services;
   const { format } = request;
   const label = `Preparing the ${format.toUpperCase()} file`;
   return runTask(context, { key: EXPORT_TASK_KEY, label }, async (task) => {
     const tracks = await loadTracks(context, request);
     const bytes = await createFileBytes(context, request, tracks, task);
-    const uri = createAppUri("temporary", `${system.createId()}.${format}`);
-    try {
-      await files.writeFile(uri, bytes);
-      throwIfCancelled(task.signal);
-      await sharing.shareFile({
-        uri,
+    await shareTemporaryFile(
+      context,
+      {
         fileName: getFileName(request, tracks),
         mimeType: EXPORT_MIME_TYPES[format],
-      });
-    } finally {
-      await files.deleteFile(uri);
-    }
+        writeFile: (uri) => context.services.files.writeFile(uri, bytes),
+      },
+      task.signal,
+    );
   });
 };
 

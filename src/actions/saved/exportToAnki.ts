@@ -1,11 +1,9 @@
 import type { SavedLine } from "@/src/data/savedLine";
-import { throwIfCancelled } from "@/src/domain/cancellation";
-import { createAppUri } from "@/src/domain/files/appUri";
 import { getPremiumStatus } from "@/src/domain/premium/entitlement";
 import { SINGLETON_ID } from "@/src/storage/tables";
 
 import type { AppContext } from "../appContext";
-import { deletePrivateFiles } from "../library/mediaFiles";
+import { shareTemporaryFile } from "../export/shareTemporaryFile";
 import { runTask } from "../runTask";
 import { writeAnkiPackage } from "./writeAnkiPackage";
 
@@ -31,27 +29,17 @@ export const exportToAnki = (
     context,
     { key: ANKI_EXPORT_TASK_KEY, label: "Preparing your deck" },
     async (controls) => {
-      const { services } = context;
-      const uri = createAppUri(
-        "temporary",
-        `${services.system.createId()}.apkg`,
-      );
-      try {
-        await writeAnkiPackage(
-          services,
-          applyAudioGate(context, lines),
-          uri,
-          controls,
-        );
-        throwIfCancelled(controls.signal);
-        await services.sharing.shareFile({
-          uri,
+      const exportedLines = applyAudioGate(context, lines);
+      await shareTemporaryFile(
+        context,
+        {
           fileName: "Cuewren.apkg",
           mimeType: "application/apkg",
-        });
-        return lines.length;
-      } finally {
-        await deletePrivateFiles(context, [uri]);
-      }
+          writeFile: (uri) =>
+            writeAnkiPackage(context.services, exportedLines, uri, controls),
+        },
+        controls.signal,
+      );
+      return lines.length;
     },
   );
