@@ -1,8 +1,4 @@
-export type SqlRow = (string | number)[];
+export type SqlStatement = { sql: string; parameters: (string | number)[] };
 
 /** The content of a new SQLite database. */
-export type SqlScript = {
-  schemaSql: string;
-  /** Each statement runs once for each of its `rows`, which are bound as positional parameters. */
-  inserts: { sql: string; rows: SqlRow[] }[];
-};
+export type SqlScript = { schemaSql: string; statements: SqlStatement[] };

@@ -119,6 +119,13 @@ test("later exports add a word and then, after subscribing, the audio to the sam
   });
 });
 
+test("a line with an unpaired surrogate imports", async () => {
+  const context = await createFreeContext();
+  await seedSavedLine(context, { text: "a\ud83db 😀" });
+  const { cards } = importPackages(await exportPackage(context));
+  expect(cards[0].fields.Line).toBe("a b 😀");
+});
+
 test("markup, Anki tags and field separators in a line stay text", async () => {
   const context = await createFreeContext();
   const { translation } = await seedSavedLine(context, {

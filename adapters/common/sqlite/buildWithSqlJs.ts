@@ -4,20 +4,14 @@ import type { SqlScript } from "@/src/domain/sqlScript";
 
 export const buildWithSqlJs = (
   sqlJs: SqlJsStatic,
-  { schemaSql, inserts }: SqlScript,
+  { schemaSql, statements }: SqlScript,
 ): Uint8Array => {
   const database = new sqlJs.Database();
   try {
     database.run(schemaSql);
-    database.run("BEGIN");
-    for (const { sql, rows } of inserts) {
-      const statement = database.prepare(sql);
-      for (const row of rows) statement.run(row);
-    }
-    database.run("COMMIT");
+    for (const { sql, parameters } of statements) database.run(sql, parameters);
     return database.export();
   } finally {
-    // Closing also frees the prepared statements.
     database.close();
   }
 };

@@ -9,7 +9,7 @@ import {
 } from "@/test/support/premiumContext";
 import { seedSavedLine } from "@/test/support/savedLines";
 
-import { ANKI_EXPORT_TASK_KEY } from "./exportToAnki";
+import { ANKI_EXPORT_TASK_KEY, exportToAnki } from "./exportToAnki";
 
 /** Returns the content of each media file by its name in Anki. */
 const readPackageMedia = (packagePath) => {
@@ -66,6 +66,18 @@ test("writes media before it has read all files", async () => {
   });
   await expect(exportPackage(context)).rejects.toThrow("first write");
   expect(readFile.mock.calls.length).toBeLessThan(80);
+});
+
+test("more than 4 GB of media is refused before any file is read", async () => {
+  const context = await createPremiumContext();
+  const line = await seedSavedLine(context, { startMs: 0, endMs: 30_000 });
+  const { files } = context.services;
+  jest.spyOn(files, "getFileSize").mockResolvedValue(250_000);
+  const readFile = jest.spyOn(files, "readFile");
+  await expect(exportToAnki(context, Array(10_000).fill(line))).rejects.toThrow(
+    "up to 4 GB",
+  );
+  expect(readFile).not.toHaveBeenCalled();
 });
 
 test("the package is deleted after it was shared", async () => {

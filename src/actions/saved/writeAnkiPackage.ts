@@ -1,69 +1,16 @@
 import { strToU8 } from "fflate";
-import chunk from "lodash/chunk";
-import compact from "lodash/compact";
-import sumBy from "lodash/sumBy";
 
 import type { SavedLine } from "@/src/data/savedLine";
 import { createCollectionScript } from "@/src/domain/anki/collectionScript";
+import { canExceedMediaLimit } from "@/src/domain/anki/mediaSizeLimit";
 import { getAnkiMediaName } from "@/src/domain/anki/noteFields";
-import { type TaskOptions, throwIfCancelled } from "@/src/domain/cancellation";
-import { UserFacingError } from "@/src/domain/errors";
+import type { TaskOptions } from "@/src/domain/cancellation";
 import { rejectOnAbort } from "@/src/domain/rejectOnAbort";
 import { listSavedFileUris } from "@/src/domain/saved/savedLineContent";
-import type { FileStore } from "@/src/services/fileStore";
 import type { Services } from "@/src/services/services";
 
-import { createZipWriter, type ZipWriter } from "./createZipWriter";
-
-/** The number of media files that are in memory at a time. */
-const MEDIA_BATCH_SIZE = 32;
-
-/** fflate writes no Zip64 records, so an archive must stay under 4 GiB. */
-const MAX_MEDIA_BYTES = 4_000_000_000;
-
-/** Returns null when the file is missing. */
-const readMediaFile = async (
-  files: FileStore,
-  uri: string,
-): Promise<{ uri: string; bytes: Uint8Array } | null> => {
-  try {
-    return { uri, bytes: await files.readFile(uri) };
-  } catch (error) {
-    if ((await files.getFileSize(uri)) === null) return null;
-    throw error;
-  }
-};
-
-/** Returns the URIs that were written. Each entry is named after its index in the result. */
-const writeMediaEntries = async (
-  files: FileStore,
-  zip: ZipWriter,
-  uris: readonly string[],
-  { signal, onProgress }: TaskOptions,
-): Promise<string[]> => {
-  const writtenUris: string[] = [];
-  let totalBytes = 0;
-  for (const batch of chunk(uris, MEDIA_BATCH_SIZE)) {
-    throwIfCancelled(signal);
-    const mediaFiles = compact(
-      await Promise.all(batch.map((uri) => readMediaFile(files, uri))),
-    );
-    totalBytes += sumBy(mediaFiles, ({ bytes }) => bytes.length);
-    if (totalBytes > MAX_MEDIA_BYTES)
-      throw new UserFacingError(
-        "One export holds up to 4 GB. Search first to export fewer lines.",
-      );
-    await zip.writeEntries(
-      mediaFiles.map(({ bytes }, index) => ({
-        name: String(writtenUris.length + index),
-        bytes,
-      })),
-    );
-    writtenUris.push(...mediaFiles.map(({ uri }) => uri));
-    onProgress?.(writtenUris.length / uris.length);
-  }
-  return writtenUris;
-};
+import { createZipWriter } from "./createZipWriter";
+import { checkMediaSize, writeAnkiMedia } from "./writeAnkiMedia";
 
 const omitMissingFiles = (
   lines: readonly SavedLine[],
@@ -92,11 +39,15 @@ export const writeAnkiPackage = async (
   outputUri: string,
   options: TaskOptions = {},
 ): Promise<void> => {
+  const uris = lines.flatMap(listSavedFileUris);
+  // In a browser a file's size takes half as long to read as its content.
+  if (canExceedMediaLimit(lines))
+    await checkMediaSize(files, uris, options.signal);
+
   const file = await files.openWriter(outputUri);
   try {
     const zip = createZipWriter(file);
-    const uris = lines.flatMap(listSavedFileUris);
-    const mediaUris = await writeMediaEntries(files, zip, uris, options);
+    const mediaUris = await writeAnkiMedia(files, zip, uris, options);
     const script = createCollectionScript(
       omitMissingFiles(lines, mediaUris),
       Date.now(),

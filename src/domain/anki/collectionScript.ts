@@ -2,9 +2,9 @@ import sortBy from "lodash/sortBy";
 
 import type { SavedLine } from "@/src/data/savedLine";
 
-import type { SqlRow, SqlScript } from "../sqlScript";
+import type { SqlScript, SqlStatement } from "../sqlScript";
 import { COLLECTION_SCHEMA_SQL, COLLECTION_VERSION } from "./collectionSchema";
-import { createNoteFields } from "./noteFields";
+import { createNoteFields, replaceUnstorableCharacters } from "./noteFields";
 import {
   createNoteType,
   DECK_ID,
@@ -16,6 +16,8 @@ const FIELD_SEPARATOR = "\u001f";
 const DEFAULT_DECK_ID = 1;
 const DEFAULT_PRESET_ID = 1;
 const NOTE_TAGS = " cuewren ";
+
+type SqlRow = SqlStatement["parameters"];
 
 const createDeck = (id: number, name: string): object => ({
   id,
@@ -62,7 +64,7 @@ const createNoteRow = (line: SavedLine, noteId: number): SqlRow => {
     getModificationTimeSeconds(line),
     NOTE_TAGS,
     NOTE_FIELD_NAMES.map((name) => fields[name]).join(FIELD_SEPARATOR),
-    line.text,
+    replaceUnstorableCharacters(line.text),
   ];
 };
 
@@ -71,30 +73,28 @@ export const createCollectionScript = (
   lines: readonly SavedLine[],
   nowMs: number,
 ): SqlScript => {
-  const sortedLines = sortBy(lines, "createdAt");
   // Anki reads an id as a creation time in milliseconds and rejects ids in the future.
-  const getRowId = (index: number): number => nowMs - lines.length + index;
+  const firstNoteId = nowMs - lines.length;
+  const noteRows = sortBy(lines, "createdAt").map((line, index) =>
+    createNoteRow(line, firstNoteId + index),
+  );
   return {
     schemaSql: COLLECTION_SCHEMA_SQL,
-    inserts: [
+    statements: [
       {
         sql: "INSERT INTO col (crt, mod, scm, ver, conf, models, decks) VALUES (?, ?, ?, ?, ?, ?, ?)",
-        rows: [createCollectionRow(nowMs)],
+        parameters: createCollectionRow(nowMs),
+      },
+      // On a phone each statement is an asynchronous native call, so one inserts all rows.
+      {
+        sql: `INSERT INTO notes (id, guid, mid, mod, tags, flds, sfld)
+          SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6
+          FROM json_each(?)`,
+        parameters: [JSON.stringify(noteRows)],
       },
       {
-        sql: "INSERT INTO notes (id, guid, mid, mod, tags, flds, sfld) VALUES (?, ?, ?, ?, ?, ?, ?)",
-        rows: sortedLines.map((line, index) =>
-          createNoteRow(line, getRowId(index)),
-        ),
-      },
-      {
-        sql: "INSERT INTO cards (id, nid, did, due) VALUES (?, ?, ?, ?)",
-        rows: sortedLines.map((_line, index) => [
-          getRowId(index),
-          getRowId(index),
-          DECK_ID,
-          index + 1,
-        ]),
+        sql: "INSERT INTO cards (id, nid, did, due) SELECT id, id, ?, id - ? + 1 FROM notes",
+        parameters: [DECK_ID, firstNoteId],
       },
     ],
   };

@@ -12,15 +12,15 @@ import { highlightWords } from "../saved/highlightWords";
 export const getAnkiMediaName = (appUri: string): string =>
   `cuewren-${parseAppUri(appUri).fileName}`;
 
-/**
- * A field is HTML in which Anki also interprets bracketed tags such as `[sound:…]` and `[latex]`.
- * Control characters are replaced because U+001F separates the fields of a note.
- */
+/** U+001F separates the fields of a note, and UTF-8 cannot encode an unpaired surrogate. */
+export const replaceUnstorableCharacters = (text: string): string =>
+  text.replace(/[\p{Cc}\p{Cs}]/gu, " ");
+
+/** A field is HTML in which Anki also interprets bracketed tags such as `[sound:…]` and `[latex]`. */
 const escapeFieldText = (text: string): string =>
-  escape(text)
-    .replaceAll("[", "&#91;")
-    .replaceAll("\n", "<br>")
-    .replace(/\p{Cc}/gu, " ");
+  replaceUnstorableCharacters(
+    escape(text).replaceAll("[", "&#91;").replaceAll("\n", "<br>"),
+  );
 
 const formatLineField = ({ text, words }: SavedLine): string =>
   highlightWords(text, words)
