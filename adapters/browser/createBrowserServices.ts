@@ -1,3 +1,5 @@
+import { buf as computeCrc32 } from "crc-32";
+
 import type { Services } from "@/src/services/services";
 
 import { createCommonServices } from "../common/createCommonServices";
@@ -29,6 +31,7 @@ export const createBrowserServices = (backendUrl: string): Services => {
     backgroundExecution: createForegroundExecution(),
     billing: createBrowserBilling(),
     caster: createBrowserCaster(dependencies),
+    computeCrc32,
     createPlayer: createBrowserPlayer,
     display: createBrowserDisplay(),
     filePicker: createBrowserFilePicker(),

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { getChecksumModule } from "@/modules/checksum/checksumModule";
 import type { Services } from "@/src/services/services";
 
 import { createCommonServices } from "../common/createCommonServices";
@@ -39,6 +40,7 @@ export const createPhoneServices = (backendUrl: string): Services => {
       media,
       createId: services.system.createId,
     }),
+    computeCrc32: (bytes) => getChecksumModule().computeCrc32(bytes),
     createPlayer: createPhonePlayer,
     display: createPhoneDisplay(),
     filePicker: createPhoneFilePicker(),

@@ -2,6 +2,7 @@ import type { Api } from "./api";
 import type { BackgroundExecution } from "./backgroundExecution";
 import type { Billing } from "./billing";
 import type { Caster } from "./caster";
+import type { ComputeCrc32 } from "./checksum";
 import type { Display } from "./display";
 import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
@@ -23,6 +24,7 @@ export type Services = {
   backgroundExecution: BackgroundExecution;
   billing: Billing;
   caster: Caster;
+  computeCrc32: ComputeCrc32;
   createPlayer(): Player;
   display: Display;
   filePicker: FilePicker;

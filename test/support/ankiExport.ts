@@ -1,5 +1,6 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
+import { crc32 } from "node:zlib";
 
 import { createNodeSqlite } from "@/dev/node/createNodeSqlite";
 import { exportToAnki } from "@/src/actions/saved/exportToAnki";
@@ -13,6 +14,7 @@ export const exportPackage = async (context) => {
     writeFileSync(packagePath, await context.services.files.readFile(uri));
   const services = {
     ...context.services,
+    computeCrc32: crc32,
     sqlite: createNodeSqlite(),
     sharing: { shareFile },
   };

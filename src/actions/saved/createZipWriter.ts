@@ -1,7 +1,7 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import { buf as computeCrc32 } from "crc-32";
 import { Zip, type ZipInputFile } from "fflate";
 
+import type { ComputeCrc32 } from "@/src/services/checksum";
 import type { FileWriteHandle } from "@/src/services/fileStore";
 
 type ZipEntry = { name: string; bytes: Uint8Array };
@@ -13,7 +13,10 @@ export type ZipWriter = {
 };
 
 /** Streams uncompressed entries to `file`, with one write for each call. */
-export const createZipWriter = (file: FileWriteHandle): ZipWriter => {
+export const createZipWriter = (
+  file: FileWriteHandle,
+  computeCrc32: ComputeCrc32,
+): ZipWriter => {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -25,7 +28,7 @@ export const createZipWriter = (file: FileWriteHandle): ZipWriter => {
   return {
     writeEntries(entries) {
       for (const { name, bytes } of entries) {
-        // The checksum dominates the CPU time, and crc-32 is faster than fflate's ZipPassThrough.
+        // The checksum dominates the CPU time, and fflate's ZipPassThrough would compute it in JavaScript.
         const input: ZipInputFile = {
           filename: name,
           size: bytes.length,

@@ -34,7 +34,11 @@ const encodeMediaManifest = (mediaUris: readonly string[]): Uint8Array =>
 
 /** Streams `lines` and their files to `outputUri` as an .apkg. A missing file is left out of its note. */
 export const writeAnkiPackage = async (
-  { files, sqlite }: Pick<Services, "files" | "sqlite">,
+  {
+    computeCrc32,
+    files,
+    sqlite,
+  }: Pick<Services, "computeCrc32" | "files" | "sqlite">,
   lines: readonly SavedLine[],
   outputUri: string,
   options: TaskOptions = {},
@@ -46,7 +50,7 @@ export const writeAnkiPackage = async (
 
   const file = await files.openWriter(outputUri);
   try {
-    const zip = createZipWriter(file);
+    const zip = createZipWriter(file, computeCrc32);
     const mediaUris = await writeAnkiMedia(files, zip, uris, options);
     const script = createCollectionScript(
       omitMissingFiles(lines, mediaUris),
