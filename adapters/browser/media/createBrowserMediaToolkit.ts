@@ -1,9 +1,8 @@
 import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
-import { convertWithFfmpeg } from "@/adapters/common/media/convertWithFfmpeg";
 import { probeWithFfmpeg } from "@/adapters/common/media/probeWithFfmpeg";
-import { writeOutputFile } from "@/adapters/common/media/writeOutputFile";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
+import { convertInBrowser } from "./convertInBrowser";
 import { createWasmFfmpegRunner } from "./ffmpeg/createWasmFfmpegRunner";
 import { getBrowserCapabilities } from "./getBrowserCapabilities";
 import {
@@ -11,7 +10,6 @@ import {
   runWithMediabunny,
 } from "./mediabunny/mediabunnyClient";
 import { writeFromWorker } from "./writeFromWorker";
-import { getFile } from "../files/originFileSystem";
 
 /** Uses Mediabunny, which decodes through WebCodecs, and downloads ffmpeg.wasm only for what that cannot read. */
 export const createBrowserMediaToolkit = ({
@@ -32,25 +30,8 @@ export const createBrowserMediaToolkit = ({
       return probe ?? probeWithFfmpeg(ffmpegRunner, sourceUri, signal);
     },
 
-    async convertMedia(request, options = {}) {
-      const { sourceUri, plan, outputUri } = request;
-      const file = await getFile(sourceUri);
-      const canUseMediabunny = await runWithMediabunny(
-        sourceUri,
-        options.signal,
-        async (api) => api.canConvertFile(file, plan),
-      );
-      if (!canUseMediabunny) {
-        return writeOutputFile(files, outputUri, () =>
-          convertWithFfmpeg(ffmpegRunner, request, options),
-        );
-      }
-      return writeFromWorker(files, outputUri, options, (reportProgress) =>
-        runWithMediabunny(sourceUri, options.signal, (api) =>
-          api.convertFile(file, request, reportProgress),
-        ),
-      );
-    },
+    convertMedia: (request, options) =>
+      convertInBrowser(files, request, options),
 
     extractAudio: (request, options = {}) =>
       writeFromWorker(files, request.outputUri, options, (reportProgress) =>

@@ -42,8 +42,8 @@ export const buildInputArguments = (
     return [...remoteOptions, ...seekOptions, "-i", sourceUri];
   }
   const localOptions = formatOptions({
-    // "saf" is FFmpegKit's protocol for Android content URIs.
-    protocol_whitelist: "file,saf",
+    // FFmpegKit opens Android content URIs with "saf", and the browser's runner opens files with "subfile".
+    protocol_whitelist: "file,saf,subfile",
     format_whitelist: SELF_CONTAINED_FORMATS,
   });
   return [

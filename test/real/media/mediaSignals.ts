@@ -17,6 +17,10 @@ export const buildOnset = (onsetSeconds) =>
 
 export const H264_OPTIONS = "-c:v libx264 -preset veryfast -pix_fmt yuv420p";
 
+export const DUBBED_FILM = `${buildPictureInput()} ${buildSoundInput(buildTone(440))} ${buildSoundInput(buildTone(880))}
+  -map 0 -map 1 -map 2 ${H264_OPTIONS} -c:a:0 aac -c:a:1 dca -strict experimental
+  -metadata:s:a:0 language=spa -metadata:s:a:1 language=ger -metadata:s:a:1 title=Commentary`;
+
 export const findOnsetMs = (samples) =>
   (samples.findIndex((sample) => Math.abs(sample) > 0.2) * 1000) /
   DECODED_SAMPLE_RATE;
@@ -51,10 +55,17 @@ export const decodeFile = (filePath, audioTrackIndex = 0) => {
 export const hashVideoFrames = (filePath) =>
   `${readFfmpegOutput(filePath, "-an -fps_mode passthrough -f md5")}`;
 
+/** Returns the red, green and blue values of the first frame's top left pixel. */
+export const getCornerPixel = (filePath) => [
+  ...readFfmpegOutput(
+    filePath,
+    "-frames:v 1 -pix_fmt rgb24 -f rawvideo",
+  ).subarray(0, 3),
+];
+
 /** Names the strongest primary colour of an image's top left pixel. */
 export const getCornerColor = (filePath) => {
-  const pixels = readFfmpegOutput(filePath, "-pix_fmt rgb24 -f rawvideo");
-  const components = [...pixels.subarray(0, 3)];
+  const components = getCornerPixel(filePath);
   return ["red", "green", "blue"][components.indexOf(Math.max(...components))];
 };
 

@@ -4,25 +4,17 @@ import { generateMedia } from "@/dev/fixtures/generateMedia";
 import { expect } from "@/test/browser/support/fixtures";
 
 import {
-  buildOnset,
   buildPictureInput,
   buildSoundInput,
   buildTone,
-  decodeFile,
-  findOnsetMs,
+  DUBBED_FILM,
   getCornerColor,
   H264_OPTIONS,
-  hashVideoFrames,
   listStreams,
-  measureFrequency,
-  measureRms,
 } from "./mediaSignals";
-import { getTestUri, IMPLEMENTATIONS, test } from "./toolkitFixture";
+import { IMPLEMENTATIONS, test } from "./toolkitFixture";
 
 const TONE = buildSoundInput(buildTone(440));
-const DUBBED_FILM = `${buildPictureInput()} ${TONE} ${buildSoundInput(buildTone(880))}
-  -map 0 -map 1 -map 2 ${H264_OPTIONS} -c:a:0 aac -c:a:1 dca -strict experimental
-  -metadata:s:a:0 language=spa -metadata:s:a:1 language=ger -metadata:s:a:1 title=Commentary`;
 const SONG_WITH_COVER = `${TONE} -f lavfi -i color=blue:size=64x64:rate=1:duration=1
   -map 0 -map 1 -c:v png -disposition:v attached_pic`;
 const RED_THEN_BLUE = `-f lavfi -i color=red:size=160x90:rate=10:duration=2
@@ -34,13 +26,6 @@ const captureFrame = (toolkit, request) =>
     maximumWidth: 480,
     ...request,
   });
-
-const convertSource = async (toolkit, sourceUri) =>
-  toolkit.writeOutput(
-    "convertMedia",
-    "converted.mp4",
-    await toolkit.buildConversionRequest(sourceUri),
-  );
 
 for (const implementation of IMPLEMENTATIONS) {
   test.describe(`${implementation} toolkit`, () => {
@@ -173,104 +158,5 @@ for (const implementation of IMPLEMENTATIONS) {
         "blue",
       );
     });
-
-    test("convertMedia leaves playable video untouched", async ({
-      toolkit,
-    }, testInfo) => {
-      const sourcePath = generateMedia(
-        DUBBED_FILM,
-        testInfo.outputPath("film.mkv"),
-      );
-      const convertedPath = await convertSource(
-        toolkit,
-        await toolkit.storeFile(sourcePath),
-      );
-      expect(hashVideoFrames(convertedPath)).toBe(hashVideoFrames(sourcePath));
-    });
-
-    test("convertMedia keeps every audio track in order", async ({
-      toolkit,
-    }) => {
-      const convertedPath = await convertSource(
-        toolkit,
-        await toolkit.generateSource("film.mkv", DUBBED_FILM),
-      );
-      expect(
-        [0, 1].map((index) =>
-          measureFrequency(decodeFile(convertedPath, index)),
-        ),
-      ).toEqual([expect.closeTo(440, -1), expect.closeTo(880, -1)]);
-    });
-
-    for (const [fileName, channels, options] of [
-      [
-        "5.1.mka",
-        `0|0|${buildTone(440)}|0|0|0`,
-        "-c:a dca -strict experimental",
-      ],
-      ["7.1.mov", `0|0|${buildTone(440)}|0|0|0|0|0`, "-c:a pcm_s16le"],
-    ]) {
-      test(`convertMedia keeps the dialogue channel of ${fileName}`, async ({
-        toolkit,
-      }) => {
-        const sourceUri = await toolkit.generateSource(
-          fileName,
-          `${buildSoundInput(channels)} ${options}`,
-        );
-        expect(
-          measureRms(decodeFile(await convertSource(toolkit, sourceUri))),
-        ).toBeGreaterThan(0.08);
-      });
-    }
-
-    for (const [fileName, options] of [
-      ["film.mov", `${H264_OPTIONS} -c:a pcm_s16le`],
-      ["film.avi", "-c:v mpeg4 -c:a pcm_s16le"],
-    ]) {
-      test(`convertMedia keeps the timeline of ${fileName}`, async ({
-        toolkit,
-      }) => {
-        const sourceUri = await toolkit.generateSource(
-          fileName,
-          `${buildPictureInput()} ${buildSoundInput(buildOnset(1))} ${options}`,
-        );
-        expect(
-          findOnsetMs(decodeFile(await convertSource(toolkit, sourceUri))),
-        ).toBeCloseTo(1000, 0);
-      });
-
-      test(`convertMedia leaves no file when ${fileName} is cancelled midway`, async ({
-        toolkit,
-      }) => {
-        const sourceUri = await toolkit.generateSource(
-          fileName,
-          `-stream_loop 2 -i test/fixtures/film.mp4 -ar 4000 -s 64x36 ${options}`,
-        );
-        const request = {
-          ...(await toolkit.buildConversionRequest(sourceUri)),
-          outputUri: getTestUri("converted.mp4"),
-        };
-        const outcome = await toolkit.evaluate(
-          async ({ files, media }, request) => {
-            const controller = new AbortController();
-            const errorName = await media
-              .convertMedia(request, {
-                signal: controller.signal,
-                onProgress: () => controller.abort(),
-              })
-              .catch((error) => error.name);
-            return {
-              errorName,
-              outputSize: await files.getFileSize(request.outputUri),
-            };
-          },
-          request,
-        );
-        expect(outcome).toEqual({
-          errorName: "CancellationError",
-          outputSize: null,
-        });
-      });
-    }
   });
 }

@@ -9,15 +9,25 @@ import type {
 } from "@/adapters/common/media/ffmpegRunner";
 import { CancellationError } from "@/src/domain/cancellation";
 
-import type { FfmpegWorkerApi, WorkerArgument } from "./ffmpeg.worker";
+import type { FfmpegWorkerApi } from "./ffmpeg.worker";
+import type { WorkerArgument } from "./mountArguments";
 import { getFile } from "../../files/originFileSystem";
 import { waitForFileUnlock } from "../outputFile";
+import type { SharedPipe } from "../sharedPipe";
 import { startWorker, type WorkerHandle } from "../startWorker";
 import { WorkerLoadError } from "../workerErrors";
 
-const resolveArguments = (args: FfmpegArgument[]): Promise<WorkerArgument[]> =>
+/** The output argument that names the runner's `outputPipe`. */
+export const SHARED_PIPE_ARGUMENT = "pipe:3";
+
+const resolveArguments = (
+  args: FfmpegArgument[],
+  outputPipe?: SharedPipe,
+): Promise<WorkerArgument[]> =>
   Promise.all(
     args.map(async (argument) => {
+      if (outputPipe && argument === SHARED_PIPE_ARGUMENT)
+        return { outputPipe };
       if (typeof argument === "string") return argument;
       return argument.access === "read"
         ? { input: await getFile(argument.uri) }
@@ -34,8 +44,11 @@ const loadFfmpeg = (worker: WorkerHandle<FfmpegWorkerApi>): Promise<void> =>
         : new WorkerLoadError({ cause });
     });
 
-const startFfmpeg = async (args: FfmpegArgument[]): Promise<FfmpegProcess> => {
-  const workerArgs = await resolveArguments(args);
+const startFfmpeg = async (
+  args: FfmpegArgument[],
+  outputPipe?: SharedPipe,
+): Promise<FfmpegProcess> => {
+  const workerArgs = await resolveArguments(args, outputPipe);
   const worker = startWorker<FfmpegWorkerApi>("ffmpeg");
   const { port1: receivingPort, port2: sendingPort } = new MessageChannel();
   const { readable, writable } = new TextEncoderStream();
@@ -72,8 +85,10 @@ const startFfmpeg = async (args: FfmpegArgument[]): Promise<FfmpegProcess> => {
 };
 
 /** Runs ffmpeg.wasm on local files. Its `pipe:1` carries text only and has no back-pressure. */
-export const createWasmFfmpegRunner = (): FfmpegRunner => ({
-  startFfmpeg,
+export const createWasmFfmpegRunner = (
+  outputPipe?: SharedPipe,
+): FfmpegRunner => ({
+  startFfmpeg: (args) => startFfmpeg(args, outputPipe),
   videoEncoders: [
     formatOptions({
       "c:v": "libx264",

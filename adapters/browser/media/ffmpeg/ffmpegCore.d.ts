@@ -1,14 +1,18 @@
-/** The parts of the Emscripten module that ffmpeg.worker.ts uses. The package has no type declarations. */
+/** The parts of the Emscripten module that the FFmpeg worker uses. The package has no type declarations. */
 declare module "@ffmpeg/core" {
-  type DeviceOperations = {
-    write(
-      stream: unknown,
-      heap: Int8Array,
-      offset: number,
-      length: number,
-      position: number,
-    ): number;
-    llseek(
+  /** Copies between `heap` at `offset` and the device at `position`, and returns the number of bytes. */
+  type DeviceTransfer = (
+    stream: unknown,
+    heap: Int8Array,
+    offset: number,
+    length: number,
+    position: number,
+  ) => number;
+
+  export type DeviceOperations = {
+    read?: DeviceTransfer;
+    write?: DeviceTransfer;
+    llseek?(
       stream: { position: number },
       offset: number,
       whence: number,
@@ -22,15 +26,8 @@ declare module "@ffmpeg/core" {
       logger: (entry: { type: "stdout" | "stderr"; message: string }) => void,
     ): void;
     FS: {
-      filesystems: { WORKERFS: object };
       makedev(major: number, minor: number): number;
       mkdev(path: string, deviceId: number): void;
-      mkdir(path: string): void;
-      mount(
-        type: object,
-        options: { blobs: { name: string; data: Blob }[] },
-        path: string,
-      ): void;
       registerDevice(deviceId: number, operations: DeviceOperations): void;
     };
   };

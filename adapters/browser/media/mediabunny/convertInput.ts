@@ -4,22 +4,21 @@ import {
   type InputVideoTrack,
   MkvOutputFormat,
   Mp4OutputFormat,
-  Quality,
 } from "mediabunny";
 
 import type { ConversionPlan } from "@/src/domain/media/conversionPlan";
 import {
   getEncodedFrameSize,
   getVideoBitrate,
-  KEYFRAME_INTERVAL_SECONDS,
 } from "@/src/domain/media/encodingSettings";
 import type {
   AudioExtractRequest,
   ConversionRequest,
 } from "@/src/services/mediaToolkit";
 
-import { prepareAacEncoding } from "./aacEncoding";
+import { prepareAacEncoding, preparePlaybackEncoding } from "./audioEncoding";
 import { executeConversion } from "./executeConversion";
+import { getH264Settings } from "./h264Encoding";
 import {
   getTimestampSeconds,
   loadAudioDecoder,
@@ -38,11 +37,9 @@ const buildH264Options = async (
   });
   return {
     ...size,
+    ...getH264Settings(getVideoBitrate(size)),
     fit: "fill",
-    codec: "avc",
     forceTranscode: true,
-    quality: new Quality({ bitrate: getVideoBitrate(size) }),
-    keyFrameInterval: KEYFRAME_INTERVAL_SECONDS,
   };
 };
 
@@ -89,7 +86,7 @@ export const convertFile = (
       const action = plan.audioActions[track.number - 1];
       if (action !== "transcode") return { discard: action === "discard" };
       await loadAudioDecoder(track);
-      return prepareAacEncoding(track);
+      return preparePlaybackEncoding(track);
     },
   });
 

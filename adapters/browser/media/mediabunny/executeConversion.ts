@@ -1,16 +1,12 @@
 import {
   Conversion,
   type ConversionOptions,
-  Output,
+  type Output,
   type OutputFormat,
-  StreamTarget,
-  type StreamTargetChunk,
 } from "mediabunny";
 
-import { openOutputFile } from "../outputFile";
+import { writeMediaFile } from "./writeMediaFile";
 import { type ProgressCallback, throttleProgress } from "../throttleProgress";
-
-const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
 
 export type TrackWriter = (onProgress: ProgressCallback) => Promise<void>;
 
@@ -30,51 +26,49 @@ const setFirstAudioTrackAsDefault = (output: Output): void => {
   });
 };
 
+/** Adds the input's tracks to `options.output`. Rejects when one of them cannot be converted. */
+export const initializeConversion = async (
+  options: ConversionOptions,
+): Promise<Conversion> => {
+  const conversion = await Conversion.init({
+    ...options,
+    tracks: "all",
+    showWarnings: false,
+  });
+  // Mediabunny drops a track that it cannot convert, and still succeeds.
+  const lostTrack = conversion.discardedTracks.find(
+    ({ reason }) => reason !== "discarded_by_user",
+  );
+  if (lostTrack)
+    throw new Error(
+      `${lostTrack.track.type} track ${lostTrack.track.number} was discarded: ${lostTrack.reason}`,
+    );
+  setFirstAudioTrackAsDefault(conversion.output);
+  return conversion;
+};
+
 /** Streams a conversion to `outputUri`. */
-export const executeConversion = async ({
+export const executeConversion = ({
   format,
   outputUri,
   onProgress,
   addTrack,
   ...options
-}: FileConversionOptions): Promise<void> => {
-  const file = await openOutputFile(outputUri);
-  try {
-    const target = new StreamTarget(
-      new WritableStream<StreamTargetChunk>({
-        write: ({ data, position }) => file.writeBytes(data, position),
-      }),
-      { chunked: true, chunkSize: WRITE_CHUNK_BYTES },
-    );
-    const conversion = await Conversion.init({
+}: FileConversionOptions): Promise<void> =>
+  writeMediaFile(outputUri, format, async (output) => {
+    const conversion = await initializeConversion({
       ...options,
-      output: new Output({ format, target }),
-      tracks: "all",
-      showWarnings: false,
+      output,
       composable: addTrack !== undefined,
     });
-    // Mediabunny drops a track that it cannot convert, and still succeeds.
-    const lostTrack = conversion.discardedTracks.find(
-      ({ reason }) => reason !== "discarded_by_user",
-    );
-    if (lostTrack)
-      throw new Error(
-        `${lostTrack.track.type} track ${lostTrack.track.number} was discarded: ${lostTrack.reason}`,
-      );
-
-    setFirstAudioTrackAsDefault(conversion.output);
-
     const reportProgress = throttleProgress(onProgress);
     if (addTrack) {
-      const writeTrack = addTrack(conversion.output);
-      await conversion.output.start();
+      const writeTrack = addTrack(output);
+      await output.start();
       await Promise.all([conversion.execute(), writeTrack(reportProgress)]);
-      await conversion.output.finalize();
+      await output.finalize();
     } else {
       conversion.onProgress = reportProgress;
       await conversion.execute();
     }
-  } finally {
-    file.closeFile();
-  }
-};
+  });

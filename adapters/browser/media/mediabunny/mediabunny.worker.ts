@@ -5,14 +5,17 @@ import type { AudioSource } from "@/src/services/mediaToolkit";
 import { captureJpeg } from "./captureJpeg";
 import { canConvertFile, convertFile, extractAudioRange } from "./convertInput";
 import { decodeAudioChunks } from "./decodeAudioChunks";
+import { canEncodeRawVideo, encodeRawVideo } from "./encodeRawVideo";
 import type { MediaSource } from "./openInput";
 import { probeInput } from "./probeInput";
 import { renderClip } from "./renderClip";
 
 const mediabunnyWorkerApi = {
   canConvertFile,
+  canEncodeRawVideo,
   captureJpeg,
   convertFile,
+  encodeRawVideo,
   extractAudioRange,
   probeInput,
   renderClip,

@@ -5,18 +5,17 @@ import {
   type InputVideoTrack,
   Mp4OutputFormat,
   type Output,
-  Quality,
 } from "mediabunny";
 
 import { CLIP_FRAME_RATE } from "@/src/domain/clips/clipFormat";
 import type { ClipPlan } from "@/src/domain/clips/clipPlan";
-import { KEYFRAME_INTERVAL_SECONDS } from "@/src/domain/media/encodingSettings";
 import type { ClipRequest } from "@/src/services/mediaToolkit";
 
-import { prepareAacEncoding } from "./aacEncoding";
+import { prepareAacEncoding } from "./audioEncoding";
 import { createCanvasComposer } from "./createCanvasComposer";
 import { canComposeInYuv, createYuvComposer } from "./createYuvComposer";
 import { executeConversion, type TrackWriter } from "./executeConversion";
+import { getH264Settings } from "./h264Encoding";
 import {
   getTimestampSeconds,
   type MediaSource,
@@ -25,18 +24,6 @@ import {
 } from "./openInput";
 
 const FRAME_RATE_SAMPLE_PACKET_COUNT = 50;
-
-type EncoderSettings = {
-  codec: "avc";
-  quality: Quality;
-  keyFrameInterval: number;
-};
-
-const getEncoderSettings = ({ videoBitrate }: ClipPlan): EncoderSettings => ({
-  codec: "avc",
-  quality: new Quality({ bitrate: videoBitrate }),
-  keyFrameInterval: KEYFRAME_INTERVAL_SECONDS,
-});
 
 const buildVideoOptions = async (
   track: InputVideoTrack,
@@ -50,7 +37,7 @@ const buildVideoOptions = async (
   const { minimum, maximum } = CLIP_FRAME_RATE;
   const frameRate = clamp(averagePacketRate, minimum, maximum);
   return {
-    ...getEncoderSettings(plan),
+    ...getH264Settings(plan.videoBitrate),
     ...(frameRate !== averagePacketRate && { frameRate }),
     allowTransformationMetadata: false,
     process: (sample) =>
@@ -67,7 +54,10 @@ const addCardTrack = (output: Output, plan: ClipPlan): TrackWriter => {
   const durationSeconds = (plan.range.endMs - plan.range.startMs) / 1000;
   const frameCount = Math.round(durationSeconds * frameRate);
   const composeOnCanvas = createCanvasComposer(plan);
-  const source = new CanvasSource(composeOnCanvas(0), getEncoderSettings(plan));
+  const source = new CanvasSource(
+    composeOnCanvas(0),
+    getH264Settings(plan.videoBitrate),
+  );
   output.addVideoTrack(source, { frameRate });
 
   return async (onProgress) => {

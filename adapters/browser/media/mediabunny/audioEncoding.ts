@@ -2,6 +2,7 @@ import {
   AudioSample,
   canEncodeAudio,
   type ConversionAudioOptions,
+  getFirstEncodableAudioCodec,
   type InputAudioTrack,
   Quality,
 } from "mediabunny";
@@ -29,16 +30,14 @@ const downmixSample = (sample: AudioSample): AudioSample =>
     timestamp: sample.timestamp,
   });
 
-/** Loads an AAC encoder if the browser has none, and returns the options that transcode `track` with it. */
-export const prepareAacEncoding = async (
+const buildEncodingOptions = async (
   track: InputAudioTrack,
+  codec: "aac" | "opus",
 ): Promise<ConversionAudioOptions> => {
-  if (!(await canEncodeAudio("aac")))
-    (await import("@mediabunny/aac-encoder")).registerAacEncoder();
   const channelCount = await track.getNumberOfChannels();
   const sampleRate = await track.getSampleRate();
   return {
-    codec: "aac",
+    codec,
     forceTranscode: true,
     quality: new Quality({
       bitrate: getAacChannelCount(channelCount) * AAC_BITRATE_PER_CHANNEL,
@@ -52,3 +51,20 @@ export const prepareAacEncoding = async (
     }),
   };
 };
+
+/** Loads an AAC encoder if the browser has none, and returns the options that transcode `track` with it. */
+export const prepareAacEncoding = async (
+  track: InputAudioTrack,
+): Promise<ConversionAudioOptions> => {
+  if (!(await canEncodeAudio("aac")))
+    (await import("@mediabunny/aac-encoder")).registerAacEncoder();
+  return buildEncodingOptions(track, "aac");
+};
+
+/** For a copy that is not shared. A browser without an AAC encoder encodes Opus far faster than WebAssembly encodes AAC. */
+export const preparePlaybackEncoding = async (
+  track: InputAudioTrack,
+): Promise<ConversionAudioOptions> =>
+  (await getFirstEncodableAudioCodec(["aac", "opus"])) === "opus"
+    ? buildEncodingOptions(track, "opus")
+    : prepareAacEncoding(track);
