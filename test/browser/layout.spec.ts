@@ -1,7 +1,8 @@
-import { getButton, pressButton } from "./support/controls";
+import { getButton, pickFiles, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   buildFile,
+  buildSubtitleFile,
   getLibraryRows,
   importFiles,
   openItem,
@@ -9,6 +10,7 @@ import {
 import {
   buildNumberedRows,
   chooseSubtitleMenuRow,
+  getSubtitleRows,
   openFilm,
 } from "./support/player";
 
@@ -32,7 +34,10 @@ test("the Player's title keeps the episode number at its end", async ({
 });
 
 test.describe("on a small phone", () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+  test.use({
+    viewport: { width: 320, height: 568 },
+    contextOptions: { reducedMotion: "reduce" },
+  });
 
   test("three library rows with long titles fit", async ({ page }) => {
     await page.goto("/");
@@ -44,6 +49,43 @@ test.describe("on a small phone", () => {
     );
 
     await expect(getLibraryRows(page).nth(2)).toBeInViewport({ ratio: 1 });
+  });
+
+  test("the first import has room for Cancel", async ({ page }) => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await page.goto("/");
+    await page.evaluate(() => {
+      window.services.media.probeMedia = () => new Promise(() => {});
+    });
+
+    await pickFiles(page, "Import", buildFile("Film.mp4"));
+
+    await expect(getButton(page, "Cancel")).toBeInViewport({ ratio: 0.5 });
+  });
+
+  test("a long file name wraps inside its row", async ({ page }) => {
+    const fileName = "Tears.of.Steel.2012.1080p.BluRay.x264.DTS.es.srt";
+    await openFilm(page);
+    await pickFiles(page, "Load a file", buildSubtitleFile(fileName));
+
+    await chooseSubtitleMenuRow(page, "Track A");
+
+    await expect(page.getByText(fileName)).toBeInViewport({ ratio: 1 });
+  });
+
+  test("the list follows the start of a row that is taller than it", async ({
+    page,
+  }) => {
+    await openFilm(page, {
+      trackA: [
+        [0, 4000, "Zeile ".repeat(20)],
+        [5000, 9000, "Zeile ".repeat(60)],
+      ],
+    });
+
+    await page.keyboard.press("ArrowRight");
+
+    await expect(getSubtitleRows(page).getByText("0:05")).toBeInViewport();
   });
 
   test("the empty subtitle list has room for Generate", async ({ page }) => {

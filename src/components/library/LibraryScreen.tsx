@@ -22,38 +22,40 @@ const LibraryScreen = (): ReactNode => {
 
   return (
     <View style={styles.fill}>
-      {localItems.length === 0 ? (
-        <StatusView
-          icon="video-library"
-          title="No media yet"
-          message="Add films, series, podcasts or audiobooks together with their subtitle files."
-        >
-          <Button
-            label="Import"
-            icon="add"
-            disabled={isImporting}
-            onPress={mediaImport.startImport}
-          />
-        </StatusView>
-      ) : (
-        <View style={styles.fill}>
-          <LibraryContent
-            items={localItems}
-            folderId={folderId}
-            onSelectFolder={setSelectedFolderId}
-          />
-          {!isImporting && (
-            <View style={styles.floatingArea}>
-              <Button
-                label="Import"
-                icon="add"
-                onPress={mediaImport.startImport}
-                style={styles.floatingButton}
-              />
-            </View>
-          )}
-        </View>
-      )}
+      <View style={styles.fill}>
+        {localItems.length === 0 ? (
+          <StatusView
+            icon="video-library"
+            title="No media yet"
+            message="Add films, series, podcasts or audiobooks together with their subtitle files."
+          >
+            <Button
+              label="Import"
+              icon="add"
+              disabled={isImporting}
+              onPress={mediaImport.startImport}
+            />
+          </StatusView>
+        ) : (
+          <>
+            <LibraryContent
+              items={localItems}
+              folderId={folderId}
+              onSelectFolder={setSelectedFolderId}
+            />
+            {!isImporting && (
+              <View style={styles.floatingArea}>
+                <Button
+                  label="Import"
+                  icon="add"
+                  onPress={mediaImport.startImport}
+                  style={styles.floatingButton}
+                />
+              </View>
+            )}
+          </>
+        )}
+      </View>
       <ImportStatus mediaImport={mediaImport} />
     </View>
   );

@@ -50,7 +50,12 @@ const OffsetControls = ({ offsetMs, onChange }: Props): ReactNode => {
         onChange={replaceOffset}
       />
       <View style={styles.inputRow}>
-        <View style={styles.field}>
+        <View
+          style={[
+            styles.field,
+            inputError !== undefined && styles.invalidField,
+          ]}
+        >
           <TextField
             label="Offset in seconds"
             keyboardType="numbers-and-punctuation"
@@ -64,7 +69,7 @@ const OffsetControls = ({ offsetMs, onChange }: Props): ReactNode => {
         <Button
           label="Reset offset"
           variant="secondary"
-          disabled={offsetMs === 0}
+          disabled={offsetMs === 0 && inputError === undefined}
           onPress={() => replaceOffset(0)}
           style={styles.resetButton}
         />
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   field: { flexGrow: 1, flexBasis: 130 },
+  invalidField: { flexBasis: "100%" },
   resetButton: { flexGrow: 1 },
 });
 

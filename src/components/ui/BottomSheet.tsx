@@ -39,6 +39,7 @@ const BottomSheet = ({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          persistentScrollbar
           contentContainerStyle={styles[layout]}
         >
           {children}

@@ -40,11 +40,15 @@ const ListRow = ({
       {...pressableProps}
     >
       <View style={styles.text}>
-        <AppText variant="title" color={color}>
+        <AppText variant="title" color={color} style={styles.line}>
           {title}
         </AppText>
         {detail && detail !== title ? (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.line}
+          >
             {detail}
           </AppText>
         ) : null}
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1, alignItems: "flex-start", gap: 2 },
+  line: { maxWidth: "100%" },
 });
 
 export default ListRow;

@@ -80,7 +80,11 @@ const SheetFrame = ({
             styles.panel,
             isFullHeight && styles.fill,
             isLiveAdjustment && width > height && styles.sidePanel,
-            { backgroundColor: palette.surface, paddingBottom: insets.bottom },
+            {
+              backgroundColor: palette.surface,
+              borderColor: palette.divider,
+              paddingBottom: insets.bottom,
+            },
             panelStyle,
           ]}
         >
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    borderTopWidth: 1,
     boxShadow: SHEET_SHADOW,
   },
   sidePanel: {

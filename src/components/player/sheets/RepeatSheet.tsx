@@ -18,7 +18,12 @@ const RepeatSheet = ({ mediaId, onClose }: Props): ReactNode => {
   const { repeatCount, repeatDelayMs } = usePlayerPrefs(mediaId);
   const updatePrefs = useAction(updatePlayerPrefs);
   return (
-    <BottomSheet title="Repeat options" layout="form" onClose={onClose}>
+    <BottomSheet
+      title="Repeat options"
+      layout="form"
+      isLiveAdjustment
+      onClose={onClose}
+    >
       <AppText color="textSecondary">
         With Auto repeat on, you hear each line {repeatCount + 1} times in all.
       </AppText>

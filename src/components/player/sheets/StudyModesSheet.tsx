@@ -20,7 +20,7 @@ const StudyModesSheet = ({
 }: Props): ReactNode => {
   const { isLocked } = usePremiumGate("autoRepeat");
   return (
-    <BottomSheet title="Auto modes" onClose={onClose}>
+    <BottomSheet title="Auto modes" isLiveAdjustment onClose={onClose}>
       {STUDY_MODES.map(({ mode, label }) => (
         <StudyModeRow key={mode} mediaId={mediaId} mode={mode} label={label} />
       ))}
