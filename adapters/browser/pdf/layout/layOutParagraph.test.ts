@@ -67,6 +67,7 @@ test.each([
 test.each([
   ["אב cd 12 גד!", "!דג cd 12 בא"],
   ["ab אב גד, cd", "ab דג בא, cd"],
+  ["א 😀 😎 ב", "ב 😎 😀 א"],
 ])("orders the mixed directions of %s", (text, expectedLine) => {
   expect(layOutCue({ text }, 20).map(getVisualText)).toEqual([expectedLine]);
 });

@@ -30,6 +30,10 @@ const LEFT_TO_RIGHT_ORDER: BidiOrder = {
   getVisualIndex: (index) => index,
 };
 
+/** bidi-js classifies UTF-16 code units, so it would treat an emoji as left-to-right instead of neutral. */
+const ASTRAL_SYMBOLS = /[\u{1F000}-\u{1FAFF}]/gu;
+const TWO_NEUTRAL_CHARACTERS = "\uFFFC\uFFFC";
+
 const bidi = createBidi();
 
 const resolveBidiOrder = (
@@ -38,7 +42,10 @@ const resolveBidiOrder = (
 ): BidiOrder => {
   if (direction === "ltr" && !RIGHT_TO_LEFT_CHARACTER.test(text))
     return LEFT_TO_RIGHT_ORDER;
-  const embedding = bidi.getEmbeddingLevels(text, direction);
+  const embedding = bidi.getEmbeddingLevels(
+    text.replace(ASTRAL_SYMBOLS, TWO_NEUTRAL_CHARACTERS),
+    direction,
+  );
   const visualIndexes = new Uint32Array(text.length);
   bidi.getReorderedIndices(text, embedding).forEach((index, visualIndex) => {
     visualIndexes[index] = visualIndex;
