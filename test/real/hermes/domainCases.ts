@@ -1,10 +1,10 @@
+import { writeStudySheetHtml } from "@/adapters/phone/pdf/writeStudySheetHtml";
 import { listLemmaCandidates } from "@/src/domain/dictionary/inflection/listLemmaCandidates";
 import { splitWords } from "@/src/domain/dictionary/words/splitWords";
 import { getRevisionCues } from "@/src/domain/editor/draftCue";
 import { createSafeFileName } from "@/src/domain/export/createSafeFileName";
 import { buildStudySheet } from "@/src/domain/export/studySheet";
 import { writeSrt } from "@/src/domain/export/writeSrt";
-import { writeStudySheetHtml } from "@/src/domain/export/writeStudySheetHtml";
 import { writeTxt } from "@/src/domain/export/writeTxt";
 import { writeVtt } from "@/src/domain/export/writeVtt";
 import { queryLibrary } from "@/src/domain/library/queryLibrary";
