@@ -33,6 +33,13 @@ export const createHttpParser = (
   let message: HttpMessage | null = null;
   let byteCount = 0;
 
+  // The library takes quadratic time on a header or trailer line that consists of whitespace.
+  const parseHeader = parser.parseHeader.bind(parser);
+  parser.parseHeader = (line, headers) => {
+    if (line.trim() === "")
+      throw new Error("HTTP header line is only whitespace");
+    parseHeader(line, headers);
+  };
   parser[HTTPParser.kOnHeadersComplete] = (info) => {
     head = {
       method: HTTPParser.methods[info.method],
