@@ -2,6 +2,8 @@ import concurrently from "concurrently";
 
 import { EXPO_PORT } from "./ports";
 
+const PARENT_CHECK_INTERVAL_MS = 500;
+
 // Without a terminal, Expo must not prompt for an account or download its debugger.
 const headlessEnvironment = process.stdout.isTTY
   ? {}
@@ -26,3 +28,10 @@ const { result } = concurrently(
 result.catch(() => {
   process.exitCode = 1;
 });
+
+// npm forwards SIGTERM only to its shell, and dash exits without passing it on. This process then has
+// a new parent. concurrently handles the signal by ending each command's process tree.
+const initialParentId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== initialParentId) process.kill(process.pid, "SIGTERM");
+}, PARENT_CHECK_INTERVAL_MS).unref();
