@@ -9,7 +9,8 @@ import {
 import type { PremiumFeature } from "@/src/domain/premium/premiumFeatures";
 import { usePremiumStatus } from "@/src/hooks/premium/usePremiumStatus";
 import { useAppContext } from "@/src/hooks/useAppContext";
-import { RADII, SPACING, TOAST_SHADOW } from "@/src/theme/metrics";
+import { CONTENT_COLUMN, SPACING } from "@/src/theme/metrics";
+import { usePalette } from "@/src/theme/usePalette";
 
 import CheckoutPanel from "./CheckoutPanel";
 import FeatureList from "./FeatureList";
@@ -24,6 +25,7 @@ type Props = { requestedFeature?: PremiumFeature };
 
 /** The features scroll, while the price stays in view below them or, in landscape, beside them. */
 const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
+  const palette = usePalette();
   const { store } = useAppContext().services.billing;
   const status = usePremiumStatus();
   const { width, height } = useWindowDimensions();
@@ -39,7 +41,13 @@ const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
           {store && <SubscriptionTerms store={store} />}
         </ScrollContent>
       </View>
-      <Card style={isLandscape ? styles.sideCheckout : styles.bottomCheckout}>
+      <Card
+        style={
+          isLandscape
+            ? styles.sideCheckout
+            : [styles.bottomCheckout, { borderColor: palette.divider }]
+        }
+      >
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.checkoutContent}
@@ -60,15 +68,18 @@ const PremiumOffer = ({ requestedFeature }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  container: { flex: 1, width: "100%", maxWidth: 960, alignSelf: "center" },
-  landscapeContainer: { flexDirection: "row" },
+  container: { flex: 1 },
+  landscapeContainer: {
+    flexDirection: "row",
+    width: "100%",
+    maxWidth: 960,
+    alignSelf: "center",
+  },
   features: { flex: 1 },
   bottomCheckout: {
     maxHeight: "60%",
-    margin: SPACING.sm,
-    marginTop: 0,
-    borderRadius: RADII.sheet,
-    boxShadow: TOAST_SHADOW,
+    borderRadius: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
   sideCheckout: {
     width: "38%",
@@ -77,7 +88,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.lg,
     marginRight: SPACING.lg,
   },
-  checkoutContent: { padding: SPACING.md },
+  checkoutContent: { ...CONTENT_COLUMN, paddingVertical: SPACING.md },
 });
 
 export default PremiumOffer;

@@ -65,26 +65,31 @@ const PremiumStatusCard = (): ReactNode => {
           </AppText>
         </View>
       </View>
-      {status === "free" ? (
-        <Button
-          label="See Premium"
-          onPress={() => navigation.navigate("Paywall", {})}
-        />
-      ) : (
-        <Button
-          label="Manage subscription"
-          variant="secondary"
-          onPress={manageSubscription}
-        />
-      )}
-      {store && (
-        <Button
-          label="Restore purchases"
-          variant="secondary"
-          isBusy={restore.isPending}
-          onPress={restore.mutate}
-        />
-      )}
+      <View style={styles.buttons}>
+        {status === "free" ? (
+          <Button
+            label="See Premium"
+            onPress={() => navigation.navigate("Paywall", {})}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            label="Manage subscription"
+            variant="secondary"
+            onPress={manageSubscription}
+            style={styles.button}
+          />
+        )}
+        {store && (
+          <Button
+            label="Restore purchases"
+            variant="secondary"
+            isBusy={restore.isPending}
+            onPress={restore.mutate}
+            style={styles.button}
+          />
+        )}
+      </View>
     </Card>
   );
 };
@@ -93,6 +98,8 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   icon: { padding: SPACING.md, borderRadius: RADII.pill },
   text: { flex: 1, gap: 2 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });
 
 export default PremiumStatusCard;
