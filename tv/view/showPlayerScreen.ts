@@ -4,10 +4,7 @@ import type { Cue } from "@/src/data/cue";
 import type { TrackSlot } from "@/src/data/subtitleTrack";
 import { SILENT_TV_MESSAGE } from "@/src/domain/cast/castStatus";
 import { getAudioStyles } from "@/src/domain/subtitle-layout/audioStyles";
-import {
-  listTextBoxes,
-  separateSigns,
-} from "@/src/domain/subtitle-layout/textBoxes";
+import { listTextBoxes } from "@/src/domain/subtitle-layout/textBoxes";
 
 import { getElement, setChildren, setText, showScreen } from "./elements";
 import { renderInfoBar } from "./renderInfoBar";
@@ -44,7 +41,7 @@ const getSubtitleFrame = (state: TvState): SubtitleFrame => {
   );
   return {
     pictureSize: { width: window.innerWidth, height: window.innerHeight },
-    boxes: separateSigns(trackBoxes).map((box) => ({
+    boxes: trackBoxes.map((box) => ({
       ...box,
       isConcealed: trackVisibility[box.slot] === "blurred" && !isRevealed,
     })),

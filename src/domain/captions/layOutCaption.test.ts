@@ -94,3 +94,12 @@ describe("any text", () => {
     );
   });
 });
+
+test("a sign is drawn at the top of the frame, apart from the dialogue", () => {
+  const [signBox, dialogueBox] = layOutCues([
+    { text: "おはよう" },
+    { text: "職員室", isSign: true },
+  ]).boxes;
+  expect(signBox.y).toBeLessThan(FRAME_SIZE.height * 0.1);
+  expect(dialogueBox.y).toBeGreaterThan(FRAME_SIZE.height * 0.8);
+});

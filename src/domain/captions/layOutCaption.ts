@@ -1,19 +1,18 @@
 import sumBy from "lodash/sumBy";
 
 import type { TrackStyles } from "@/src/data/subtitleStyle";
-import { TRACK_SLOTS, type TrackSlot } from "@/src/data/subtitleTrack";
+import type { TrackSlot } from "@/src/data/subtitleTrack";
 
 import type { CaptionDrawing, MeasureText } from "./captionDrawing";
 import type { Caption } from "./captionTimeline";
 import { layOutTextBox } from "./layOutTextBox";
-import { getFitScale } from "../subtitle-layout/fitTextBoxes";
 import { stackTracks } from "../subtitle-layout/stackTracks";
 import {
-  getSubtitleFontSize,
-  getSubtitleMargin,
+  getSubtitleArea,
   type Size,
   TEXT_BOX_EM,
 } from "../subtitle-layout/subtitleMetrics";
+import { addFontSizes, listTextBoxes } from "../subtitle-layout/textBoxes";
 import { TRACK_FONT_WEIGHTS } from "../subtitle-layout/trackFontWeights";
 
 /** Bounds the layout work for one cue. More text would be illegible on one frame. */
@@ -31,27 +30,19 @@ export const layOutCaption = (
   { frameSize, trackStyles, languages }: CaptionAppearance,
   measureText: MeasureText,
 ): CaptionDrawing => {
-  const margin = getSubtitleMargin(frameSize);
-  const area = {
-    width: frameSize.width - 2 * margin,
-    height: frameSize.height - 2 * margin,
-  };
-  const tracks = TRACK_SLOTS.filter((slot) => caption.cues[slot]).map(
-    (slot) => ({
-      slot,
-      cues: (caption.cues[slot] ?? []).map((cue) => ({
-        ...cue,
-        text: cue.text.slice(0, MAXIMUM_CUE_LENGTH),
-      })),
-      fontSize: getSubtitleFontSize(frameSize, trackStyles[slot].sizePct),
-    }),
-  );
-  const fitScale = getFitScale(tracks, area);
-  const textBoxes = tracks.map(({ slot, cues, fontSize }) => {
-    const style = trackStyles[slot];
+  const area = getSubtitleArea(frameSize);
+  const boxes = listTextBoxes(caption.cues, trackStyles).map((box) => ({
+    ...box,
+    cues: box.cues.map((cue) => ({
+      ...cue,
+      text: cue.text.slice(0, MAXIMUM_CUE_LENGTH),
+    })),
+  }));
+  const textBoxes = addFontSizes(boxes, frameSize, area).map((box) => {
+    const { slot, cues, style, fontSize } = box;
     const font = {
       family: style.font,
-      size: fontSize * fitScale,
+      size: fontSize,
       weight: TRACK_FONT_WEIGHTS[slot],
       isItalic: false,
       language: languages[slot],
@@ -63,7 +54,7 @@ export const layOutCaption = (
   const freeHeight = Math.max(0, area.height - sumBy(textBoxes, "height"));
   const centerX = frameSize.width / 2;
   const drawing: CaptionDrawing = { boxes: [], spans: [] };
-  let top = margin;
+  let top = area.top;
   for (const { track, spaceAbove } of stackTracks(textBoxes).rows) {
     const { style, font, spans, width, height } = track;
     top += spaceAbove * freeHeight;

@@ -36,16 +36,12 @@ export const getSubtitleFontSize = (
   return (baseFontSize * sizePct) / 100;
 };
 
-/** Returns the distance that text boxes keep from each edge of the picture. */
-export const getSubtitleMargin = (pictureSize: Size): number =>
-  getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
-
 /** Returns the rectangle in which text boxes are stacked. */
 export const getSubtitleArea = (
   pictureSize: Size,
   insets: ControlInsets = NO_INSETS,
 ): Size & { top: number; left: number } => {
-  const margin = getSubtitleMargin(pictureSize);
+  const margin = getShortSide(pictureSize) * MARGIN_PER_SHORT_SIDE;
   return {
     top: insets.top + margin,
     left: margin,

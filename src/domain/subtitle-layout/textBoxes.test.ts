@@ -1,15 +1,16 @@
 import { DEFAULT_TRACK_STYLES } from "@/src/data/subtitleStyle";
 
 import { stackTracks } from "./stackTracks";
-import { listTextBoxes, separateSigns } from "./textBoxes";
+import { listTextBoxes } from "./textBoxes";
 
 const SIGN = { text: "Staff room", isSign: true };
 const DIALOGUE = { text: "Good morning." };
 
 const getBoxesFromTop = (cues, trackStyles = DEFAULT_TRACK_STYLES) =>
-  stackTracks(separateSigns(listTextBoxes(cues, trackStyles))).rows.map(
-    ({ track }) => [track.id, track.cues],
-  );
+  stackTracks(listTextBoxes(cues, trackStyles)).rows.map(({ track }) => [
+    track.id,
+    track.cues,
+  ]);
 
 test("a sign gets a box of its own", () => {
   expect(getBoxesFromTop({ a: [DIALOGUE, SIGN], b: null })).toEqual([

@@ -1,6 +1,5 @@
 import partition from "lodash/partition";
 
-import type { CueContent } from "@/src/data/cue";
 import type { SubtitleStyle, TrackStyles } from "@/src/data/subtitleStyle";
 import type { TrackSlot } from "@/src/data/subtitleTrack";
 
@@ -22,46 +21,40 @@ export type TextBox<BoxCue extends StyledText = StyledText> = {
   isConcealed?: boolean;
 };
 
-/** Returns one box for each slot whose entry in `cues` is not null. */
-export const listTextBoxes = <BoxCue extends StyledText>(
+const getSignStyle = (style: SubtitleStyle): SubtitleStyle => ({
+  ...style,
+  sizePct: style.sizePct * SIGN_SIZE_FACTOR,
+  verticalPos: 0,
+});
+
+/**
+ * Returns a box at the top of the picture for each slot that has signs, then a dialogue box for
+ * each slot whose entry in `cues` is not null.
+ */
+export const listTextBoxes = <BoxCue extends StyledText & { isSign?: boolean }>(
   cues: Record<TrackSlot, readonly BoxCue[] | null>,
   trackStyles: TrackStyles,
-): TextBox<BoxCue>[] =>
-  (["a", "b"] as const).flatMap((slot) =>
-    cues[slot]
-      ? [
-          {
-            id: slot,
-            slot,
-            isSign: false,
-            cues: cues[slot],
-            style: trackStyles[slot],
-          },
-        ]
-      : [],
-  );
-
-/** Moves the signs of each box to a box of their own at the top of the picture. */
-export const separateSigns = <BoxCue extends CueContent>(
-  boxes: readonly TextBox<BoxCue>[],
 ): TextBox<BoxCue>[] => {
   const signBoxes: TextBox<BoxCue>[] = [];
   const dialogueBoxes: TextBox<BoxCue>[] = [];
-  for (const box of boxes) {
-    const { slot, style } = box;
-    const [signs, dialogue] = partition(box.cues, (cue) => cue.isSign);
-    dialogueBoxes.push({ ...box, cues: dialogue });
+  for (const slot of ["a", "b"] as const) {
+    if (!cues[slot]) continue;
+    const style = trackStyles[slot];
+    const [signs, dialogue] = partition(cues[slot], (cue) => cue.isSign);
+    dialogueBoxes.push({
+      id: slot,
+      slot,
+      isSign: false,
+      cues: dialogue,
+      style,
+    });
     if (signs.length === 0) continue;
     signBoxes.push({
       id: `sign-${slot}`,
       slot,
       isSign: true,
       cues: signs,
-      style: {
-        ...style,
-        sizePct: style.sizePct * SIGN_SIZE_FACTOR,
-        verticalPos: 0,
-      },
+      style: getSignStyle(style),
     });
   }
   return [...signBoxes, ...dialogueBoxes];

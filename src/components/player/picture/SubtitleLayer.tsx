@@ -11,7 +11,6 @@ import type {
 } from "@/src/domain/subtitle-layout/subtitleMetrics";
 import {
   listTextBoxes,
-  separateSigns,
   type TextBox,
   type TextBoxId,
 } from "@/src/domain/subtitle-layout/textBoxes";
@@ -64,7 +63,7 @@ const SubtitleLayer = ({
     { a: getDisplayedCues("a"), b: getDisplayedCues("b") },
     hasVideo ? trackStyles : getAudioStyles(trackStyles),
   );
-  const boxes = separateSigns(trackBoxes).map((box) => ({
+  const boxes = trackBoxes.map((box) => ({
     ...box,
     isConcealed:
       trackVisibility[box.slot] === "blurred" &&
