@@ -24,12 +24,23 @@ const getRootDirectoryHandle = async (): Promise<FileSystemDirectoryHandle> => {
   }
 };
 
-export const getDirectoryHandle = async (
+const pendingDirectoryHandles = new Map<
+  string,
+  Promise<FileSystemDirectoryHandle>
+>();
+
+/** A lookup is two round trips to the browser process, so concurrent calls share one. */
+export const getDirectoryHandle = (
   directory: string,
-): Promise<FileSystemDirectoryHandle> =>
-  (await getRootDirectoryHandle()).getDirectoryHandle(directory, {
-    create: true,
-  });
+): Promise<FileSystemDirectoryHandle> => {
+  const pendingHandle =
+    pendingDirectoryHandles.get(directory) ??
+    getRootDirectoryHandle()
+      .then((root) => root.getDirectoryHandle(directory, { create: true }))
+      .finally(() => pendingDirectoryHandles.delete(directory));
+  pendingDirectoryHandles.set(directory, pendingHandle);
+  return pendingHandle;
+};
 
 export const getFileHandle = async (
   appUri: string,
