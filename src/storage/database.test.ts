@@ -21,6 +21,28 @@ describe("records", () => {
     expect(database.listRecords("mediaItems")).toEqual([buildMediaItem()]);
   });
 
+  test("load when there are more than Android 11 reads in one call", async () => {
+    const items = Array.from({ length: 1500 }, (_, index) =>
+      buildMediaItem({ id: `media-${index}` }),
+    );
+    const store = createMemoryKeyValueStore(
+      Object.fromEntries(
+        items.map((item) => [
+          `record/mediaItems/${item.id}`,
+          JSON.stringify(item),
+        ]),
+      ),
+    );
+    const getMany = async (keys) => {
+      if (keys.length > 999) throw new Error("too many SQL variables");
+      return store.getMany(keys);
+    };
+    const { database } = await createTestContext({
+      keyValueStore: { ...store, getMany },
+    });
+    expect(database.listRecords("mediaItems")).toHaveLength(1500);
+  });
+
   test("keep their earlier state when the write fails", async () => {
     const { database, services } = await createSeededContext();
     jest

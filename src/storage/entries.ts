@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import { z } from "zod";
 
 import type { KeyValueStore } from "@/src/services/keyValueStore";
@@ -7,14 +8,20 @@ import { type Entries, TOMBSTONE_INDEX_KEY } from "./keys";
 /** Marks a removed key, so that writes and removals can share one atomic `setMany`. */
 const TOMBSTONE = "";
 
+/** Each key is one SQL parameter, and the SQLite of Android 11 and earlier accepts 999. */
+const MAX_KEYS_PER_READ = 999;
+
 export const readEntries = async (
   store: KeyValueStore,
   keys: string[],
 ): Promise<Entries> => {
-  const values = await store.getMany(keys);
-  return new Map(
-    keys.map((key) => [key, values[key] === TOMBSTONE ? null : values[key]]),
-  );
+  const entries: Entries = new Map();
+  for (const batch of chunk(keys, MAX_KEYS_PER_READ)) {
+    const values = await store.getMany(batch);
+    for (const key of batch)
+      entries.set(key, values[key] === TOMBSTONE ? null : values[key]);
+  }
+  return entries;
 };
 
 /** Applies all of `entries` or none of them. */
