@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   "dom",
   "entities",
   "expo",
+  "fourier-transform",
   "htmlparser2",
   "iso-639-2",
   "mime/",
