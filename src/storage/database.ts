@@ -1,5 +1,6 @@
 import PQueue from "p-queue";
 import type { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { Cue } from "@/src/data/cue";
 import { UserFacingError } from "@/src/domain/errors";
@@ -36,6 +37,7 @@ import {
 export type Database = RecordReader & {
   records: RecordStore;
   cueVersions: CueStore["versions"];
+  quarantineVersion: StoreApi<number>;
   listRecords<Table extends TableName>(table: Table): TableRecord<Table>[];
   loadCues(ownerId: string): Promise<Cue[]>;
   /** Returns undefined when the document is missing or fails `schema`. */
@@ -133,6 +135,7 @@ export const openDatabase = async ({
   return {
     records,
     cueVersions: cueStore.versions,
+    quarantineVersion: cache.quarantineVersion,
     getRecord: (table, id) => records.getState()[table].get(id),
     listRecords: (table) => [...records.getState()[table].values()],
     loadCues: (ownerId) => queue.add(() => cueStore.loadCues(ownerId)),

@@ -1,8 +1,10 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import type { KeyValueStore } from "@/src/services/keyValueStore";
 
 import { createCueStore, type CueStore } from "./cueStore";
 import { readEntries } from "./entries";
-import { type Entries, parseRecordKey } from "./keys";
+import { type Entries, parseRecordKey, QUARANTINE_KEY_PREFIX } from "./keys";
 import {
   applyRecordEntries,
   createRecordStore,
@@ -15,6 +17,8 @@ type StorageCache = {
   cueStore: CueStore;
   /** The serialized values that failed their schema and are not in quarantine yet, by key. */
   invalidValues: Map<string, string>;
+  /** Incremented whenever a quarantine key changes. */
+  quarantineVersion: StoreApi<number>;
   hasKey(key: string): boolean;
   listKeys(prefix: string): string[];
   /** `entries` must already be in the storage. */
@@ -29,6 +33,7 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
   const records = createRecordStore();
   const cueStore = createCueStore(store, hasKey);
   const invalidValues = new Map<string, string>();
+  const quarantineVersion = createStore(() => 0);
 
   const applyEntries = (entries: Entries): void => {
     for (const [key, json] of entries) {
@@ -39,6 +44,8 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
     cueStore.invalidateEntries(entries);
     for (const [key, json] of applyRecordEntries(records, entries))
       invalidValues.set(key, json);
+    if ([...entries.keys()].some((key) => key.startsWith(QUARANTINE_KEY_PREFIX)))
+      quarantineVersion.setState((version) => version + 1);
   };
 
   const serializeCachedRecord = (key: string): string | null => {
@@ -52,6 +59,7 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
     records,
     cueStore,
     invalidValues,
+    quarantineVersion,
     hasKey,
     listKeys: (prefix) =>
       [...storedKeys].filter((key) => key.startsWith(prefix)),

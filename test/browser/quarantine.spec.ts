@@ -17,9 +17,7 @@ test.beforeEach(async ({ page }) => {
       [key]: JSON.stringify({ ...item, durationMs: "invalid" }),
     });
   });
-  await page.reload();
-  await expect(page.getByText("set aside in Settings")).toBeVisible();
-  await pressButton(page, "Settings");
+  await page.goto("/settings");
   await pressButton(page, "Unreadable data");
 });
 

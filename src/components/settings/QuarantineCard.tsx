@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { formatCount } from "@/src/domain/text/formatCount";
-import { useAppContext } from "@/src/hooks/useAppContext";
-import { useAsyncValue } from "@/src/hooks/useAsyncValue";
+import { useQuarantinedValues } from "@/src/hooks/settings/useQuarantinedValues";
 
 import QuarantineSheet from "./QuarantineSheet";
 import Card from "../ui/Card";
@@ -10,10 +9,7 @@ import ListRow from "../ui/ListRow";
 
 /** Renders nothing while the quarantine is empty. */
 const QuarantineCard = (): ReactNode => {
-  const { database } = useAppContext();
-  const { value: values = [], reloadValue } = useAsyncValue(
-    database.loadQuarantinedValues,
-  );
+  const values = useQuarantinedValues();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (values.length === 0) return null;
@@ -28,7 +24,6 @@ const QuarantineCard = (): ReactNode => {
       {isSheetOpen && (
         <QuarantineSheet
           values={values}
-          onDeleted={reloadValue}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -14,11 +14,10 @@ import ConfirmSheet from "../ui/ConfirmSheet";
 
 type Props = {
   values: QuarantinedValue[];
-  onDeleted: () => void;
   onClose: () => void;
 };
 
-const QuarantineSheet = ({ values, onDeleted, onClose }: Props): ReactNode => {
+const QuarantineSheet = ({ values, onClose }: Props): ReactNode => {
   const shareValues = useAction(shareQuarantinedValues);
   const deleteValues = useAction(deleteQuarantinedValues);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -30,7 +29,7 @@ const QuarantineSheet = ({ values, onDeleted, onClose }: Props): ReactNode => {
         message="Its subtitles, clips and Cuewren's copies of its files go too, and can't be brought back. Your own files stay."
         confirmLabel="Delete for good"
         isDestructive
-        onConfirm={() => deleteValues(values).then(onDeleted)}
+        onConfirm={() => deleteValues(values)}
         onClose={onClose}
       />
     );
