@@ -45,6 +45,11 @@ export type Database = RecordReader & {
     name: string,
     schema: z.ZodType<Value>,
   ): Promise<Value | undefined>;
+  /** `loadDocument` for each of `names`, in one read. */
+  loadDocuments<Value>(
+    names: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<(Value | undefined)[]>;
   listDocumentNames(prefix: string): string[];
   /** Returns the serialized values that failed their schema and are not in quarantine yet. */
   listInvalidValues(): string[];
@@ -116,6 +121,22 @@ export const openDatabase = async ({
     cache.applyEntries(entries);
   };
 
+  const loadDocuments: Database["loadDocuments"] = (names, schema) =>
+    queue.add(async () => {
+      const keys = names.map((name) => DOCUMENT_KEY_PREFIX + name);
+      const entries = await readEntries(
+        keyValueStore,
+        keys.filter(cache.hasKey),
+      );
+      return keys.map((key) => {
+        const json = entries.get(key);
+        if (!json) return undefined;
+        const value = parseEntry(json, schema);
+        if (value === undefined) invalidValues.set(key, json);
+        return value;
+      });
+    });
+
   const initialLoad = runExclusively(async () => {
     // The library must open on a full disk, so the two housekeeping writes are allowed to fail.
     await removeTombstones(keyValueStore).catch(console.warn);
@@ -140,17 +161,9 @@ export const openDatabase = async ({
     listRecords: (table) => [...records.getState()[table].values()],
     loadCues: (ownerId) => queue.add(() => cueStore.loadCues(ownerId)),
 
-    loadDocument: (name, schema) =>
-      queue.add(async () => {
-        const key = DOCUMENT_KEY_PREFIX + name;
-        const json = cache.hasKey(key)
-          ? (await readEntries(keyValueStore, [key])).get(key)
-          : null;
-        if (!json) return undefined;
-        const value = parseEntry(json, schema);
-        if (value === undefined) invalidValues.set(key, json);
-        return value;
-      }),
+    loadDocuments,
+    loadDocument: async (name, schema) =>
+      (await loadDocuments([name], schema))[0],
 
     listDocumentNames: (prefix) =>
       cache

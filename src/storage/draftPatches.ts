@@ -1,3 +1,5 @@
+import range from "lodash/range";
+
 import { type DraftPatch, draftPatchSchema } from "@/src/data/draftPatch";
 
 import type { Database } from "./database";
@@ -30,12 +32,10 @@ export const loadDraftPatch = async (
   trackId: string,
 ): Promise<DraftPatch | null> => {
   const namePrefix = createDraftNamePrefix(trackId);
-  const pages = await Promise.all(
-    database
-      .listDocumentNames(namePrefix)
-      .map((_name, pageIndex) =>
-        database.loadDocument(namePrefix + pageIndex, draftPatchSchema),
-      ),
+  const pageCount = database.listDocumentNames(namePrefix).length;
+  const pages = await database.loadDocuments(
+    range(pageCount).map((pageIndex) => namePrefix + pageIndex),
+    draftPatchSchema,
   );
   if (pages.length === 0 || !pages.every((page) => page !== undefined))
     return null;

@@ -44,7 +44,9 @@ export const createStorageCache = (store: KeyValueStore): StorageCache => {
     cueStore.invalidateEntries(entries);
     for (const [key, json] of applyRecordEntries(records, entries))
       invalidValues.set(key, json);
-    if ([...entries.keys()].some((key) => key.startsWith(QUARANTINE_KEY_PREFIX)))
+    if (
+      [...entries.keys()].some((key) => key.startsWith(QUARANTINE_KEY_PREFIX))
+    )
       quarantineVersion.setState((version) => version + 1);
   };
 
