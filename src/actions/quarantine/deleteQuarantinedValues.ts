@@ -5,7 +5,7 @@ import type { QuarantinedValue } from "@/src/storage/quarantine";
 import type { Transaction } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
-import { deleteUnreferencedFiles } from "../startup/deleteOrphanFiles";
+import { deleteUnreferencedFiles } from "../startup/deleteUnreferencedFiles";
 
 /** Returns the URIs of the files that `value` and its dependents refer to. */
 const deleteValue = (

@@ -1,5 +1,6 @@
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 import { UserFacingError } from "@/src/domain/errors";
+import { deleteRecordWithDependents } from "@/src/storage/deleteRecordWithDependents";
 import { getPlayerPrefs, putPlayerPrefs } from "@/src/storage/preferences";
 
 import type { AppContext } from "../appContext";
@@ -16,16 +17,15 @@ export const undoRevision = async (
         "This can't be undone, because the earlier subtitles were removed.",
       );
     const { trackAId, trackBId } = getPlayerPrefs(transaction, mediaId);
-    // One track never occupies both slots.
-    const replacementId = [trackAId, trackBId].includes(parentTrackId)
-      ? null
-      : parentTrackId;
-    putPlayerPrefs(transaction, mediaId, {
-      trackAId: trackAId === id ? replacementId : trackAId,
-      trackBId: trackBId === id ? replacementId : trackBId,
+    deleteRecordWithDependents(context.database, transaction, {
+      table: "tracks",
+      id,
     });
-    transaction.deleteRecord("tracks", id);
-    transaction.deleteCues(id);
+    // One track never occupies both slots.
+    if (trackAId === id && trackBId !== parentTrackId)
+      putPlayerPrefs(transaction, mediaId, { trackAId: parentTrackId });
+    if (trackBId === id && trackAId !== parentTrackId)
+      putPlayerPrefs(transaction, mediaId, { trackBId: parentTrackId });
   });
   showToast(context, "The earlier timing is back");
 };
