@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
 import { MAX_CUE_LENGTH } from "@/src/domain/subtitles/limits";
@@ -18,6 +18,8 @@ import Card from "../ui/Card";
 import TextField from "../ui/TextField";
 
 const TIME_FIELDS = ["startMs", "endMs"] as const;
+/** At a font scale of 1. */
+const TEXT_HEIGHT = { minimum: 76, maximum: 148 };
 
 type Props = EditorPartProps & {
   track: SubtitleTrack;
@@ -34,6 +36,7 @@ const CueForm = ({
   onFieldFocus,
 }: Props): ReactNode => {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const cursorIndex = useRef<number | null>(null);
   const fieldTops = useRef({ times: 0, text: 0 });
   const cue = draft.cues[draft.selectedIndex];
@@ -109,6 +112,10 @@ const CueForm = ({
           onFocus={() => onFieldFocus(fieldTops.current.text)}
           style={[
             styles.text,
+            {
+              minHeight: TEXT_HEIGHT.minimum * fontScale,
+              maxHeight: TEXT_HEIGHT.maximum * fontScale,
+            },
             getTextDirection(cue.text) === "rtl" && styles.rightToLeft,
           ]}
         />
@@ -134,8 +141,6 @@ const styles = StyleSheet.create({
   trackName: { flex: 1, textAlign: "right" },
   times: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   text: {
-    minHeight: 76,
-    maxHeight: 148,
     fontSize: TYPOGRAPHY.title.fontSize,
     textAlignVertical: "top",
   },

@@ -14,8 +14,9 @@ import type { EditorPartProps } from "./editorPartProps";
 import IconButton from "../ui/IconButton";
 import TextField from "../ui/TextField";
 
-/** Fits `h:mm:ss.mmm` and the button. The fields stack when two do not fit side by side. */
-const MIN_WIDTH = 148;
+/** Fits the time and the button. The fields stack when two do not fit side by side. */
+const MIN_WIDTHS = { withoutHours: 128, withHours: 148 };
+const HOUR_MS = 3_600_000;
 
 const LABELS = {
   startMs: { field: "Start", button: "Set start from playhead" },
@@ -39,6 +40,8 @@ const TimeInputField = ({
 }: Props): ReactNode => {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const minWidth =
+    cue.endMs < HOUR_MS ? MIN_WIDTHS.withoutHours : MIN_WIDTHS.withHours;
 
   const setFromPlayhead = (): void => {
     const timeMs = playhead.getTimeMs();
@@ -46,7 +49,7 @@ const TimeInputField = ({
   };
 
   return (
-    <View style={[styles.field, { flexBasis: MIN_WIDTH * fontScale }]}>
+    <View style={[styles.field, { flexBasis: minWidth * fontScale }]}>
       <TextField
         label={LABELS[field].field}
         value={getTimeInput(cue, field)}
