@@ -26,7 +26,7 @@ const PRIVACY_TOPICS: {
     icon: "cloud-queue",
     title: "What our server receives",
     paragraphs: [
-      "The lines you ask to translate, the Practice lessons and speech models you request, and your store receipt if you subscribe. We never see your payment details.",
+      "The lines you ask to translate, the Practice lessons and speech models you request, and your store receipt if you subscribe. We keep the receipt while you use Premium, to check that your subscription is still active. We never see your payment details.",
       "Requests carry your IP address and a random install number, which we use to limit abuse and to recognise your subscription.",
     ],
   },
