@@ -13,7 +13,7 @@ export const splitLines = (text: string): string[] => {
     const line = lines[index];
     if (line === "") continue;
     // Trimming removes the CR of CRLF, so only a lone CR requires the slower replacement.
-    const trimmedLine = line.trim();
+    const trimmedLine = line === "\r" ? "" : line.trim();
     if (trimmedLine === "") lines[index] = line[0] === " " ? " " : "";
     else if (hasCarriageReturn && trimmedLine.includes("\r"))
       return splitLines(text.replace(CARRIAGE_RETURN_BREAK, "\n"));
