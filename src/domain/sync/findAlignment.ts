@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy";
 
 import { type Alignment, createAlignment } from "./alignment";
 import { findBestFit } from "./findBestFit";
-import { measureEvidence } from "./measureEvidence";
+import { measureEvidence, type SegmentEvidence } from "./measureEvidence";
 import type { ReferenceTimeline } from "./reference";
 import { refineSegments } from "./refineSegments";
 import { getScalePenalty } from "./scales";
@@ -12,8 +12,10 @@ import { scaleTimeline, type Timeline } from "./timeline";
 /** Log likelihood ratios. */
 const MIN_EVIDENCE = 11;
 const MIN_SEGMENT_EVIDENCE = 5;
+/** Allows for credits and song lyrics, which have no speech. */
+const MAX_SPEECH_MISMATCH_SHARE = 0.05;
 
-type MeasuredSegment = Segment & { evidence: number };
+type MeasuredSegment = Segment & SegmentEvidence;
 
 const measureSegments = async (
   source: Timeline,
@@ -29,7 +31,7 @@ const measureSegments = async (
       segment,
       yieldControl,
     );
-    measuredSegments.push({ ...segment, evidence });
+    measuredSegments.push({ ...segment, ...evidence });
   }
   return measuredSegments;
 };
@@ -65,14 +67,24 @@ const getRequiredEvidence = (
   segmentCount * (MIN_SEGMENT_EVIDENCE + Math.log(reference.startsMs.length)) +
   getScalePenalty(scale);
 
-/** Finds the scale, offset and cuts that map `unscaledSource` onto `reference`. Returns null without a confident match. */
+/** Speech gives too little evidence to find a short section, whose lines then take a neighbour's offset. */
+const hasUndetectedCut = (
+  source: Timeline,
+  reference: ReferenceTimeline,
+  segments: MeasuredSegment[],
+): boolean =>
+  reference.kind === "speech" &&
+  sumBy(segments, "mismatchCount") >
+    MAX_SPEECH_MISMATCH_SHARE * source.startsMs.length;
+
+/** Finds the scale, offset and cuts that map `unscaledSource` onto `reference`. */
 export const findAlignment = async (
   unscaledSource: Timeline,
   reference: ReferenceTimeline,
   yieldControl: YieldControl,
-): Promise<Alignment | null> => {
+): Promise<Alignment | "noMatch" | "partialMatch"> => {
   if (unscaledSource.startsMs.length === 0 || reference.startsMs.length === 0)
-    return null;
+    return "noMatch";
 
   const fit = await findBestFit(unscaledSource, reference, yieldControl);
   const source = scaleTimeline(unscaledSource, fit.scale);
@@ -85,7 +97,7 @@ export const findAlignment = async (
   const isConfident =
     sumBy(segments, "evidence") >=
     getRequiredEvidence(reference, segments.length, fit.scale);
-  return isConfident
-    ? createAlignment(unscaledSource, fit.scale, segments)
-    : null;
+  if (!isConfident) return "noMatch";
+  if (hasUndetectedCut(source, reference, segments)) return "partialMatch";
+  return createAlignment(unscaledSource, fit.scale, segments);
 };

@@ -1,3 +1,5 @@
+import sum from "lodash/sum";
+
 import { type ReferenceTimeline, scoreInterval } from "./reference";
 import type { Segment, YieldControl } from "./segment";
 import type { Timeline } from "./timeline";
@@ -5,11 +7,20 @@ import type { Timeline } from "./timeline";
 /** Whole seconds, so that two unrelated tracks gain nothing from both being timed to whole seconds. */
 const DECOY_STEP_MS = 1000;
 const DECOYS_PER_SIDE = 24;
-/** Full weight suits timelines that agree closely; the lower one tolerates many unmatched intervals. */
-const SCORE_WEIGHTS = [1, 0.4];
+/** Full weight suits timelines that agree closely; this one tolerates many unmatched intervals. */
+const TOLERANT_SCORE_WEIGHT = 0.4;
+/** A run of intervals with less evidence than this fits the decoys better than its own offset. */
+const MISMATCH_EVIDENCE = -1;
 /** Evenly spaced intervals score within this of a decoy, however many there are. */
 const MIN_TOTAL_SCORE_MARGIN = 1;
 const INTERVALS_PER_YIELD = 16;
+
+export type SegmentEvidence = {
+  /** The log likelihood ratio of the segment's offset against nearby decoy offsets. */
+  evidence: number;
+  /** The number of intervals at the segment's two ends that contradict its offset. */
+  mismatchCount: number;
+};
 
 /** The score of the unshifted interval is at index DECOYS_PER_SIDE. */
 const scoreWithDecoys = (
@@ -36,18 +47,30 @@ const isAmbiguous = (totalScores: number[]): boolean =>
     (score) => score > totalScores[DECOYS_PER_SIDE] - MIN_TOTAL_SCORE_MARGIN,
   ).length > 1;
 
-/**
- * Returns the log likelihood ratio of `segment`'s offset against nearby decoy offsets. Dense dialogue
- * scores well at any offset, so only the margin over the decoys counts.
- */
+/** Returns the length of the leading run with the least evidence, or 0 when no run is a mismatch. */
+const countLeadingMismatches = (intervalEvidence: number[]): number => {
+  let runEvidence = 0;
+  let leastEvidence = MISMATCH_EVIDENCE;
+  let mismatchCount = 0;
+  intervalEvidence.forEach((evidence, index) => {
+    runEvidence += evidence;
+    if (runEvidence >= leastEvidence) return;
+    leastEvidence = runEvidence;
+    mismatchCount = index + 1;
+  });
+  return mismatchCount;
+};
+
+/** Dense dialogue scores well at any offset, so only the margin over the decoys counts. */
 export const measureEvidence = async (
   source: Timeline,
   reference: ReferenceTimeline,
   { startIndex, endIndex, offsetMs }: Segment,
   yieldControl: YieldControl,
-): Promise<number> => {
+): Promise<SegmentEvidence> => {
   const totalScores = Array<number>(2 * DECOYS_PER_SIDE + 1).fill(0);
-  const evidenceByWeight = SCORE_WEIGHTS.map(() => 0);
+  const strictEvidence: number[] = [];
+  const tolerantEvidence: number[] = [];
   for (let index = startIndex; index < endIndex; index++) {
     if (index % INTERVALS_PER_YIELD === 0) await yieldControl();
     const scores = scoreWithDecoys(
@@ -57,9 +80,15 @@ export const measureEvidence = async (
     );
     for (let step = 0; step < scores.length; step++)
       totalScores[step] += scores[step];
-    SCORE_WEIGHTS.forEach((weight, weightIndex) => {
-      evidenceByWeight[weightIndex] += compareWithDecoys(scores, weight);
-    });
+    strictEvidence.push(compareWithDecoys(scores, 1));
+    tolerantEvidence.push(compareWithDecoys(scores, TOLERANT_SCORE_WEIGHT));
   }
-  return isAmbiguous(totalScores) ? 0 : Math.max(...evidenceByWeight);
+  return {
+    evidence: isAmbiguous(totalScores)
+      ? 0
+      : Math.max(sum(strictEvidence), sum(tolerantEvidence)),
+    mismatchCount:
+      countLeadingMismatches(tolerantEvidence) +
+      countLeadingMismatches([...tolerantEvidence].reverse()),
+  };
 };

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import range from "lodash/range";
 import sortBy from "lodash/sortBy";
 
 import {
@@ -224,4 +225,39 @@ test("a rejection from yieldControl stops the search", async () => {
     syncCues(DIALOGUE, createTrackReference(DIALOGUE), yieldControl),
   ).rejects.toThrow(CancellationError);
   expect(yieldControl).toHaveBeenCalledTimes(1);
+});
+
+describe("against speech", () => {
+  const CUES = DIALOGUE.slice(0, 60);
+  const reference = {
+    kind: "speech",
+    intervals: jitterCues(CUES, 300, createRandom(2)),
+  };
+
+  test("an offset is undone", async () => {
+    const result = await syncCues(
+      distortCues(CUES, { offsetMs: 9000 }),
+      reference,
+    );
+
+    expect(countAccurateCues(result.cues, CUES)).toBe(CUES.length);
+  });
+
+  test("there is no match when the last lines contradict the offset of the others", async () => {
+    const { endMs } = CUES[44];
+    const cuesInSilence = buildCues(
+      range(endMs + 3000, endMs + 8000, 1000).map((startMs) => [
+        startMs,
+        startMs + 900,
+      ]),
+    );
+    const laterSpeech = { startMs: endMs + 11_000, endMs: endMs + 60_000 };
+
+    const result = await syncCues([...CUES.slice(0, 45), ...cuesInSilence], {
+      kind: "speech",
+      intervals: [...reference.intervals.slice(0, 45), laterSpeech],
+    });
+
+    expect(result).toBeNull();
+  });
 });

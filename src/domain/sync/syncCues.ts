@@ -2,11 +2,7 @@ import type { CueContent } from "@/src/data/cue";
 
 import { type Alignment, applyAlignment } from "./alignment";
 import { findAlignment } from "./findAlignment";
-import {
-  createReferenceTimeline,
-  type Reference,
-  type ReferenceKind,
-} from "./reference";
+import { createReferenceTimeline, type Reference } from "./reference";
 import type { YieldControl } from "./segment";
 import { createTimeline, type Granularity } from "./timeline";
 import { UserFacingError } from "../errors";
@@ -17,11 +13,8 @@ export type SyncResult = { cues: CueContent[]; alignment: Alignment };
 
 const MAX_SPOKEN_CUE_COUNT = 20_000;
 
-/** In the order tried. Two tracks usually break lines alike; speech has no line breaks. */
-const GRANULARITIES: Record<ReferenceKind, Granularity[]> = {
-  track: ["lines", "passages"],
-  speech: ["passages", "lines"],
-};
+/** In the order tried. Lines locate a cut more precisely; passages match where line breaks differ. */
+const GRANULARITIES: Granularity[] = ["lines", "passages"];
 
 const isSpokenCue = (cue: CueContent): boolean => hasText(cue) && !cue.isSign;
 
@@ -51,13 +44,16 @@ export const syncCues = async (
   yieldControl: YieldControl = () => Promise.resolve(),
 ): Promise<SyncResult | null> => {
   const spokenCues = selectSpokenCues(cues);
-  for (const granularity of GRANULARITIES[reference.kind]) {
+  for (const granularity of GRANULARITIES) {
     const alignment = await findAlignment(
       createTimeline(spokenCues, granularity),
       createReferenceTimeline(reference, granularity),
       yieldControl,
     );
-    if (alignment) return { cues: applyAlignment(cues, alignment), alignment };
+    // A coarser granularity would hide the lines that do not match.
+    if (alignment === "partialMatch") return null;
+    if (alignment !== "noMatch")
+      return { cues: applyAlignment(cues, alignment), alignment };
   }
   return null;
 };

@@ -8,7 +8,12 @@ import { useAsyncValue } from "../useAsyncValue";
 /** The result is empty while it loads. */
 export const useQuarantinedValues = (): QuarantinedValue[] => {
   const { database } = useAppContext();
-  const { value = [], reloadValue } = useAsyncValue(database.loadQuarantinedValues);
-  useEffect(() => database.quarantineVersion.subscribe(reloadValue), [database, reloadValue]);
+  const { value = [], reloadValue } = useAsyncValue(
+    database.loadQuarantinedValues,
+  );
+  useEffect(
+    () => database.quarantineVersion.subscribe(reloadValue),
+    [database, reloadValue],
+  );
   return value;
 };
