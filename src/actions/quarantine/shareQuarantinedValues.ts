@@ -1,32 +1,30 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 
-import { createAppUri } from "@/src/domain/files/appUri";
 import type { QuarantinedValue } from "@/src/storage/quarantine";
 
 import type { AppContext } from "../appContext";
+import { shareTemporaryFile } from "../export/shareTemporaryFile";
+import { runTask } from "../runTask";
 
 /** Shares a JSON file that maps each quarantine key to its value, verbatim. */
-export const shareQuarantinedValues = async (
-  { services }: AppContext,
+export const shareQuarantinedValues = (
+  context: AppContext,
   values: readonly QuarantinedValue[],
 ): Promise<void> => {
-  const { files, sharing, system } = services;
+  const { files, system } = context.services;
   const content = {
     appVersion: system.appVersion,
     entries: Object.fromEntries(values.map(({ key, json }) => [key, json])),
   };
-  const uri = createAppUri("temporary", `${system.createId()}.json`);
-  try {
-    await files.writeFile(
-      uri,
-      utf8fromStringLoose(JSON.stringify(content, null, 2)),
-    );
-    await sharing.shareFile({
-      uri,
-      fileName: "Cuewren unreadable data.json",
-      mimeType: "application/json",
-    });
-  } finally {
-    await files.deleteFile(uri);
-  }
+  const bytes = utf8fromStringLoose(JSON.stringify(content, null, 2));
+  const file = {
+    fileName: "Cuewren unreadable data.json",
+    mimeType: "application/json",
+    writeFile: (uri: string) => files.writeFile(uri, bytes),
+  };
+  return runTask(
+    context,
+    { key: "share-quarantine", label: "Preparing the file" },
+    ({ signal }) => shareTemporaryFile(context, file, signal),
+  );
 };
