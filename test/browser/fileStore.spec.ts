@@ -53,8 +53,15 @@ test("closing a writer after the quota is exceeded reports the full storage", as
 });
 
 test("a copy that exceeds the quota is refused before it makes progress", async ({
-  page,
-}) => {
+  playwright,
+  baseURL,
+}, testInfo) => {
+  // The default context keeps files in memory, where resizing a file is not checked against the quota.
+  const context = await playwright.chromium.launchPersistentContext(
+    testInfo.outputPath("profile"),
+    { baseURL },
+  );
+  const page = await context.newPage();
   await page.goto("/");
   const files = await page.waitForFunction(() => window.services?.files);
   await files.evaluate((fileStore) =>
@@ -70,5 +77,6 @@ test("a copy that exceeds the quota is refused before it makes progress", async 
       .catch((error) => error.message);
     return { message, fractions };
   });
+  await context.close();
   expect(outcome).toEqual({ message: "Not enough storage", fractions: [] });
 });
