@@ -13,6 +13,7 @@ test.each([
   ["Dark.S01E10.Alpha", ["Dark.S02E01.Anfang"], "Dark.S02E01.Anfang"],
   ["[G1] Show - 01 [9F3A]", ["[G2] Show - 02 [11BC]"], "[G2] Show - 02 [11BC]"],
   ["01 Ankunft", ["02 Im Restaurant"], "02 Im Restaurant"],
+  ["2027-01-02 Noticias", ["2027-01-09 Noticias"], "2027-01-09 Noticias"],
   ["第１話", ["第２話"], "第２話"],
 ])("%s is followed by its next episode", (current, titles, expected) => {
   expect(findNextTitle(current, titles)).toBe(expected);
@@ -20,6 +21,14 @@ test.each([
 
 test("the last episode is not followed by another series", () => {
   expect(findNextTitle("Dark 8", ["Dark 7", "Lupin 1"])).toBeUndefined();
+});
+
+test.each([
+  ["300", ["1917"]],
+  ["02 Im Restaurant", ["01 Ankunft", "1917"]],
+  ["12 Angry Men", ["20 Ankunft", "21 Abreise"]],
+])("%s is not followed by an unrelated number", (current, titles) => {
+  expect(findNextTitle(current, titles)).toBeUndefined();
 });
 
 test("a title without a number belongs to no series", () => {

@@ -1,3 +1,4 @@
+import countBy from "lodash/countBy";
 import maxBy from "lodash/maxBy";
 import minBy from "lodash/minBy";
 
@@ -15,6 +16,18 @@ const getEpisodeKey = ({ title }: MediaItem): string =>
 const getSeriesKey = (item: MediaItem): string | undefined =>
   TEXT_BEFORE_FIRST_NUMBER.exec(getEpisodeKey(item))?.[0];
 
+const getLeadingNumber = (item: MediaItem): number =>
+  parseInt(getEpisodeKey(item));
+
+/** Keeps chapter numbers, which are consecutive, and dates, which repeat, but not "300" or "1917". */
+const filterNumberedEpisodes = (items: MediaItem[]): MediaItem[] => {
+  const counts = countBy(items, getLeadingNumber);
+  return items.filter((item) => {
+    const number = getLeadingNumber(item);
+    return counts[number] > 1 || number - 1 in counts || number + 1 in counts;
+  });
+};
+
 /** A series is the local items of one folder whose titles are equal up to their first number. */
 export const listSeriesItems = (
   current: MediaItem,
@@ -22,12 +35,15 @@ export const listSeriesItems = (
 ): MediaItem[] => {
   const seriesKey = getSeriesKey(current);
   if (current.source !== "local" || seriesKey === undefined) return [];
-  return items.filter(
+  const candidates = items.filter(
     (item) =>
       item.source === "local" &&
       item.folderId === current.folderId &&
       getSeriesKey(item) === seriesKey,
   );
+  if (seriesKey !== "") return candidates;
+  const episodes = filterNumberedEpisodes(candidates);
+  return episodes.some(({ title }) => title === current.title) ? episodes : [];
 };
 
 export const findNextEpisode = (
@@ -45,6 +61,8 @@ export const findLastPlayedEpisode = (
   current: MediaItem,
   items: readonly MediaItem[],
 ): MediaItem | undefined => {
-  const playedItems = items.filter((item) => item.lastPlayedAt !== null);
-  return maxBy(listSeriesItems(current, playedItems), "lastPlayedAt");
+  const playedEpisodes = listSeriesItems(current, items).filter(
+    (item) => item.lastPlayedAt !== null,
+  );
+  return maxBy(playedEpisodes, "lastPlayedAt");
 };
