@@ -186,3 +186,19 @@ for (const [platform, renderSheet] of Object.entries({
     ).toEqual(pages.map((_text, index) => `${index + 1}/${pages.length}`));
   });
 }
+
+test("a browser tags the sheet as a title and a table for screen readers", async ({
+  page,
+}, testInfo) => {
+  const pdfPath = testInfo.outputPath("sheet.pdf");
+  writeFileSync(
+    pdfPath,
+    await renderInBrowser(page, buildOneLineSheet("Hola")),
+  );
+  const structure = execFileSync("pdfinfo", ["-struct-text", pdfPath], {
+    encoding: "utf8",
+  });
+  expect(structure.replaceAll(" (block)", "").replace(/\s+/g, " ")).toMatch(
+    /^Document H1 "Film" Table TR TH "Time" TH "[^"]+" TR TD "0:00" TD "Hola" $/,
+  );
+});

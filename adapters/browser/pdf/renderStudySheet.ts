@@ -7,9 +7,13 @@ import { layOutFooter, layOutRows } from "./layout/layOutSheet";
 import { loadColumns } from "./layout/loadColumns";
 import { paginateRows } from "./layout/paginateRows";
 import { addLargeStream } from "./output/addStream";
+import { addStructureTree } from "./output/addStructureTree";
 import { addType3Font } from "./output/addType3Font";
 import { createFontEncoder } from "./output/createFontEncoder";
-import { writeContentStream } from "./output/writeContentStream";
+import {
+  writeBodyStream,
+  writeFooterStream,
+} from "./output/writeContentStream";
 import type { ProgressCallback } from "../media/throttleProgress";
 
 export const renderStudySheet = async (
@@ -23,16 +27,19 @@ export const renderStudySheet = async (
   document.setLanguage(sheet.languages[0]);
   const { context } = document;
   const encoder = createFontEncoder();
+  const tagPage = addStructureTree(document, sheet.languages);
 
   const bodies: PDFRef[] = [];
-  for (const content of paginateRows(layOutRows(sheet, columns, onProgress)))
+  for (const content of paginateRows(layOutRows(sheet, columns, onProgress))) {
+    tagPage(document.addPage([PAGE.width, PAGE.height]), content);
     bodies.push(
-      await addLargeStream(context, writeContentStream(content, encoder)),
+      await addLargeStream(context, writeBodyStream(content, encoder)),
     );
+  }
   const footers = bodies.map((_body, index) => {
     const content = layOutFooter(`${index + 1} / ${bodies.length}`, columns);
     return context.register(
-      context.stream(writeContentStream(content, encoder)),
+      context.stream(writeFooterStream(content, encoder)),
     );
   });
   const fonts = encoder.encodings.map(({ name, clusters }) => [
@@ -43,9 +50,8 @@ export const renderStudySheet = async (
     context.obj({ Font: Object.fromEntries(fonts) }),
   );
 
-  bodies.forEach((body, index) => {
-    const { node } = document.addPage([PAGE.width, PAGE.height]);
-    node.set(PDFName.Contents, context.obj([body, footers[index]]));
+  document.getPages().forEach(({ node }, index) => {
+    node.set(PDFName.Contents, context.obj([bodies[index], footers[index]]));
     node.set(PDFName.Resources, resources);
   });
   return document.save({ useObjectStreams: false, objectsPerTick: Infinity });

@@ -23,7 +23,7 @@ import {
 } from "./layOutParagraph";
 import type { SheetColumns } from "./loadColumns";
 import type { Column } from "./measureSpans";
-import type { PageContent, TableRow } from "./paginateRows";
+import type { PositionedLine, TableRow } from "./paginateRows";
 import type { ProgressCallback } from "../../media/throttleProgress";
 
 const START_ALIGNMENTS: Record<TextDirection, Alignment> = {
@@ -60,10 +60,12 @@ export function* layOutRows(
   onProgress: ProgressCallback,
 ): Iterable<TableRow> {
   yield {
+    cellTag: "H1",
     cells: [layOutText({ text: sheet.title }, columns.title)],
     border: null,
   };
   yield {
+    cellTag: "TH",
     cells: [
       layOutText({ text: TIME_HEADING }, columns.timeHeading),
       ...listColumnHeadings(sheet).map(({ text, direction }, index) =>
@@ -79,6 +81,7 @@ export function* layOutRows(
   for (const [rowIndex, { startMs, cells }] of sheet.rows.entries()) {
     onProgress(rowIndex / sheet.rows.length);
     yield {
+      cellTag: "TD",
       cells: [
         layOutTime(startMs, columns.time),
         ...cells.map((cues, index) =>
@@ -94,10 +97,7 @@ export function* layOutRows(
 export const layOutFooter = (
   text: string,
   columns: SheetColumns,
-): PageContent => {
+): PositionedLine => {
   const [line] = layOutText({ text }, columns.pageNumber, "center");
-  return {
-    lines: [{ line, top: PAGE.height - PAGE.margin / 2 - line.ascent }],
-    borders: [],
-  };
+  return { line, top: PAGE.height - PAGE.margin / 2 - line.ascent };
 };

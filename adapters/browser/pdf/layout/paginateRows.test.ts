@@ -10,7 +10,10 @@ const countLinesByPage = (...rowLineCounts) => {
     cells: [times(lineCount, () => ({ height: LINE_HEIGHT }))],
     border: null,
   }));
-  return Array.from(paginateRows(rows), (page) => page.lines.length);
+  return Array.from(
+    paginateRows(rows),
+    (page) => page.rows.flatMap((row) => row.cells[0]).length,
+  );
 };
 
 test("moves a row that does not fit to the next page", () => {

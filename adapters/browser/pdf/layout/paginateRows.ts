@@ -8,11 +8,20 @@ import {
 
 import type { TextLine } from "./layOutParagraph";
 
-export type TableRow = { cells: TextLine[][]; border: BorderStyle | null };
+/** The PDF structure type of a row's cells: the title, column headings or data. */
+type CellTag = "H1" | "TH" | "TD";
+
+export type TableRow = {
+  cellTag: CellTag;
+  cells: TextLine[][];
+  border: BorderStyle | null;
+};
 
 /** `top` is measured down from the page's edge, in points. */
+export type PositionedLine = { line: TextLine; top: number };
+
 export type PageContent = {
-  lines: { line: TextLine; top: number }[];
+  rows: { cellTag: CellTag; cells: PositionedLine[][] }[];
   borders: { border: BorderStyle; top: number }[];
 };
 
@@ -23,34 +32,33 @@ const measureRowHeight = (cells: readonly TextLine[][]): number =>
   Math.max(...cells.map((lines) => sumBy(lines, (line) => line.height))) +
   2 * ROW_PADDING;
 
-/** Adds the `lines` that fit to `page`, at least one, and returns the others. */
-const addFittingLines = (
-  page: PageContent,
+/** Positions the `lines` that fit on the page, at least one. */
+const positionFittingLines = (
   lines: readonly TextLine[],
   rowTop: number,
-): TextLine[] => {
+): PositionedLine[] => {
+  const fittingLines: PositionedLine[] = [];
   let top = rowTop + ROW_PADDING;
-  for (const [index, line] of lines.entries()) {
-    if (index > 0 && top + line.height > CONTENT_BOTTOM)
-      return lines.slice(index);
-    page.lines.push({ line, top });
+  for (const line of lines) {
+    if (fittingLines.length > 0 && top + line.height > CONTENT_BOTTOM) break;
+    fittingLines.push({ line, top });
     top += line.height;
   }
-  return [];
+  return fittingLines;
 };
 
 /** Yields each page as soon as it is full. Only a row that is taller than a page is divided. */
 export function* paginateRows(rows: Iterable<TableRow>): Iterable<PageContent> {
-  let page: PageContent = { lines: [], borders: [] };
+  let page: PageContent = { rows: [], borders: [] };
   let top = PAGE.margin;
   const finishPage = (): PageContent => {
     const finishedPage = page;
-    page = { lines: [], borders: [] };
+    page = { rows: [], borders: [] };
     top = PAGE.margin;
     return finishedPage;
   };
 
-  for (const { cells, border } of rows) {
+  for (const { cellTag, cells, border } of rows) {
     const rowHeight = measureRowHeight(cells);
     const requiredHeight =
       rowHeight > CONTENT_HEIGHT
@@ -60,8 +68,12 @@ export function* paginateRows(rows: Iterable<TableRow>): Iterable<PageContent> {
 
     let remainingCells = cells;
     while (true) {
-      const overflowCells = remainingCells.map((lines) =>
-        addFittingLines(page, lines, top),
+      const fittingCells = remainingCells.map((lines) =>
+        positionFittingLines(lines, top),
+      );
+      page.rows.push({ cellTag, cells: fittingCells });
+      const overflowCells = remainingCells.map((lines, index) =>
+        lines.slice(fittingCells[index].length),
       );
       if (overflowCells.every((lines) => lines.length === 0)) break;
       yield finishPage();

@@ -4,7 +4,7 @@ import memoize from "lodash/memoize";
 import { PAGE } from "@/src/domain/export/studySheetStyle";
 
 import type { FontEncoder } from "./createFontEncoder";
-import type { PageContent } from "../layout/paginateRows";
+import type { PageContent, PositionedLine } from "../layout/paginateRows";
 
 const roundOperand = (value: number): number => Math.round(value * 100) / 100;
 
@@ -14,10 +14,7 @@ const writeFillColor = memoize(
 );
 
 /** Writes only the state that changes, so a typical line is one `Tm` and one `Tj` operator. */
-const writeLines = (
-  lines: PageContent["lines"],
-  encoder: FontEncoder,
-): string => {
+const writeLines = (lines: PositionedLine[], encoder: FontEncoder): string => {
   const state = { color: "", fontName: "", fontSize: 0, x: 0, y: 0 };
   let operators = "";
   let hexCodes = "";
@@ -54,8 +51,30 @@ const writeLines = (
 const writeBorder = ({ border, top }: PageContent["borders"][number]): string =>
   `${writeFillColor(border.color)} ${PAGE.margin} ${roundOperand(PAGE.height - top)} ${PAGE.width - 2 * PAGE.margin} ${-border.width} re f\n`;
 
-/** Returns the PDF operators that draw a page. PDF measures y up from the bottom of the page. */
-export const writeContentStream = (
-  { lines, borders }: PageContent,
+/** Screen readers skip an artifact. */
+const markArtifact = (operators: string): string =>
+  `/Artifact BMC ${operators}EMC\n`;
+
+/**
+ * Returns the PDF operators that draw a page. PDF measures y up from the bottom of the page.
+ * A cell's MCID, by which the structure tree refers to it, is its index on the page.
+ */
+export const writeBodyStream = (
+  { rows, borders }: PageContent,
   encoder: FontEncoder,
-): string => writeLines(lines, encoder) + borders.map(writeBorder).join("");
+): string => {
+  const cellOperators = rows
+    .flatMap(({ cellTag, cells }) => cells.map((lines) => ({ cellTag, lines })))
+    .map(
+      ({ cellTag, lines }, index) =>
+        `/${cellTag}<</MCID ${index}>>BDC ${writeLines(lines, encoder)}EMC\n`,
+    );
+  return (
+    cellOperators.join("") + markArtifact(borders.map(writeBorder).join(""))
+  );
+};
+
+export const writeFooterStream = (
+  footer: PositionedLine,
+  encoder: FontEncoder,
+): string => markArtifact(writeLines([footer], encoder));
