@@ -1,9 +1,11 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import chunk from "lodash/chunk";
+import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
 import takeWhile from "lodash/takeWhile";
 import unionBy from "lodash/unionBy";
+import uniq from "lodash/uniq";
 import { z } from "zod";
 
 import {
@@ -50,9 +52,15 @@ const getBucketName = (key: string): string => BUCKET_PREFIX + key.slice(0, 2);
 
 const loadEntries = async (
   database: Database,
-  name: string,
+  names: string[],
 ): Promise<CachedTranslation[]> =>
-  (await database.loadDocument(name, entriesSchema)) ?? [];
+  compact(await database.loadDocuments(names, entriesSchema)).flat();
+
+const loadBuckets = (
+  database: Database,
+  keys: readonly string[],
+): Promise<CachedTranslation[]> =>
+  loadEntries(database, uniq(keys.map(getBucketName)));
 
 const evictOldestEntries = (
   bucket: CachedTranslation[],
@@ -68,17 +76,16 @@ const addToBuckets = async (
   database: Database,
   entries: CachedTranslation[],
 ): Promise<void> => {
-  const entriesByBucket = groupBy(entries, ({ key }) => getBucketName(key));
-  const buckets = new Map<string, CachedTranslation[]>();
-  for (const [name, newEntries] of Object.entries(entriesByBucket)) {
-    const storedEntries = await loadEntries(database, name);
-    buckets.set(
-      name,
-      evictOldestEntries(unionBy(newEntries, storedEntries, "key")),
-    );
-  }
+  const storedEntries = await loadBuckets(
+    database,
+    entries.map(({ key }) => key),
+  );
+  const buckets = groupBy(unionBy(entries, storedEntries, "key"), ({ key }) =>
+    getBucketName(key),
+  );
   await database.runTransaction((transaction) => {
-    for (const [name, bucket] of buckets) transaction.putDocument(name, bucket);
+    for (const [name, bucket] of Object.entries(buckets))
+      transaction.putDocument(name, evictOldestEntries(bucket));
   });
 };
 
@@ -90,10 +97,8 @@ export const loadCachedTranslations = async (
 ): Promise<Map<string, string>> => {
   const keys = new Set(texts.map((text) => createKey(text, languages)));
   const translations = new Map<string, string>();
-  for (const name of new Set([...keys].map(getBucketName))) {
-    for (const { key, text, result } of await loadEntries(database, name)) {
-      if (keys.has(key)) translations.set(text, result);
-    }
+  for (const { key, text, result } of await loadBuckets(database, [...keys])) {
+    if (keys.has(key)) translations.set(text, result);
   }
   return translations;
 };
@@ -121,10 +126,7 @@ export const appendToJournal = (
 export const mergeJournal = async (database: Database): Promise<void> => {
   const names = database.listDocumentNames(JOURNAL_PREFIX);
   if (names.length === 0) return;
-  const batches = await Promise.all(
-    names.map((name) => loadEntries(database, name)),
-  );
-  await addToBuckets(database, batches.flat());
+  await addToBuckets(database, await loadEntries(database, names));
   for (const chunkNames of chunk(names, MAX_DELETIONS_PER_TRANSACTION)) {
     await database.runTransaction((transaction) => {
       for (const name of chunkNames) transaction.deleteDocument(name);
