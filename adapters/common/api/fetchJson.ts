@@ -23,13 +23,10 @@ const createRequestInit = ({ headers, body }: JsonRequest): RequestInit =>
       }
     : { headers };
 
-const parseResponse = async <Body>(
-  response: Response,
-  schema: z.ZodType<Body>,
-): Promise<Body> => {
-  const json: unknown = await response.json();
-  if (response.ok) return schema.parse(json);
-  const { message } = errorResponseSchema.parse(json);
+/** Rejects with the backend's message unless the status of `response` is 2xx. */
+export const assertResponseOk = async (response: Response): Promise<void> => {
+  if (response.ok) return;
+  const { message } = errorResponseSchema.parse(await response.json());
   throw response.status < 500
     ? new ApiRefusalError(response.status, message)
     : new UserFacingError(message);
@@ -54,7 +51,8 @@ export const fetchJson = async <Body>(
       ...createRequestInit(request),
       signal: controller.signal,
     });
-    return await parseResponse(response, schema);
+    await assertResponseOk(response);
+    return schema.parse(await response.json());
   } catch (cause) {
     throwIfCancelled(request.signal);
     throw cause instanceof UserFacingError

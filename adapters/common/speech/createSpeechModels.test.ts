@@ -163,3 +163,13 @@ test("deleting the last model also deletes its chunks and the detector", async (
   await models.deleteModel("accurate");
   expect(await files.listFiles("models")).toEqual([]);
 });
+
+test("a refused download shows the backend's message", async () => {
+  const { models, handleRangeRequest } = await setUpModels();
+  handleRangeRequest.mockImplementation((_request, response) =>
+    response.status(429).json({ message: "Too many downloads" }),
+  );
+  await expect(models.downloadModel("accurate")).rejects.toThrow(
+    "Too many downloads",
+  );
+});

@@ -5,8 +5,11 @@ import {
   type ModelFileId,
   modelFileSchema,
 } from "@/src/data/speechModel";
+import { ApiRefusalError } from "@/src/domain/apiErrors";
 import { throwIfCancelled } from "@/src/domain/cancellation";
 import { UserFacingError } from "@/src/domain/errors";
+
+import { assertResponseOk } from "../api/fetchJson";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** A 2 MB chunk arrives within this time at 140 kbit/s. */
@@ -48,11 +51,11 @@ export const createModelServer = (
           ? AbortSignal.any([signal, timeoutSignal])
           : timeoutSignal,
       });
-      if (!response.ok)
-        throw new Error(`${url} returned status ${response.status}`);
+      await assertResponseOk(response);
       return await readBody(response);
     } catch (cause) {
       throwIfCancelled(signal);
+      if (cause instanceof ApiRefusalError) throw cause;
       throw new UserFacingError(
         "Can't reach the server to download the model. Check your connection.",
         { cause },
