@@ -10,8 +10,8 @@ import {
   isNotFoundError,
   rethrowWriteError,
 } from "./originFileSystem";
-import { runInWorker } from "../media/startWorker";
-import { writeFromWorker } from "../media/writeFromWorker";
+import { writeFromWorker } from "./writeFromWorker";
+import { runInWorker } from "../workers/startWorker";
 
 /** `move` is implemented by all current browsers but missing from TypeScript's DOM library. */
 type MovableFileHandle = FileSystemFileHandle & {

@@ -1,10 +1,10 @@
 import { expose } from "comlink";
 
-import { openOutputFile } from "../media/outputFile";
+import { openOutputFile } from "./outputFile";
 import {
   type ProgressCallback,
   throttleProgress,
-} from "../media/throttleProgress";
+} from "../workers/throttleProgress";
 
 const fileCopyApi = {
   /** A worker writes to the file directly, where `createWritable` sends each chunk through the browser process. */

@@ -5,7 +5,7 @@ import type { FileReadHandle } from "@/src/services/fileStore";
 
 import { getFile } from "./originFileSystem";
 import type { ByteRange, RangeReaderApi } from "./rangeReader.worker";
-import { startWorker, type WorkerHandle } from "../media/startWorker";
+import { startWorker, type WorkerHandle } from "../workers/startWorker";
 
 /** Each Blob read is a round trip to the browser process, so this many concurrent reads are faster in a worker. */
 const MIN_WORKER_BATCH_SIZE = 16;

@@ -7,8 +7,8 @@ import type { ConversionRequest } from "@/src/services/mediaToolkit";
 import { createWasmFfmpegRunner } from "./ffmpeg/createWasmFfmpegRunner";
 import { runWithMediabunny } from "./mediabunny/mediabunnyClient";
 import { transcodeWithBrowserEncoder } from "./transcodeWithBrowserEncoder";
-import { writeFromWorker } from "./writeFromWorker";
 import { getFile } from "../files/originFileSystem";
+import { writeFromWorker } from "../files/writeFromWorker";
 
 /** From the fastest to the slowest. */
 type ConversionEngine = "mediabunny" | "ffmpeg-and-browser-encoder" | "ffmpeg";

@@ -9,7 +9,7 @@ import {
   decodeAudioWithMediabunny,
   runWithMediabunny,
 } from "./mediabunny/mediabunnyClient";
-import { writeFromWorker } from "./writeFromWorker";
+import { writeFromWorker } from "../files/writeFromWorker";
 
 /** Uses Mediabunny, which decodes through WebCodecs, and downloads ffmpeg.wasm only for what that cannot read. */
 export const createBrowserMediaToolkit = ({

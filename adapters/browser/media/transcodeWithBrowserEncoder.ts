@@ -19,9 +19,9 @@ import {
   SHARED_PIPE_ARGUMENT,
 } from "./ffmpeg/createWasmFfmpegRunner";
 import { runWithMediabunny } from "./mediabunny/mediabunnyClient";
-import { createSharedPipe } from "./sharedPipe";
-import { writeFromWorker } from "./writeFromWorker";
 import { getFile } from "../files/originFileSystem";
+import { writeFromWorker } from "../files/writeFromWorker";
+import { createSharedPipe } from "../workers/sharedPipe";
 
 const PIPE_CAPACITY_BYTES = 16 * 1024 * 1024;
 const AUDIO_PROGRESS_FRACTION = 0.15;

@@ -4,7 +4,7 @@ import { UserFacingError } from "@/src/domain/errors";
 import type { PdfRenderer } from "@/src/services/pdfRenderer";
 
 import type { PdfWorkerApi } from "./pdf.worker";
-import { runInWorker } from "../media/startWorker";
+import { runInWorker } from "../workers/startWorker";
 
 const USER_FACING_ERROR_NAMES = ["UserFacingError", "WorkerLoadError"];
 

@@ -5,8 +5,8 @@ import type { StudySheet } from "@/src/domain/export/studySheet";
 import {
   type ProgressCallback,
   throttleProgress,
-} from "../media/throttleProgress";
-import { WorkerLoadError } from "../media/workerErrors";
+} from "../workers/throttleProgress";
+import { WorkerLoadError } from "../workers/workerErrors";
 
 const workerApi = {
   async renderStudySheet(

@@ -14,7 +14,7 @@ import {
   writeBodyStream,
   writeFooterStream,
 } from "./output/writeContentStream";
-import type { ProgressCallback } from "../media/throttleProgress";
+import type { ProgressCallback } from "../workers/throttleProgress";
 
 export const renderStudySheet = async (
   sheet: StudySheet,

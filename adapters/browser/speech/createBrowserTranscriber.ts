@@ -8,7 +8,7 @@ import type { Transcriber } from "@/src/services/transcriber";
 
 import type { VadWorkerApi } from "./vad.worker";
 import type { WhisperWorkerApi } from "./whisper.worker";
-import { startWorker } from "../media/startWorker";
+import { startWorker } from "../workers/startWorker";
 
 /** WebAssembly calls block their thread, so detection has a worker of its own and overlaps recognition. */
 const openBrowserEngine = async (

@@ -1,8 +1,8 @@
 import type { Sqlite } from "@/src/services/sqlite";
 
 import type { SqliteWorkerApi } from "./sqlite.worker";
-import { startWorker } from "../media/startWorker";
-import { WorkerLoadError } from "../media/workerErrors";
+import { startWorker } from "../workers/startWorker";
+import { WorkerLoadError } from "../workers/workerErrors";
 
 export const createBrowserSqlite = (): Sqlite => ({
   async buildDatabase(script) {

@@ -12,10 +12,10 @@ import { CancellationError } from "@/src/domain/cancellation";
 import type { FfmpegWorkerApi } from "./ffmpeg.worker";
 import type { WorkerArgument } from "./mountArguments";
 import { getFile } from "../../files/originFileSystem";
-import { waitForFileUnlock } from "../outputFile";
-import type { SharedPipe } from "../sharedPipe";
-import { startWorker, type WorkerHandle } from "../startWorker";
-import { WorkerLoadError } from "../workerErrors";
+import { waitForFileUnlock } from "../../files/outputFile";
+import type { SharedPipe } from "../../workers/sharedPipe";
+import { startWorker, type WorkerHandle } from "../../workers/startWorker";
+import { WorkerLoadError } from "../../workers/workerErrors";
 
 /** The output argument that names the runner's `outputPipe`. */
 export const SHARED_PIPE_ARGUMENT = "pipe:3";

@@ -1,8 +1,8 @@
 import type { DeviceOperations, FfmpegCore } from "@ffmpeg/core";
 
 import { createBlobReader } from "./blobReader";
-import { openOutputFile, type OutputFile } from "../outputFile";
-import { openPipeWriter, type SharedPipe } from "../sharedPipe";
+import { openOutputFile, type OutputFile } from "../../files/outputFile";
+import { openPipeWriter, type SharedPipe } from "../../workers/sharedPipe";
 
 export type WorkerArgument =
   string | { input: Blob } | { outputUri: string } | { outputPipe: SharedPipe };

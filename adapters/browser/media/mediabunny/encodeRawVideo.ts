@@ -20,7 +20,7 @@ import { initializeConversion } from "./executeConversion";
 import { getH264Settings } from "./h264Encoding";
 import { openInput } from "./openInput";
 import { writeMediaFile } from "./writeMediaFile";
-import { openPipeReader, type SharedPipe } from "../sharedPipe";
+import { openPipeReader, type SharedPipe } from "../../workers/sharedPipe";
 
 /** Players assume BT.601 for untagged video below this height, and BT.709 from it. */
 const HD_MINIMUM_HEIGHT = 720;

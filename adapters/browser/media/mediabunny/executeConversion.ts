@@ -6,7 +6,10 @@ import {
 } from "mediabunny";
 
 import { writeMediaFile } from "./writeMediaFile";
-import { type ProgressCallback, throttleProgress } from "../throttleProgress";
+import {
+  type ProgressCallback,
+  throttleProgress,
+} from "../../workers/throttleProgress";
 
 export type TrackWriter = (onProgress: ProgressCallback) => Promise<void>;
 

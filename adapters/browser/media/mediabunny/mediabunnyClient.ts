@@ -9,7 +9,7 @@ import type { AudioSource } from "@/src/services/mediaToolkit";
 import type { MediabunnyWorkerApi } from "./mediabunny.worker";
 import type { MediaSource } from "./openInput";
 import { getFile } from "../../files/originFileSystem";
-import { runInWorker, startWorker } from "../startWorker";
+import { runInWorker, startWorker } from "../../workers/startWorker";
 
 const resolveSource = async (sourceUri: string): Promise<MediaSource> =>
   isRemoteUri(sourceUri) ? sourceUri : getFile(sourceUri);

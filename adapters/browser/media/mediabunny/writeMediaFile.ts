@@ -5,7 +5,7 @@ import {
   type StreamTargetChunk,
 } from "mediabunny";
 
-import { openOutputFile } from "../outputFile";
+import { openOutputFile } from "../../files/outputFile";
 
 const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
 

@@ -11,7 +11,7 @@ import {
   PDF_FONT_MANIFEST_NAME,
 } from "./pdfFontFamilies";
 import { needsGlyph } from "./printableText";
-import { WorkerLoadError } from "../../media/workerErrors";
+import { WorkerLoadError } from "../../workers/workerErrors";
 
 /** Selects the basic Latin subset, which supplies spaces to every script. */
 const LATIN_SAMPLE = "a";

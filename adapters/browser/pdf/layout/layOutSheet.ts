@@ -24,7 +24,7 @@ import {
 import type { SheetColumns } from "./loadColumns";
 import type { Column } from "./measureSpans";
 import type { PositionedLine, TableRow } from "./paginateRows";
-import type { ProgressCallback } from "../../media/throttleProgress";
+import type { ProgressCallback } from "../../workers/throttleProgress";
 
 const START_ALIGNMENTS: Record<TextDirection, Alignment> = {
   ltr: "left",

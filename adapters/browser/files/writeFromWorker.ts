@@ -5,7 +5,7 @@ import type { TaskOptions } from "@/src/domain/cancellation";
 import type { FileStore } from "@/src/services/fileStore";
 
 import { waitForFileUnlock } from "./outputFile";
-import type { ProgressCallback } from "./throttleProgress";
+import type { ProgressCallback } from "../workers/throttleProgress";
 
 /** Passes `writeFile` a progress callback that a worker can call, and deletes a partial `outputUri`. */
 export const writeFromWorker = (

@@ -1,7 +1,7 @@
 import { StorageFullError } from "@/src/domain/errors";
 
-import { getFileHandle, rethrowWriteError } from "../files/originFileSystem";
-import { openSyncAccessHandle } from "../files/syncAccessHandle";
+import { getFileHandle, rethrowWriteError } from "./originFileSystem";
+import { openSyncAccessHandle } from "./syncAccessHandle";
 
 /** Chromium waits 2 s before it forces a busy worker to stop. */
 const UNLOCK_TIMEOUT_MS = 10_000;
