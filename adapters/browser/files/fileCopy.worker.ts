@@ -6,6 +6,9 @@ import {
   throttleProgress,
 } from "../workers/throttleProgress";
 
+/** The file is read in slices, because reading `Blob.stream()` holds up to a third of it in memory. */
+const CHUNK_BYTES = 4 * 1024 * 1024;
+
 const fileCopyApi = {
   /** A worker writes to the file directly, where `createWritable` sends each chunk through the browser process. */
   async copyBlob(
@@ -15,16 +18,17 @@ const fileCopyApi = {
   ): Promise<void> {
     const reportProgress = throttleProgress(onProgress);
     const destination = await openOutputFile(destinationAppUri);
-    let position = 0;
-    const writeChunk = (chunk: Uint8Array): void => {
-      destination.writeBytes(chunk, position);
-      position += chunk.length;
-      reportProgress(position / source.size);
-    };
     try {
       // A file that exceeds the quota fails here, before any of it is copied.
       destination.resizeFile(source.size);
-      await source.stream().pipeTo(new WritableStream({ write: writeChunk }));
+      for (let position = 0; position < source.size; position += CHUNK_BYTES) {
+        const chunk = source.slice(position, position + CHUNK_BYTES);
+        destination.writeBytes(
+          new Uint8Array(await chunk.arrayBuffer()),
+          position,
+        );
+        reportProgress((position + chunk.size) / source.size);
+      }
     } finally {
       destination.closeFile();
     }
