@@ -37,6 +37,6 @@ export const openBrowserReader = async (
   return {
     sizeBytes: file.size,
     readBytes: (offset, length) => loader.load({ offset, length }),
-    close: () => worker?.terminateWorker(),
+    close: () => worker?.releaseWorker(),
   };
 };

@@ -1,7 +1,8 @@
-import { type Remote, wrap } from "comlink";
+import type { Remote } from "comlink";
 
 import { CancellationError, throwIfCancelled } from "@/src/domain/cancellation";
 
+import { acquireWorker, keepIdleWorker } from "./idleWorkers";
 import { restoreErrorClass, WorkerLoadError } from "./workerErrors";
 
 export type WorkerHandle<Api> = {
@@ -10,30 +11,35 @@ export type WorkerHandle<Api> = {
     call: (api: Remote<Api>) => Promise<Result>,
   ): Promise<Result>;
   terminateWorker(): void;
+  /** Ends this handle as `terminateWorker` does, but offers the worker to the next operation. */
+  releaseWorker(): void;
 };
 
-/** Starts a worker for one operation. Terminating it cancels the work and frees its codecs and WebAssembly memory. */
+/** Reserves a worker for one operation. Terminating it cancels the work and frees its codecs and WebAssembly memory. */
 export const startWorker = <Api>(
   name: string,
   signal?: AbortSignal,
 ): WorkerHandle<Api> => {
   throwIfCancelled(signal);
-  const worker = new Worker(`/workers/${name}.worker.js`, { type: "module" });
-  const api = wrap<Api>(worker);
+  const { worker, api } = acquireWorker<Api>(name);
   const pendingRejections = new Set<(error: Error) => void>();
   let terminationError: Error | undefined;
 
-  const terminateWithError = (error: Error): void => {
-    terminationError ??= error;
+  const endHandle = (error: Error): void => {
+    terminationError = error;
     signal?.removeEventListener("abort", terminateWorker);
-    worker.terminate();
     pendingRejections.forEach((reject) => reject(error));
+  };
+  const terminateWithError = (error: Error): void => {
+    if (terminationError) return;
+    endHandle(error);
+    worker.terminate();
   };
   const terminateWorker = (): void =>
     terminateWithError(new CancellationError());
 
   signal?.addEventListener("abort", terminateWorker);
-  worker.addEventListener("error", (event) => {
+  worker.onerror = (event) => {
     event.preventDefault();
     // A failed script download dispatches a plain Event, which has no message.
     terminateWithError(
@@ -41,10 +47,15 @@ export const startWorker = <Api>(
         ? new Error(`Worker "${name}" failed: ${event.message}`)
         : new WorkerLoadError(),
     );
-  });
+  };
 
   return {
     terminateWorker,
+    releaseWorker() {
+      if (terminationError) return;
+      endHandle(new CancellationError());
+      keepIdleWorker(name, { worker, api });
+    },
     // Promise.race with a long-lived promise would retain every result until termination.
     callWorker: (call) =>
       new Promise((resolve, reject) => {
@@ -57,12 +68,14 @@ export const startWorker = <Api>(
   };
 };
 
-/** Makes one call in a new worker. */
+/** Makes one call. A worker whose call failed is not used again. */
 export const runInWorker = async <Api, Result>(
   name: string,
   signal: AbortSignal | undefined,
   call: (api: Remote<Api>) => Promise<Result>,
 ): Promise<Result> => {
   const worker = startWorker<Api>(name, signal);
-  return worker.callWorker(call).finally(worker.terminateWorker);
+  const result = worker.callWorker(call);
+  await result.then(worker.releaseWorker, worker.terminateWorker);
+  return result;
 };

@@ -6,7 +6,7 @@ import { captureJpeg } from "./captureJpeg";
 import { canConvertFile, convertFile, extractAudioRange } from "./convertInput";
 import { decodeAudioChunks } from "./decodeAudioChunks";
 import { canEncodeRawVideo, encodeRawVideo } from "./encodeRawVideo";
-import type { MediaSource } from "./openInput";
+import { disposeInputs, type MediaSource } from "./openInput";
 import { probeInput } from "./probeInput";
 import { renderClip } from "./renderClip";
 
@@ -15,6 +15,7 @@ const mediabunnyWorkerApi = {
   canEncodeRawVideo,
   captureJpeg,
   convertFile,
+  disposeInputs,
   encodeRawVideo,
   extractAudioRange,
   probeInput,

@@ -22,7 +22,7 @@ const translateError = (error: unknown, sourceUri: string): unknown => {
     : error;
 };
 
-/** Runs `operation` on `sourceUri` in a new Mediabunny worker. */
+/** Runs `operation` on `sourceUri` in a Mediabunny worker. */
 export const runWithMediabunny = async <Result>(
   sourceUri: string,
   signal: AbortSignal | undefined,
@@ -36,7 +36,11 @@ export const runWithMediabunny = async <Result>(
     return await runInWorker<MediabunnyWorkerApi, Result>(
       "mediabunny",
       signal,
-      (api) => operation(api, source),
+      async (api) => {
+        const result = await operation(api, source);
+        await api.disposeInputs();
+        return result;
+      },
     );
   } catch (error) {
     throw translateError(error, sourceUri);
@@ -59,8 +63,11 @@ export async function* decodeAudioWithMediabunny(
       yield chunk;
     }
   } catch (error) {
+    worker.terminateWorker();
     throw translateError(error, request.sourceUri);
   } finally {
-    worker.terminateWorker();
+    await worker
+      .callWorker((api) => api.disposeInputs())
+      .then(worker.releaseWorker, worker.terminateWorker);
   }
 }

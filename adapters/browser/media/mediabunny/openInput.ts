@@ -12,7 +12,9 @@ export type MediaSource = Blob | string;
 
 const RETRY_DELAYS_SECONDS = [0.5, 1, 3];
 
-export const openInput = (source: MediaSource): Input =>
+const openInputs: Input[] = [];
+
+const createInput = (source: MediaSource): Input =>
   typeof source === "string"
     ? new Input({
         formats: ALL_FORMATS,
@@ -29,6 +31,17 @@ export const openInput = (source: MediaSource): Input =>
         formats: ALL_FORMATS.filter((format) => format !== HLS),
         source: new BlobSource(source),
       });
+
+/** The input stays open until `disposeInputs`. */
+export const openInput = (source: MediaSource): Input => {
+  const input = createInput(source);
+  openInputs.push(input);
+  return input;
+};
+
+/** Stops the reads and decoders of this worker's finished operation. */
+export const disposeInputs = (): void =>
+  openInputs.splice(0).forEach((input) => input.dispose());
 
 /** Downloads the WebAssembly decoder for `track` when its codec is one that browsers lack. */
 export const loadAudioDecoder = async (
