@@ -1,5 +1,3 @@
-import { concatenateSamples } from "./concatenateSamples";
-
 export type Resampler = {
   /** Returns the output samples that the input so far fully determines. */
   pushSamples(samples: Float32Array): Float32Array;
@@ -20,8 +18,8 @@ const buildKernel = (
   radius: number,
   cutoff: number,
   fraction: number,
-): Float32Array => {
-  const kernel = Float32Array.from({ length: 2 * radius }, (_value, tap) => {
+): Float64Array => {
+  const kernel = Float64Array.from({ length: 2 * radius }, (_value, tap) => {
     const distance = tap - (radius - 1) - fraction;
     const sincAngle = Math.PI * cutoff * distance;
     const windowAngle = (Math.PI * distance) / radius;
@@ -31,6 +29,26 @@ const buildKernel = (
   });
   const gain = kernel.reduce((total, value) => total + value);
   return kernel.map((value) => value / gain);
+};
+
+/** Four independent sums let the processor overlap the additions. `kernel.length` is a multiple of 4. */
+const applyKernel = (
+  input: Float64Array,
+  offset: number,
+  kernel: Float64Array,
+): number => {
+  let sum0 = 0;
+  let sum1 = 0;
+  let sum2 = 0;
+  let sum3 = 0;
+  for (let tap = 0; tap < kernel.length; tap += 4) {
+    const index = offset + tap;
+    sum0 += input[index] * kernel[tap];
+    sum1 += input[index + 1] * kernel[tap + 1];
+    sum2 += input[index + 2] * kernel[tap + 2];
+    sum3 += input[index + 3] * kernel[tap + 3];
+  }
+  return sum0 + sum1 + sum2 + sum3;
 };
 
 /** A streaming polyphase low-pass resampler without delay: output 0 coincides with input 0. */
@@ -49,16 +67,19 @@ export const createResampler = (
   const phaseCount = outputRate / divisor;
   const phasesPerOutput = inputRate / divisor;
   const cutoff = CUTOFF_FRACTION * Math.min(1, outputRate / inputRate);
-  const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
+  const radius = 2 * Math.ceil(ZERO_CROSSING_COUNT / cutoff / 2);
   const kernels = Array.from({ length: phaseCount }, (_value, phase) =>
     buildKernel(radius, cutoff, phase / phaseCount),
   );
 
-  let history: Float32Array = new Float32Array(radius - 1);
+  // With 32-bit arrays, converting each operand to a double would dominate the inner loop.
+  let history = new Float64Array(radius - 1);
   let startPhase = 0;
 
   const pushSamples = (samples: Float32Array): Float32Array => {
-    const input = concatenateSamples([history, samples]);
+    const input = new Float64Array(history.length + samples.length);
+    input.set(history);
+    input.set(samples, history.length);
     // Positions are integers in units of 1/phaseCount input samples, so no rounding error accumulates.
     const endPosition = (input.length - 2 * radius + 1) * phaseCount;
     const output = new Float32Array(
@@ -68,10 +89,7 @@ export const createResampler = (
     for (let index = 0; index < output.length; index++) {
       const kernel = kernels[position % phaseCount];
       const offset = Math.floor(position / phaseCount);
-      let total = 0;
-      for (let tap = 0; tap < kernel.length; tap++)
-        total += input[offset + tap] * kernel[tap];
-      output[index] = total;
+      output[index] = applyKernel(input, offset, kernel);
       position += phasesPerOutput;
     }
     history = input.slice(Math.floor(position / phaseCount));
