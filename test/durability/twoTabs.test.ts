@@ -1,6 +1,6 @@
 import { createSingleInstanceCoordinator } from "@/adapters/phone/createSingleInstanceCoordinator";
 import { deleteMediaItem } from "@/src/actions/library/deleteMediaItem";
-import { deleteFolder, moveItemToFolder } from "@/src/actions/library/folders";
+import { deleteFolder, moveItemsToFolder } from "@/src/actions/library/folders";
 import { restoreConvertedCopy } from "@/src/actions/library/mediaFileStatus";
 import { renameMediaItem } from "@/src/actions/library/renameMediaItem";
 import { deleteOrphanFiles } from "@/src/actions/startup/deleteOrphanFiles";
@@ -43,7 +43,7 @@ const loadStoredFilm = async () =>
 test("simultaneous changes to different fields of one record are both kept", async () => {
   await Promise.all([
     renameMediaItem(firstTab, film.id, "New"),
-    moveItemToFolder(secondTab, film.id, null),
+    moveItemsToFolder(secondTab, [film.id], null),
   ]);
   expect(await loadStoredFilm()).toMatchObject({
     title: "New",
@@ -80,7 +80,7 @@ test("a track that the other tab removed cannot be selected", async () => {
 
 test("an item does not move to a folder that the other tab deleted", async () => {
   await deleteFolder(firstTab, film.folderId);
-  await moveItemToFolder(secondTab, film.id, film.folderId);
+  await moveItemsToFolder(secondTab, [film.id], film.folderId);
   expect((await loadStoredFilm()).folderId).toBeNull();
 });
 

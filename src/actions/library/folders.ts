@@ -1,7 +1,7 @@
 import { UserFacingError } from "@/src/domain/errors";
 import type { Database } from "@/src/storage/database";
 import { deleteRecordWithDependents } from "@/src/storage/deleteRecordWithDependents";
-import type { RecordReader } from "@/src/storage/transaction";
+import type { RecordReader, Transaction } from "@/src/storage/transaction";
 
 import type { AppContext } from "../appContext";
 
@@ -21,11 +21,20 @@ const assertNameIsUnused = (
     throw new UserFacingError("You already have a folder with this name");
 };
 
-/** Creates a folder and moves the item `mediaId`, if given, into it. */
+const setFolderId = (
+  transaction: Transaction,
+  mediaIds: readonly string[],
+  folderId: string | null,
+): void => {
+  for (const mediaId of mediaIds)
+    transaction.updateRecord("mediaItems", mediaId, { folderId });
+};
+
+/** Creates a folder and moves the items `mediaIds` into it. */
 export const createFolder = (
   { database, services }: AppContext,
   name: string,
-  mediaId?: string,
+  mediaIds: readonly string[] = [],
 ): Promise<void> =>
   database.runTransaction((transaction) => {
     const id = services.system.createId();
@@ -35,8 +44,7 @@ export const createFolder = (
       name,
       createdAt: new Date().toISOString(),
     });
-    if (mediaId)
-      transaction.updateRecord("mediaItems", mediaId, { folderId: id });
+    setFolderId(transaction, mediaIds, id);
   });
 
 export const renameFolder = (
@@ -68,13 +76,11 @@ export const resolveFolderId = (
 ): string | null =>
   folderId !== null && reader.getRecord("folders", folderId) ? folderId : null;
 
-export const moveItemToFolder = (
+export const moveItemsToFolder = (
   { database }: AppContext,
-  mediaId: string,
+  mediaIds: readonly string[],
   folderId: string | null,
 ): Promise<void> =>
   database.runTransaction((transaction) =>
-    transaction.updateRecord("mediaItems", mediaId, {
-      folderId: resolveFolderId(transaction, folderId),
-    }),
+    setFolderId(transaction, mediaIds, resolveFolderId(transaction, folderId)),
   );

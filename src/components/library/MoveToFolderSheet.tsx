@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { moveItemToFolder } from "@/src/actions/library/folders";
-import { moveEpisodesToItemFolder } from "@/src/actions/series/moveEpisodesToItemFolder";
+import { moveItemsToFolder } from "@/src/actions/library/folders";
 import type { MediaItem } from "@/src/data/mediaItem";
 import { listSeriesItems } from "@/src/domain/library/episodes";
 import { useFolders } from "@/src/hooks/library/useFolders";
@@ -18,29 +17,19 @@ type Props = { item: MediaItem; onClose: () => void };
 
 const MoveToFolderSheet = ({ item, onClose }: Props): ReactNode => {
   const folders = useFolders();
-  const moveItem = useAction(moveItemToFolder);
-  const moveEpisodes = useAction(moveEpisodesToItemFolder);
+  const moveItems = useAction(moveItemsToFolder);
   const episodes = listSeriesItems(item, useRecords("mediaItems"));
   const [shouldMoveSeries, setShouldMoveSeries] = useState(false);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
-
-  const handleItemMoved = (): void => {
-    if (shouldMoveSeries) void moveEpisodes(episodes, item.id);
-  };
+  const mediaIds = (shouldMoveSeries ? episodes : [item]).map(({ id }) => id);
 
   const selectFolder = (folderId: string | null): void => {
-    void moveItem(item.id, folderId).then(handleItemMoved);
+    void moveItems(mediaIds, folderId);
     onClose();
   };
 
   if (isCreatingFolder)
-    return (
-      <NewFolderSheet
-        mediaId={item.id}
-        onCreated={handleItemMoved}
-        onClose={onClose}
-      />
-    );
+    return <NewFolderSheet mediaIds={mediaIds} onClose={onClose} />;
   return (
     <BottomSheet title="Move to folder" onClose={onClose}>
       {episodes.length > 1 && (

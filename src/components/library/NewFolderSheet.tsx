@@ -7,13 +7,12 @@ import { useAppContext } from "@/src/hooks/useAppContext";
 import TextPromptSheet from "../ui/TextPromptSheet";
 
 type Props = {
-  /** An item to move into the new folder. */
-  mediaId?: string;
-  onCreated?: () => void;
+  /** The items to move into the new folder. */
+  mediaIds?: readonly string[];
   onClose: () => void;
 };
 
-const NewFolderSheet = ({ mediaId, onCreated, onClose }: Props): ReactNode => {
+const NewFolderSheet = ({ mediaIds, onClose }: Props): ReactNode => {
   const context = useAppContext();
   return (
     <TextPromptSheet
@@ -21,7 +20,7 @@ const NewFolderSheet = ({ mediaId, onCreated, onClose }: Props): ReactNode => {
       label="Name"
       submitLabel="Create"
       schema={folderNameSchema}
-      onSubmit={(name) => createFolder(context, name, mediaId).then(onCreated)}
+      onSubmit={(name) => createFolder(context, name, mediaIds)}
       onClose={onClose}
     />
   );

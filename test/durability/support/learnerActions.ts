@@ -148,7 +148,7 @@ export const createPopulatedDisk = async (cueCount = 6) => {
   await updateSettings(context, { theme: "dark" });
   await recordStreamVisit(context, "https://example.com/podcast.mp3");
   await importFiles(context, ["Film.mkv", "Film.es.srt"]);
-  await createFolder(context, "Spanish", getFilm(context).id);
+  await createFolder(context, "Spanish", [getFilm(context).id]);
   await prepareAudioTrack(context, getFilm(context), 1);
   await editFilmTrack(context);
   await translateFilmTrack(context, "en");
