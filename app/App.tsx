@@ -8,9 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import Button from "@/src/components/ui/Button";
-import StatusView from "@/src/components/ui/StatusView";
-import { getUserMessage } from "@/src/domain/errors";
+import ErrorView from "@/src/components/ui/ErrorView";
 import { AppContextProvider } from "@/src/hooks/useAppContext";
 import { useStartup } from "@/src/hooks/useStartup";
 import type { Services } from "@/src/services/services";
@@ -49,13 +47,11 @@ const App = ({ services }: Props): ReactNode => {
         <KeyboardProvider>
           {startup.status === "failed" && (
             <ThemeProvider value={systemThemeName}>
-              <StatusView
-                icon="error-outline"
+              <ErrorView
                 title="Can't open your library"
-                message={getUserMessage(startup.error)}
-              >
-                <Button label="Retry" onPress={retryStartup} />
-              </StatusView>
+                error={startup.error}
+                onRetry={retryStartup}
+              />
             </ThemeProvider>
           )}
           {startup.status === "ready" && (

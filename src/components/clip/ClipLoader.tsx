@@ -2,7 +2,6 @@ import { type ReactNode, useCallback } from "react";
 
 import { probeClipSource } from "@/src/actions/clips/probeClipSource";
 import { TRACK_SLOTS, type TrackSlot } from "@/src/data/subtitleTrack";
-import { getUserMessage } from "@/src/domain/errors";
 import { useMediaTracks } from "@/src/hooks/subtitles/useMediaTracks";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
@@ -11,6 +10,7 @@ import { useSelectedTracks } from "@/src/hooks/useSelectedTracks";
 
 import ClipForm from "./ClipForm";
 import Button from "../ui/Button";
+import ErrorView from "../ui/ErrorView";
 import LoadingView from "../ui/LoadingView";
 import StatusView from "../ui/StatusView";
 
@@ -50,13 +50,11 @@ const ClipLoader = ({
 
   if (error !== undefined) {
     return (
-      <StatusView
-        icon="error-outline"
+      <ErrorView
         title="Can't make a clip"
-        message={getUserMessage(error)}
-      >
-        <Button label="Retry" onPress={reloadValue} />
-      </StatusView>
+        error={error}
+        onRetry={reloadValue}
+      />
     );
   }
   if (!probe || areCuesLoading) return <LoadingView label="Opening" />;

@@ -3,15 +3,13 @@ import { type ReactNode, useCallback } from "react";
 import { loadEditorSource } from "@/src/actions/editor/storedDraft";
 import type { MediaItem } from "@/src/data/mediaItem";
 import type { SubtitleTrack } from "@/src/data/subtitleTrack";
-import { getUserMessage } from "@/src/domain/errors";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { useAsyncValue } from "@/src/hooks/useAsyncValue";
 
 import TrackEditor from "./TrackEditor";
-import Button from "../ui/Button";
+import ErrorView from "../ui/ErrorView";
 import LoadingView from "../ui/LoadingView";
 import ScreenLayout from "../ui/ScreenLayout";
-import StatusView from "../ui/StatusView";
 
 type Props = { item: MediaItem; track: SubtitleTrack };
 
@@ -31,13 +29,11 @@ const EditorLoader = ({ item, track }: Props): ReactNode => {
       {error === undefined ? (
         <LoadingView label="Loading subtitles" />
       ) : (
-        <StatusView
-          icon="error-outline"
+        <ErrorView
           title="Can't open these subtitles"
-          message={getUserMessage(error)}
-        >
-          <Button label="Retry" onPress={reloadValue} />
-        </StatusView>
+          error={error}
+          onRetry={reloadValue}
+        />
       )}
     </ScreenLayout>
   );

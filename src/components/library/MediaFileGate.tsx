@@ -8,7 +8,6 @@ import {
   restoreConvertedCopy,
 } from "@/src/actions/library/mediaFileStatus";
 import type { MediaItem } from "@/src/data/mediaItem";
-import { getUserMessage } from "@/src/domain/errors";
 import { useAction } from "@/src/hooks/useAction";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { useAsyncValue } from "@/src/hooks/useAsyncValue";
@@ -16,6 +15,7 @@ import { useTask } from "@/src/hooks/useTask";
 import { MEDIA_COLORS } from "@/src/theme/colors";
 
 import Button from "../ui/Button";
+import ErrorView from "../ui/ErrorView";
 import ScreenLayout from "../ui/ScreenLayout";
 import ScrollContent from "../ui/ScrollContent";
 import StatusView from "../ui/StatusView";
@@ -77,13 +77,11 @@ const MediaFileGate = ({ item, children }: Props): ReactNode => {
         </StatusView>
       )}
       {error !== undefined && (
-        <StatusView
-          icon="error-outline"
+        <ErrorView
           title="Can't open this file"
-          message={getUserMessage(error)}
-        >
-          <Button label="Retry" onPress={reloadValue} />
-        </StatusView>
+          error={error}
+          onRetry={reloadValue}
+        />
       )}
     </ScreenLayout>
   );

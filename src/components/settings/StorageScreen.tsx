@@ -1,15 +1,13 @@
 import { type ReactNode, useCallback } from "react";
 
 import { measureStorageUsage } from "@/src/actions/settings/storageUsage";
-import { getUserMessage } from "@/src/domain/errors";
 import { useAppContext } from "@/src/hooks/useAppContext";
 import { useAsyncValue } from "@/src/hooks/useAsyncValue";
 
 import StorageContent from "./StorageContent";
-import Button from "../ui/Button";
+import ErrorView from "../ui/ErrorView";
 import LoadingView from "../ui/LoadingView";
 import ScreenLayout from "../ui/ScreenLayout";
-import StatusView from "../ui/StatusView";
 
 const StorageScreen = (): ReactNode => {
   const context = useAppContext();
@@ -23,13 +21,11 @@ const StorageScreen = (): ReactNode => {
       {usage && <StorageContent usage={usage} onDeleted={reloadValue} />}
       {!usage && !error && <LoadingView label="Measuring storage" />}
       {error !== undefined && (
-        <StatusView
-          icon="error-outline"
+        <ErrorView
           title="Can't measure storage"
-          message={getUserMessage(error)}
-        >
-          <Button label="Retry" onPress={reloadValue} />
-        </StatusView>
+          error={error}
+          onRetry={reloadValue}
+        />
       )}
     </ScreenLayout>
   );
