@@ -1,8 +1,8 @@
+import once from "lodash/once";
 import {
   AudioSample,
   canEncodeAudio,
   type ConversionAudioOptions,
-  getFirstEncodableAudioCodec,
   type InputAudioTrack,
   Quality,
 } from "mediabunny";
@@ -52,11 +52,14 @@ const buildEncodingOptions = async (
   };
 };
 
+/** The first result is kept, because `canEncodeAudio` also counts a registered WebAssembly encoder. */
+const hasNativeAacEncoder = once(() => canEncodeAudio("aac"));
+
 /** Loads an AAC encoder if the browser has none, and returns the options that transcode `track` with it. */
 export const prepareAacEncoding = async (
   track: InputAudioTrack,
 ): Promise<ConversionAudioOptions> => {
-  if (!(await canEncodeAudio("aac")))
+  if (!(await hasNativeAacEncoder()))
     (await import("@mediabunny/aac-encoder")).registerAacEncoder();
   return buildEncodingOptions(track, "aac");
 };
@@ -65,6 +68,6 @@ export const prepareAacEncoding = async (
 export const preparePlaybackEncoding = async (
   track: InputAudioTrack,
 ): Promise<ConversionAudioOptions> =>
-  (await getFirstEncodableAudioCodec(["aac", "opus"])) === "opus"
+  !(await hasNativeAacEncoder()) && (await canEncodeAudio("opus"))
     ? buildEncodingOptions(track, "opus")
     : prepareAacEncoding(track);

@@ -18,7 +18,7 @@ import type { VideoTrackProbe } from "@/src/domain/media/mediaProbe";
 
 import { initializeConversion } from "./executeConversion";
 import { getH264Settings } from "./h264Encoding";
-import { openInput } from "./openInput";
+import { openInput, registerInput } from "./openInput";
 import { writeMediaFile } from "./writeMediaFile";
 import { openPipeReader, type SharedPipe } from "../../workers/sharedPipe";
 
@@ -31,10 +31,12 @@ export const canEncodeRawVideo = (track: VideoTrackProbe): Promise<boolean> => {
 };
 
 const openRawTrack = async (pipe: SharedPipe): Promise<InputVideoTrack> => {
-  const input = new Input({
-    formats: [MATROSKA],
-    source: new ReadableStreamSource(openPipeReader(pipe)),
-  });
+  const input = registerInput(
+    new Input({
+      formats: [MATROSKA],
+      source: new ReadableStreamSource(openPipeReader(pipe)),
+    }),
+  );
   return (await input.getVideoTracks())[0];
 };
 

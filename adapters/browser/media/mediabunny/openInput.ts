@@ -32,12 +32,14 @@ const createInput = (source: MediaSource): Input =>
         source: new BlobSource(source),
       });
 
-/** The input stays open until `disposeInputs`. */
-export const openInput = (source: MediaSource): Input => {
-  const input = createInput(source);
+/** Keeps `input` open until `disposeInputs`. */
+export const registerInput = (input: Input): Input => {
   openInputs.push(input);
   return input;
 };
+
+export const openInput = (source: MediaSource): Input =>
+  registerInput(createInput(source));
 
 /** Stops the reads and decoders of this worker's finished operation. */
 export const disposeInputs = (): void =>
