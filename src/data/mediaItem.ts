@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { chapterSchema } from "./chapter";
 import {
   idSchema,
   languageTagSchema,
@@ -43,6 +44,8 @@ export const mediaItemSchema = z.object({
   audioTracks: z.array(
     z.object({ language: languageTagSchema, label: z.string().nullable() }),
   ),
+  /** The chapters of a local item, in time order. */
+  chapters: z.array(chapterSchema).optional(),
 });
 
 export type MediaItem = z.infer<typeof mediaItemSchema>;

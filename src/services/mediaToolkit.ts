@@ -1,10 +1,13 @@
 import type { TaskOptions } from "@/src/domain/cancellation";
 import type { ClipPlan } from "@/src/domain/clips/clipPlan";
+import type { ChapterMarker } from "@/src/domain/media/chapters";
 import type {
   ConversionPlan,
   PlaybackCapabilities,
 } from "@/src/domain/media/conversionPlan";
-import type { MediaProbe } from "@/src/domain/media/mediaProbe";
+import type { Container, MediaProbe } from "@/src/domain/media/mediaProbe";
+
+export type ChapterSource = { sourceUri: string; container: Container };
 
 export type FrameRequest = {
   sourceUri: string;
@@ -47,6 +50,11 @@ export type MediaToolkit = {
   getPlaybackCapabilities(): Promise<PlaybackCapabilities>;
   /** Rejects with UnreadableMediaError or UnreadableStreamError when the source cannot be parsed. */
   probeMedia(sourceUri: string, signal?: AbortSignal): Promise<MediaProbe>;
+  /** Reads the chapters of a local file whose container is not "other". It needs no decoder. */
+  readChapters(
+    source: ChapterSource,
+    signal?: AbortSignal,
+  ): Promise<ChapterMarker[]>;
   /** Remuxes or transcodes a local file. */
   convertMedia(
     request: ConversionRequest,

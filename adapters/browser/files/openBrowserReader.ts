@@ -3,6 +3,7 @@ import DataLoader from "dataloader";
 import { isAppUri } from "@/src/domain/files/appUri";
 import type { FileReadHandle } from "@/src/services/fileStore";
 
+import { createBlobReader } from "./createBlobReader";
 import { getFile } from "./originFileSystem";
 import type { ByteRange, RangeReaderApi } from "./rangeReader.worker";
 import { startWorker, type WorkerHandle } from "../workers/startWorker";
@@ -13,14 +14,13 @@ const MIN_WORKER_BATCH_SIZE = 16;
 export const openBrowserReader = async (
   uri: string,
 ): Promise<FileReadHandle> => {
-  const file = await getFile(uri);
+  const blobReader = createBlobReader(await getFile(uri));
   let worker: WorkerHandle<RangeReaderApi> | undefined;
 
   const readBlobRange = async ({
     offset,
     length,
-  }: ByteRange): Promise<Uint8Array> =>
-    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+  }: ByteRange): Promise<Uint8Array> => blobReader.readBytes(offset, length);
 
   const readRanges = (ranges: readonly ByteRange[]): Promise<Uint8Array[]> => {
     if (!isAppUri(uri) || ranges.length < MIN_WORKER_BATCH_SIZE)
@@ -35,7 +35,7 @@ export const openBrowserReader = async (
   });
 
   return {
-    sizeBytes: file.size,
+    sizeBytes: blobReader.sizeBytes,
     readBytes: (offset, length) => loader.load({ offset, length }),
     close: () => worker?.releaseWorker(),
   };

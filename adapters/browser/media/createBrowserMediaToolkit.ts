@@ -1,7 +1,9 @@
 import type { AdapterDependencies } from "@/adapters/common/adapterDependencies";
 import { probeWithFfmpeg } from "@/adapters/common/media/probeWithFfmpeg";
+import type { ChapterMarker } from "@/src/domain/media/chapters";
 import type { MediaToolkit } from "@/src/services/mediaToolkit";
 
+import type { ChaptersApi } from "./chapters.worker";
 import { convertInBrowser } from "./convertInBrowser";
 import { createWasmFfmpegRunner } from "./ffmpeg/createWasmFfmpegRunner";
 import { getBrowserCapabilities } from "./getBrowserCapabilities";
@@ -9,7 +11,9 @@ import {
   decodeAudioWithMediabunny,
   runWithMediabunny,
 } from "./mediabunny/mediabunnyClient";
+import { getFile } from "../files/originFileSystem";
 import { writeFromWorker } from "../files/writeFromWorker";
+import { runInWorker } from "../workers/startWorker";
 
 /** Uses Mediabunny, which decodes through WebCodecs, and downloads ffmpeg.wasm only for what that cannot read. */
 export const createBrowserMediaToolkit = ({
@@ -29,6 +33,13 @@ export const createBrowserMediaToolkit = ({
       );
       return probe ?? probeWithFfmpeg(ffmpegRunner, sourceUri, signal);
     },
+
+    readChapters: ({ sourceUri, container }, signal) =>
+      runInWorker<ChaptersApi, ChapterMarker[]>(
+        "chapters",
+        signal,
+        async (api) => api.readChapters(await getFile(sourceUri), container),
+      ),
 
     convertMedia: (request, options) =>
       convertInBrowser(files, request, options),

@@ -7,6 +7,7 @@ import { convertWithFfmpeg } from "./convertWithFfmpeg";
 import { decodeAudioWithFfmpeg, extractAudioWithFfmpeg } from "./ffmpegAudio";
 import type { FfmpegRunner } from "./ffmpegRunner";
 import { probeWithFfmpeg } from "./probeWithFfmpeg";
+import { readChaptersWithFfmpeg } from "./readChaptersWithFfmpeg";
 import { renderClipWithFfmpeg } from "./renderClipWithFfmpeg";
 import { writeOutputFile } from "./writeOutputFile";
 
@@ -25,6 +26,8 @@ export const createFfmpegMediaToolkit = ({
 }: Dependencies): MediaToolkit => ({
   getPlaybackCapabilities,
   probeMedia: (sourceUri, signal) => probeWithFfmpeg(runner, sourceUri, signal),
+  readChapters: ({ sourceUri }, signal) =>
+    readChaptersWithFfmpeg(runner, sourceUri, signal),
   decodeAudio: (source, signal) =>
     decodeAudioWithFfmpeg(runner, source, signal),
   convertMedia: (request, options) =>

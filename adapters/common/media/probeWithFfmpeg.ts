@@ -1,10 +1,5 @@
 import { z } from "zod";
 
-import { throwIfCancelled } from "@/src/domain/cancellation";
-import {
-  UnreadableMediaError,
-  UnreadableStreamError,
-} from "@/src/domain/media/mediaErrors";
 import type {
   AudioTrackProbe,
   Container,
@@ -12,15 +7,15 @@ import type {
   PixelFormat,
   VideoTrackProbe,
 } from "@/src/domain/media/mediaProbe";
-import { isRemoteUri } from "@/src/domain/media/remoteUri";
 import {
   BITRATE_SAMPLE_PACKET_COUNT,
   hasVariableBitrate,
 } from "@/src/domain/media/variableBitrate";
 import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 
-import { buildInputArguments, formatOptions } from "./ffmpegArguments";
+import { formatOptions } from "./ffmpegArguments";
 import type { FfmpegRunner } from "./ffmpegRunner";
+import { readFfprobeReport } from "./readFfprobeReport";
 
 const streamSchema = z.object({
   codec_type: z.string().optional(),
@@ -106,10 +101,10 @@ const describeAudioStream = (stream: Stream): AudioTrackProbe => ({
   label: stream.tags.title ?? null,
 });
 
-const parseReport = (
-  json: string,
-): Omit<MediaProbe, "isVariableBitrateMp3"> => {
-  const { streams, format } = reportSchema.parse(JSON.parse(json));
+const describeReport = ({
+  streams,
+  format,
+}: z.infer<typeof reportSchema>): Omit<MediaProbe, "isVariableBitrateMp3"> => {
   const [demuxer] = format.format_name.split(",");
   const videoStream = streams.find(
     ({ codec_type, disposition }) =>
@@ -127,52 +122,34 @@ const parseReport = (
   };
 };
 
-const parsePacketSizes = (json: string): number[] =>
-  packetsSchema.parse(JSON.parse(json)).packets.map(({ size }) => size);
-
 export const probeWithFfmpeg = async (
   runner: FfmpegRunner,
   sourceUri: string,
   signal?: AbortSignal,
 ): Promise<MediaProbe> => {
-  const readReport = async <Report>(
-    options: string[],
-    parseJson: (json: string) => Report,
-  ): Promise<Report> => {
-    const json = await runner.runFfprobe(
-      [
-        "-v",
-        "error",
-        "-of",
-        "json",
-        ...options,
-        ...buildInputArguments(sourceUri),
-      ],
+  const probe = describeReport(
+    await readFfprobeReport(
+      runner,
+      {
+        sourceUri,
+        options: ["-show_format", "-show_streams"],
+        schema: reportSchema,
+      },
       signal,
-    );
-    throwIfCancelled(signal);
-    try {
-      return parseJson(json);
-    } catch (cause) {
-      throw isRemoteUri(sourceUri)
-        ? new UnreadableStreamError({ cause })
-        : new UnreadableMediaError({ cause });
-    }
-  };
-
-  const probe = await readReport(
-    ["-show_format", "-show_streams"],
-    parseReport,
+    ),
   );
   if (probe.container !== "mp3")
     return { ...probe, isVariableBitrateMp3: false };
-  const packetSizes = await readReport(
-    formatOptions({
-      select_streams: "a",
-      show_entries: "packet=size",
-      read_intervals: `%+#${BITRATE_SAMPLE_PACKET_COUNT}`,
-    }),
-    parsePacketSizes,
+  const options = formatOptions({
+    select_streams: "a",
+    show_entries: "packet=size",
+    read_intervals: `%+#${BITRATE_SAMPLE_PACKET_COUNT}`,
+  });
+  const { packets } = await readFfprobeReport(
+    runner,
+    { sourceUri, options, schema: packetsSchema },
+    signal,
   );
+  const packetSizes = packets.map(({ size }) => size);
   return { ...probe, isVariableBitrateMp3: hasVariableBitrate(packetSizes) };
 };

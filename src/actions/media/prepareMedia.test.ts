@@ -27,6 +27,7 @@ const setUpPreparation = async ({
   const media = {
     getPlaybackCapabilities: async () => IOS_CAPABILITIES,
     probeMedia: async () => probe,
+    readChapters: async () => [],
     convertMedia: jest.fn(writeOutput),
     captureFrame: writeOutput,
     decodeAudio: () => [new Float32Array(1)],
@@ -106,6 +107,29 @@ test("a conversion that loses the video is refused", async () => {
         : buildProbe("mp4", null, ["aac"]),
   });
   await expect(runPreparation()).rejects.toThrow("AV1 video can't be played");
+});
+
+test("chapters are read from the original, not from its converted copy", async () => {
+  const chapters = [
+    { startMs: 0, title: "One" },
+    { startMs: 500, title: "Two" },
+  ];
+  const { runPreparation } = await setUpPreparation({
+    readChapters: async ({ sourceUri }) =>
+      sourceUri === SOURCE_URI ? chapters : [],
+  });
+  await expect(runPreparation()).resolves.toMatchObject({
+    convertedUri: expect.any(String),
+    chapters,
+  });
+});
+
+test("a file whose chapters cannot be read is prepared without them", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const { runPreparation } = await setUpPreparation({
+    readChapters: rejectCall,
+  });
+  await expect(runPreparation()).resolves.toMatchObject({ chapters: [] });
 });
 
 test("undecodable video is refused", async () => {

@@ -9,11 +9,17 @@ import type { AppContext } from "../appContext";
 import type { TaskControls } from "../runTask";
 import { assertFileComplete } from "./assertFileComplete";
 import { createConvertedCopy } from "./createConvertedCopy";
+import { loadChapters } from "./loadChapters";
 import { assertAudioDecodes, createThumbnail } from "./verifyDecoding";
 
 type PreparedMedia = Pick<
   MediaItem,
-  "durationMs" | "hasVideo" | "audioTracks" | "convertedUri" | "thumbnailUri"
+  | "durationMs"
+  | "hasVideo"
+  | "audioTracks"
+  | "chapters"
+  | "convertedUri"
+  | "thumbnailUri"
 >;
 
 /**
@@ -61,11 +67,19 @@ export const prepareMedia = async (
     if (plan && hasLostTrack) throw createConversionError(probe, plan);
 
     await assertAudioDecodes(context, playable, signal);
+    // A source without an index has only an estimated duration; its copy has the exact one.
+    const { durationMs } = playable.probe;
+    const { container, hasVideo } = probe;
     return {
-      // A source without an index has only an estimated duration; its copy has the exact one.
-      durationMs: playable.probe.durationMs,
-      hasVideo: probe.hasVideo,
+      durationMs,
+      hasVideo,
       audioTracks,
+      chapters: await loadChapters(
+        context,
+        { sourceUri, container },
+        durationMs,
+        signal,
+      ),
       convertedUri,
       thumbnailUri: await createThumbnail(context, playable, signal),
     };

@@ -85,6 +85,7 @@ const PlayerPane = ({
             {...barProps}
           >
             <TopBar
+              session={session}
               mediaId={mediaId}
               title={title}
               onOpenSheet={view.setSheetName}

@@ -11,6 +11,8 @@ const MAX_SHORT_TITLE_LENGTH = 18;
 
 type Props = {
   title: string;
+  /** Replaces the heading. */
+  titleControl?: ReactNode;
   /** Shows Close instead of Back. */
   isModal?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -18,7 +20,13 @@ type Props = {
   children?: ReactNode;
 };
 
-const TitleBar = ({ title, isModal, style, children }: Props): ReactNode => {
+const TitleBar = ({
+  title,
+  titleControl,
+  isModal,
+  style,
+  children,
+}: Props): ReactNode => {
   const navigation = useAppNavigation();
   return (
     <View style={[styles.bar, style]}>
@@ -27,16 +35,19 @@ const TitleBar = ({ title, isModal, style, children }: Props): ReactNode => {
         label={isModal ? "Close" : "Back"}
         onPress={() => navigation.goBack()}
       />
-      <AppText
-        role="heading"
-        variant={title.length > MAX_SHORT_TITLE_LENGTH ? "label" : "title"}
-        // An episode number is usually at the end of its title, which one line would truncate.
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        {titleControl ?? (
+          <AppText
+            role="heading"
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? "label" : "title"}
+            // An episode number is usually at the end of its title, which one line would truncate.
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
       {children}
     </View>
   );

@@ -25,6 +25,7 @@ const createFakeMediaToolkit = (files) => {
         "aac",
         "aac",
       ]),
+    readChapters: async () => [],
     decodeAudio: () => [new Float32Array(1)],
     convertMedia: createOutputWriter("converted video"),
     captureFrame: createOutputWriter("captured frame"),

@@ -12,11 +12,11 @@ import { RADII, SPACING } from "@/src/theme/metrics";
 import { TRANSLUCENT_CONTROL_COLOR } from "@/src/theme/playerColors";
 
 import RemoteWarnings from "./RemoteWarnings";
+import PlaybackTitleBar from "../../chapters/PlaybackTitleBar";
 import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
 import AppIcon from "../../ui/AppIcon";
 import AppText from "../../ui/AppText";
 import IconButton from "../../ui/IconButton";
-import TitleBar from "../../ui/TitleBar";
 import Touchable from "../../ui/Touchable";
 
 const describePlayback = (
@@ -46,13 +46,17 @@ const RemoteHeader = ({ session, title }: Props): ReactNode => {
 
   return (
     <View>
-      <TitleBar title={title}>
+      <PlaybackTitleBar
+        session={session}
+        mediaId={session.mediaId}
+        title={title}
+      >
         <IconButton
           icon="subtitles"
           label="Subtitles"
           onPress={() => setIsMenuOpen(true)}
         />
-      </TitleBar>
+      </PlaybackTitleBar>
       <View style={styles.device}>
         <AppIcon name="cast-connected" />
         <View style={styles.fill}>

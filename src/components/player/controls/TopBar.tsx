@@ -1,23 +1,30 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import type { PlaybackSession } from "@/src/actions/playback/createPlaybackSession";
 import type { PlayerSheetName } from "@/src/hooks/player/usePlayerView";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { SPACING } from "@/src/theme/metrics";
 
+import PlaybackTitleBar from "../../chapters/PlaybackTitleBar";
 import IconButton from "../../ui/IconButton";
-import TitleBar from "../../ui/TitleBar";
 
 type Props = {
+  session: PlaybackSession;
   mediaId: string;
   title: string;
   onOpenSheet: (sheetName: PlayerSheetName) => void;
 };
 
-const TopBar = ({ mediaId, title, onOpenSheet }: Props): ReactNode => {
+const TopBar = ({ session, mediaId, title, onOpenSheet }: Props): ReactNode => {
   const navigation = useAppNavigation();
   return (
-    <TitleBar title={title} style={styles.bar}>
+    <PlaybackTitleBar
+      session={session}
+      mediaId={mediaId}
+      title={title}
+      style={styles.bar}
+    >
       <IconButton
         icon="cast"
         label="Cast"
@@ -33,7 +40,7 @@ const TopBar = ({ mediaId, title, onOpenSheet }: Props): ReactNode => {
         label="Sound and picture"
         onPress={() => onOpenSheet("options")}
       />
-    </TitleBar>
+    </PlaybackTitleBar>
   );
 };
 

@@ -46,6 +46,14 @@ export const ELEMENT_ID = {
   cueClusterPosition: 0xf1,
   cueRelativePosition: 0xf0,
 
+  chapters: 0x1043a770,
+  editionEntry: 0x45b9,
+  editionFlagDefault: 0x45db,
+  chapterAtom: 0xb6,
+  chapterTimeStart: 0x91,
+  chapterDisplay: 0x80,
+  chapString: 0x85,
+
   tags: 0x1254c367,
   tag: 0x7373,
   targets: 0x63c0,
