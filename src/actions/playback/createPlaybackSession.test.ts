@@ -1,5 +1,5 @@
-import { createDefaultPlayerPrefs } from "@/src/data/playerPrefs";
 import { createPlaybackContext } from "@/test/support/createPlaybackContext";
+import { openPlaybackSession } from "@/test/support/openPlaybackSession";
 
 import { createPlaybackSession } from "./createPlaybackSession";
 
@@ -8,27 +8,12 @@ const STREAM = {
   uri: "https://media.example/news",
   durationMs: 0,
 };
-const CONFIG = {
-  ...createDefaultPlayerPrefs("media-1", 1),
-  tracks: { a: null, b: null },
-  linePaddingMs: 0,
-  backgroundPlayback: true,
-};
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"] }));
 afterEach(() => jest.useRealTimers());
 
 const advanceTime = (elapsedMs) => jest.advanceTimersByTimeAsync(elapsedMs);
 const flushPromises = () => advanceTime(0);
-
-const openSession = async ({ config = {}, ...options } = {}) => {
-  const fixture = await createPlaybackContext(options);
-  const session = createPlaybackSession(fixture.context, "media-1");
-  session.setConfig({ ...CONFIG, ...config });
-  session.openMedia();
-  await flushPromises();
-  return { ...fixture, session };
-};
 
 const updateItem = ({ database }, changes) =>
   database.runTransaction((transaction) =>
@@ -42,7 +27,9 @@ describe("opening", () => {
   ])(
     "an item last at %d ms of 60000 plays from %d ms",
     async (lastPositionMs, expectedMs) => {
-      const { getPlayer } = await openSession({ item: { lastPositionMs } });
+      const { getPlayer } = await openPlaybackSession({
+        item: { lastPositionMs },
+      });
       expect([getPlayer().getPositionMs(), getPlayer().isPlaying]).toEqual([
         expectedMs,
         true,
@@ -51,7 +38,7 @@ describe("opening", () => {
   );
 
   test("the player receives the configuration", async () => {
-    const { getPlayer } = await openSession({
+    const { getPlayer } = await openPlaybackSession({
       config: { speed: 1.5, audioTrackIndex: 1 },
     });
     expect(getPlayer()).toMatchObject({
@@ -62,7 +49,7 @@ describe("opening", () => {
   });
 
   test("a converted copy continues at the same position", async () => {
-    const { context, session, getPlayer } = await openSession();
+    const { context, session, getPlayer } = await openPlaybackSession();
     await advanceTime(5100);
     await updateItem(context, { convertedUri: "app://converted/copy.mp4" });
     session.closeMedia();
@@ -77,7 +64,7 @@ describe("opening", () => {
 
 describe("saving", () => {
   test("position events write only at the slow interval", async () => {
-    const { context, getItem } = await openSession();
+    const { context, getItem } = await openPlaybackSession();
     const listener = jest.fn();
     context.database.records.subscribe(listener);
     await advanceTime(25_000);
@@ -86,7 +73,7 @@ describe("saving", () => {
   });
 
   test("a long seek during playback is saved", async () => {
-    const { session, getItem } = await openSession();
+    const { session, getItem } = await openPlaybackSession();
     session.seekTo(40_000);
     await flushPromises();
     expect(getItem().lastPositionMs).toBe(40_000);
@@ -95,7 +82,7 @@ describe("saving", () => {
   test.each(["pause", "closeMedia", "handleAppHidden"])(
     "%s saves the exact position",
     async (command) => {
-      const { session, getItem } = await openSession();
+      const { session, getItem } = await openPlaybackSession();
       await advanceTime(5100);
       session[command]();
       await flushPromises();
@@ -118,7 +105,7 @@ describe("saving", () => {
   });
 
   test("a stream's duration and lack of a picture are stored", async () => {
-    const { getItem } = await openSession({
+    const { getItem } = await openPlaybackSession({
       item: STREAM,
       info: { aspectRatio: null },
     });
@@ -128,7 +115,7 @@ describe("saving", () => {
 
 describe("another screen", () => {
   test("pauses playback and keeps the position", async () => {
-    const { session, getPlayer } = await openSession();
+    const { session, getPlayer } = await openPlaybackSession();
     await advanceTime(5100);
     session.setFocused(false);
     await advanceTime(3000);
@@ -140,7 +127,7 @@ describe("another screen", () => {
   });
 
   test("can store a position, from which the Player continues", async () => {
-    const { context, session, getPlayer } = await openSession();
+    const { context, session, getPlayer } = await openPlaybackSession();
     session.setFocused(false);
     await updateItem(context, { lastPositionMs: 42_000 });
     await advanceTime(60_000);
@@ -149,7 +136,9 @@ describe("another screen", () => {
   });
 
   test("can store a position that survives a stream failure in the meantime", async () => {
-    const { context, session, getPlayer } = await openSession({ item: STREAM });
+    const { context, session, getPlayer } = await openPlaybackSession({
+      item: STREAM,
+    });
     session.setFocused(false);
     getPlayer().emitEvent({ type: "failed", isDecodeError: false });
     await updateItem(context, { lastPositionMs: 42_000 });
@@ -163,7 +152,7 @@ describe("another screen", () => {
 test.each([true, false])(
   "hiding the app with backgroundPlayback %s sets isPlaying to the same",
   async (backgroundPlayback) => {
-    const { session, getPlayer } = await openSession({
+    const { session, getPlayer } = await openPlaybackSession({
       config: { backgroundPlayback },
     });
     session.handleAppHidden();
@@ -173,7 +162,7 @@ test.each([true, false])(
 
 describe("volume", () => {
   test("a boost is restored in the next session", async () => {
-    const { context, session, getPlayer } = await openSession();
+    const { context, session, getPlayer } = await openPlaybackSession();
     session.setVolume(1.6);
     session.closeMedia();
     await flushPromises();
@@ -183,7 +172,9 @@ describe("volume", () => {
   });
 
   test("stops at 1 when the source cannot be boosted", async () => {
-    const { session } = await openSession({ info: { canBoostVolume: false } });
+    const { session } = await openPlaybackSession({
+      info: { canBoostVolume: false },
+    });
     session.setVolume(2);
     expect(session.store.getState().volume).toBe(1);
   });
@@ -191,7 +182,7 @@ describe("volume", () => {
 
 describe("errors", () => {
   test("a missing file is reported", async () => {
-    const { session } = await openSession({ fileSize: null });
+    const { session } = await openPlaybackSession({ fileSize: null });
     expect(session.store.getState()).toMatchObject({
       status: "error",
       errorKind: "missingFile",
@@ -205,7 +196,7 @@ describe("errors", () => {
   ])(
     "a failure of %s is classified",
     async (_name, item, isDecodeError, errorKind) => {
-      const { session, getPlayer } = await openSession({ item });
+      const { session, getPlayer } = await openPlaybackSession({ item });
       getPlayer().emitEvent({ type: "failed", isDecodeError });
       expect(session.store.getState()).toMatchObject({
         status: "error",
@@ -216,14 +207,14 @@ describe("errors", () => {
   );
 
   test("a stream that buffers for 15 s is unreachable", async () => {
-    const { session, getPlayer } = await openSession({ item: STREAM });
+    const { session, getPlayer } = await openPlaybackSession({ item: STREAM });
     getPlayer().emitEvent({ type: "bufferingChanged", isBuffering: true });
     await advanceTime(15_000);
     expect(session.store.getState().errorKind).toBe("unreachable");
   });
 
   test("a stream that recovers from buffering plays on", async () => {
-    const { session, getPlayer } = await openSession({ item: STREAM });
+    const { session, getPlayer } = await openPlaybackSession({ item: STREAM });
     getPlayer().emitEvent({ type: "bufferingChanged", isBuffering: true });
     await advanceTime(14_000);
     getPlayer().emitEvent({ type: "bufferingChanged", isBuffering: false });
@@ -232,7 +223,7 @@ describe("errors", () => {
   });
 
   test("a retry plays from where the stream failed", async () => {
-    const { session, getPlayer } = await openSession({ item: STREAM });
+    const { session, getPlayer } = await openPlaybackSession({ item: STREAM });
     await advanceTime(5100);
     getPlayer().emitEvent({ type: "failed", isDecodeError: false });
     session.retryLoad();

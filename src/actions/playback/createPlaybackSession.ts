@@ -17,6 +17,10 @@ import { prepareAudioTrack } from "../media/prepareAudioTrack";
 import { showError } from "../toasts";
 import { updatePlayerPrefs } from "../updatePreferences";
 import {
+  createSleepTimerController,
+  type SleepTimerController,
+} from "./createSleepTimerController";
+import {
   openPlayback,
   type Playback,
   type PlaybackConfig,
@@ -30,6 +34,7 @@ const VOLUME_SAVE_DELAY_MS = 400;
 /** The playback of one media item on the Player screen. Commands have no effect unless the status is "ready". */
 export type PlaybackSession = {
   store: PlaybackStore;
+  sleepTimer: SleepTimerController;
   play(): void;
   pause(): void;
   togglePlayback(): void;
@@ -73,8 +78,17 @@ export const createPlaybackSession = (
     getReadyPlayback()?.driver.getPositionMs() ?? store.getState().positionMs;
   const play = (): void => getReadyPlayback()?.driver.play();
   const pause = (): void => getReadyPlayback()?.driver.pause();
-  const seekTo = (positionMs: number): void =>
+
+  const sleepTimer = createSleepTimerController({
+    playbackStore: store,
+    getChapters: () => getItem()?.chapters ?? [],
+    pause,
+  });
+
+  const seekTo = (positionMs: number): void => {
+    sleepTimer.handleSeek(positionMs);
     getReadyPlayback()?.driver.seekTo(positionMs);
+  };
 
   const applyVolume = (requestedVolume: number): void => {
     const { canBoostVolume } = store.getState();
@@ -153,6 +167,7 @@ export const createPlaybackSession = (
 
   return {
     store,
+    sleepTimer,
     play,
     pause,
     seekTo,

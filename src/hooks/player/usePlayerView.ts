@@ -3,7 +3,12 @@ import { useState } from "react";
 import { useDisplay } from "../playback/useDisplay";
 
 export type PlayerSheetName =
-  "subtitles" | "studyModes" | "repeat" | "options" | "shortcuts";
+  | "subtitles"
+  | "studyModes"
+  | "repeat"
+  | "options"
+  | "sleepTimer"
+  | "shortcuts";
 
 export type PlayerViewState = ReturnType<typeof useDisplay> & {
   zoom: number;

@@ -6,6 +6,7 @@ import { SPACING } from "@/src/theme/metrics";
 import IconButton from "../../ui/IconButton";
 import type { PlayerPartProps } from "../playerPartProps";
 import SeekBar from "./SeekBar";
+import SleepTimerButton from "./SleepTimerButton";
 import StudyModesButton from "./StudyModesButton";
 import StudySwitches from "./StudySwitches";
 import TransportControls from "./TransportControls";
@@ -19,6 +20,7 @@ type Props = PlayerPartProps & {
 const ControlPanel = ({
   session,
   mediaId,
+  hasVideo,
   tracks,
   view,
   isCompact,
@@ -27,6 +29,11 @@ const ControlPanel = ({
   <View style={[styles.panel, !isCompact && styles.spacious]}>
     <View style={styles.seekRow}>
       <SeekBar session={session} isCompact={isCompact} />
+      <SleepTimerButton
+        sleepTimer={session.sleepTimer}
+        isVisibleWhenOff={!hasVideo}
+        onPress={() => view.setSheetName("sleepTimer")}
+      />
       <IconButton
         icon={view.isFullScreen ? "fullscreen-exit" : "fullscreen"}
         label={view.isFullScreen ? "Exit full screen" : "Full screen"}

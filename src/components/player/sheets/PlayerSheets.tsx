@@ -4,11 +4,12 @@ import SubtitleMenuSheet from "../../subtitle-menu/SubtitleMenuSheet";
 import type { PlayerPartProps } from "../playerPartProps";
 import RepeatSheet from "./RepeatSheet";
 import ShortcutsSheet from "./ShortcutsSheet";
+import SleepTimerSheet from "./SleepTimerSheet";
 import SoundAndPictureSheet from "./SoundAndPictureSheet";
 import StudyModesSheet from "./StudyModesSheet";
 
 const PlayerSheets = (props: PlayerPartProps): ReactNode => {
-  const { mediaId, view } = props;
+  const { session, mediaId, view } = props;
   const closeSheet = (): void => view.setSheetName(null);
 
   switch (view.sheetName) {
@@ -26,6 +27,14 @@ const PlayerSheets = (props: PlayerPartProps): ReactNode => {
       return <RepeatSheet mediaId={mediaId} onClose={closeSheet} />;
     case "options":
       return <SoundAndPictureSheet {...props} onClose={closeSheet} />;
+    case "sleepTimer":
+      return (
+        <SleepTimerSheet
+          sleepTimer={session.sleepTimer}
+          mediaId={mediaId}
+          onClose={closeSheet}
+        />
+      );
     case "shortcuts":
       return <ShortcutsSheet onClose={closeSheet} />;
     case null:

@@ -65,6 +65,12 @@ const SoundAndPictureSheet = ({
           onChange={view.setZoom}
         />
       )}
+      <Button
+        label="Sleep timer"
+        icon="bedtime"
+        variant="secondary"
+        onPress={() => view.setSheetName("sleepTimer")}
+      />
       {HAS_KEYBOARD_EVENTS && (
         <Button
           label="Keyboard shortcuts"
