@@ -5,11 +5,17 @@ import { getButton, pressButton } from "./support/controls";
 import { importDictionary, lookUpWord } from "./support/dictionary";
 import { expect, test } from "./support/fixtures";
 import { chooseItemOption, listStoredFiles } from "./support/library";
-import { closeAllSheets, getSheet } from "./support/player";
+import {
+  closeAllSheets,
+  getMediaPositionMs,
+  getSheet,
+  openFilm,
+} from "./support/player";
 import {
   FIRST_LINE,
   openTwoLineFilm,
   saveLines,
+  saveListedLines,
   SECOND_LINE,
 } from "./support/savedLines";
 
@@ -175,4 +181,15 @@ test("the search text is still displayed after a review", async ({ page }) => {
   await pressButton(page, "Back");
 
   await expect(page.getByRole("searchbox")).toHaveValue("absent");
+});
+
+test("a saved line opens its film at that line", async ({ page }) => {
+  await openFilm(page, { trackA: [[60_000, 61_000, FIRST_LINE]] });
+  await saveListedLines(page, [FIRST_LINE]);
+  await getSavedLines(page).getByText(FIRST_LINE).click();
+
+  await pressButton(page, "Open in Player");
+
+  await expect(getButton(page, "Pause")).toBeVisible();
+  expect(await getMediaPositionMs(page)).toBeGreaterThanOrEqual(60_000);
 });

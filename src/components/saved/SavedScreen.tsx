@@ -13,6 +13,7 @@ import AnkiExportSheet from "./AnkiExportSheet";
 import DeleteLineSheet from "./DeleteLineSheet";
 import DueSummary from "./DueSummary";
 import NoSavedLines from "./NoSavedLines";
+import OpenInPlayerButton from "./OpenInPlayerButton";
 import SavedLineCard from "./SavedLineCard";
 import SavedLineDetails from "./SavedLineDetails";
 import AppText from "../ui/AppText";
@@ -89,6 +90,7 @@ const SavedScreen = (): ReactNode => {
       {sheet?.name === "details" && (
         <BottomSheet title="Saved line" layout="form" onClose={closeSheet}>
           <SavedLineDetails line={sheet.line} />
+          <OpenInPlayerButton line={sheet.line} onOpened={closeSheet} />
         </BottomSheet>
       )}
       {sheet?.name === "delete" && (

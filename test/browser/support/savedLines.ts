@@ -18,9 +18,8 @@ export const openTwoLineFilm = (page: Page) =>
     ],
   });
 
-/** Imports the two-line film, saves the lines with `texts` and ends on the Saved screen. */
-export const saveLines = async (page: Page, texts: string[]) => {
-  await openTwoLineFilm(page);
+/** Saves the lines with `texts` from the open Player and ends on the Saved screen. */
+export const saveListedLines = async (page: Page, texts: string[]) => {
   for (const text of texts) {
     const sheet = await openLineSheet(page, text);
     await pressButton(sheet, "Save line");
@@ -29,6 +28,12 @@ export const saveLines = async (page: Page, texts: string[]) => {
   }
   await pressButton(page, "Back");
   await pressButton(page, "Saved");
+};
+
+/** `saveListedLines` on a newly imported two-line film. */
+export const saveLines = async (page: Page, texts: string[]) => {
+  await openTwoLineFilm(page);
+  await saveListedLines(page, texts);
 };
 
 /** Presses Export in the open export sheet and returns the path of the download. */
