@@ -1,5 +1,4 @@
 import type { ByteReader } from "../../files/byteReader";
-import { assertWithinLimit } from "../../subtitles/limits";
 import { readUnsigned } from "../bytes";
 import { mapConcurrently } from "../mapConcurrently";
 import {
@@ -10,7 +9,7 @@ import {
   readBoxData,
   readUint32,
 } from "./boxes";
-import { MAX_SAMPLE_COUNT, type Sample } from "./sampleTable";
+import { assertSampleCount, type Sample } from "./sampleTable";
 
 const TFHD_FLAG = {
   baseDataOffset: 0x1,
@@ -106,7 +105,7 @@ export const readFragmentSamples = async (
       .map((traf) => {
         for (const trun of listBoxes(traf, "trun"))
           sampleCount += readUint32(trun, 4);
-        assertWithinLimit(sampleCount, MAX_SAMPLE_COUNT);
+        assertSampleCount(sampleCount, reader.sizeBytes);
         return parseTrackFragment(traf, trex, header.start);
       }),
   );

@@ -88,3 +88,21 @@ test("a sample count over the limit makes the track unreadable", async () => {
       .unreadableTracks,
   ).toHaveLength(1);
 });
+
+test("a sample table with more samples than the file has bytes is unreadable", async () => {
+  expect(
+    (await extractSubtitles({ samples: [], sampleCount: 200_000 }))
+      .unreadableTracks,
+  ).toHaveLength(1);
+});
+
+test("a fragment with more samples than the file has bytes is unreadable", async () => {
+  const fragment = buildBox(
+    "moof",
+    buildBox("traf", buildBox("tfhd", 0, 1), buildBox("trun", 0, 200_000)),
+  );
+  const { unreadableTracks } = await extractEmbeddedSubtitles(
+    createMemoryReader(Buffer.concat([buildMp4({ samples: [] }), fragment])),
+  );
+  expect(unreadableTracks).toHaveLength(1);
+});

@@ -96,7 +96,10 @@ export const readMp4Tracks = async (
       mvex,
       track.trackId,
     );
-    const samples = parseSampleTable(track.sampleTable).concat(fragmentSamples);
+    const samples = parseSampleTable(
+      track.sampleTable,
+      reader.sizeBytes,
+    ).concat(fragmentSamples);
     return {
       format: codec.format,
       cues: await readSampleCues(reader, track, codec, samples),

@@ -5,7 +5,7 @@ import { readUnsigned } from "../bytes";
 import { getBox, readUint32 } from "./boxes";
 
 /** An empty sample fills each gap around the cues. */
-export const MAX_SAMPLE_COUNT = 2 * MAX_CUE_COUNT + 1;
+const MAX_SAMPLE_COUNT = 2 * MAX_CUE_COUNT + 1;
 
 /** The version, flags and entry count that precede the entries of a table box. */
 const TABLE_HEADER_BYTES = 8;
@@ -17,6 +17,13 @@ export type Sample = {
   time: number;
   duration: number;
 };
+
+/** Each sample occupies at least one byte, so a damaged count cannot cost more than its file's size. */
+export const assertSampleCount = (
+  sampleCount: number,
+  fileSizeBytes: number,
+): void =>
+  assertWithinLimit(sampleCount, Math.min(MAX_SAMPLE_COUNT, fileSizeBytes));
 
 const readTable = <Entry>(
   box: Uint8Array,
@@ -33,10 +40,10 @@ const readTable = <Entry>(
   );
 };
 
-const readSampleSizes = (stsz: Uint8Array): number[] => {
+const readSampleSizes = (stsz: Uint8Array, fileSizeBytes: number): number[] => {
   const constantSize = readUint32(stsz, 4);
   const sampleCount = readUint32(stsz, 8);
-  assertWithinLimit(sampleCount, MAX_SAMPLE_COUNT);
+  assertSampleCount(sampleCount, fileSizeBytes);
   return times(
     sampleCount,
     (index) => constantSize || readUint32(stsz, 12 + index * 4),
@@ -69,8 +76,11 @@ const readChunkPositions = (stbl: Uint8Array): number[] => {
 };
 
 /** Expands the run-length tables of a `stbl` box into one record for each sample. */
-export const parseSampleTable = (stbl: Uint8Array): Sample[] => {
-  const sizes = readSampleSizes(getBox(stbl, "stsz"));
+export const parseSampleTable = (
+  stbl: Uint8Array,
+  fileSizeBytes: number,
+): Sample[] => {
+  const sizes = readSampleSizes(getBox(stbl, "stsz"), fileSizeBytes);
   const durations = readSampleDurations(getBox(stbl, "stts"), sizes.length);
   const stsc = getBox(stbl, "stsc");
   // Chunk numbers start at 1, and an entry applies until the next one.
