@@ -1,3 +1,4 @@
+import isMatch from "lodash/isMatch";
 import omit from "lodash/omit";
 
 import { CancellationError, type TaskOptions } from "@/src/domain/cancellation";
@@ -7,6 +8,7 @@ import type { RunningTask } from "@/src/storage/taskStore";
 import type { AppContext } from "./appContext";
 
 export type TaskControls = Required<TaskOptions> & {
+  /** Starts a stage, whose progress is unknown until it calls `onProgress`. */
   setLabel(label: string): void;
 };
 
@@ -33,13 +35,10 @@ export const runTask = async <Result>(
     );
 
   const controller = new AbortController();
-  const updateTask = <Field extends keyof RunningTask>(
-    field: Field,
-    value: RunningTask[Field],
-  ): void => {
+  const updateTask = (changes: Partial<RunningTask>): void => {
     const task = tasks.getState()[key];
-    if (task && task[field] !== value)
-      tasks.setState({ [key]: { ...task, [field]: value } });
+    if (task && !isMatch(task, changes))
+      tasks.setState({ [key]: { ...task, ...changes } });
   };
 
   tasks.setState({
@@ -53,8 +52,8 @@ export const runTask = async <Result>(
       signal: controller.signal,
       // Rounding to whole percent limits a task to 100 renders.
       onProgress: (fraction) =>
-        updateTask("progress", Math.round(fraction * 100) / 100),
-      setLabel: (newLabel) => updateTask("label", newLabel),
+        updateTask({ progress: Math.round(fraction * 100) / 100 }),
+      setLabel: (newLabel) => updateTask({ label: newLabel, progress: null }),
     });
   } catch (error) {
     throw controller.signal.aborted ? new CancellationError() : error;

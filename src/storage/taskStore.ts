@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 export type RunningTask = {
   /** Describes the work to the learner. */
   label: string;
-  /** From 0 to 1; null until the task first reports progress. */
+  /** From 0 to 1; null until the current stage reports progress. */
   progress: number | null;
   cancelTask(): void;
 };

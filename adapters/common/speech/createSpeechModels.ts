@@ -30,8 +30,8 @@ const waitUntilReady = async (
   { signal, onStage, onProgress }: ModelDownloadOptions,
 ): Promise<ReadyModelFile> => {
   let file = await server.requestPreparation(id);
+  if (file.status === "preparing") onStage?.("preparing");
   while (file.status === "preparing") {
-    onStage?.("preparing");
     onProgress?.(file.progress);
     await waitForDelay(POLL_INTERVAL_MS, signal);
     file = await server.describeFile(id);

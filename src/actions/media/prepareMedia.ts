@@ -12,6 +12,8 @@ import { createConvertedCopy } from "./createConvertedCopy";
 import { loadChapters } from "./loadChapters";
 import { assertAudioDecodes, createThumbnail } from "./verifyDecoding";
 
+const CHECK_LABEL = "Checking";
+
 type PreparedMedia = Pick<
   MediaItem,
   | "durationMs"
@@ -32,6 +34,7 @@ export const prepareMedia = async (
   { signal, onProgress, setLabel }: TaskControls,
 ): Promise<PreparedMedia> => {
   const { files, media } = context.services;
+  setLabel(CHECK_LABEL);
   await assertFileComplete(files, sourceUri);
   const probe = await media.probeMedia(sourceUri, signal);
   if (!probe.hasVideo && probe.audioTracks.length === 0)
@@ -47,6 +50,7 @@ export const prepareMedia = async (
       { mediaId, sourceUri, probe, plan },
       { signal, onProgress },
     );
+    setLabel(CHECK_LABEL);
   }
 
   try {
