@@ -1,3 +1,4 @@
+import { chooseChapter, openAudiobook } from "./support/audiobook";
 import { castToTv, expectPaused, pauseTv, test } from "./support/cast";
 import { getButton, pressButton } from "./support/controls";
 import { expect } from "./support/fixtures";
@@ -159,4 +160,14 @@ test("Play next casts the next episode, and the remote follows it", async ({
   await expect(tv.getByTestId("subtitle-a")).toHaveText("Segundo episodio");
   await expect(getSubtitleRow(page, "Segundo episodio")).toBeVisible();
   await expect(getButton(page, "Disconnect")).toBeVisible();
+});
+
+test("the remote seeks the TV to a chapter", async ({ page, tv }) => {
+  await openAudiobook(page);
+  await castToTv(page, tv);
+  await pauseTv(page, tv);
+
+  await chooseChapter(page, "Im Restaurant");
+
+  await expect.poll(() => getMediaPositionMs(tv)).toBe(20_000);
 });

@@ -1,61 +1,37 @@
-import { FAKE_TV_CODE } from "@/dev/stand-ins/createFakeCaster";
-
 import {
   chooseChapter,
   getChapterButton,
   openAudiobook,
 } from "./support/audiobook";
-import { submitTvCode } from "./support/cast";
-import { getButton, pressButton } from "./support/controls";
+import { pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { getMediaPositionMs, openFilm } from "./support/player";
 
-test.describe("in the release", () => {
-  test.use({ entry: "release" });
+test.use({ entry: "release" });
 
-  test("choosing a chapter seeks to its start", async ({ page }) => {
-    await openAudiobook(page);
+test("choosing a chapter seeks to its start", async ({ page }) => {
+  await openAudiobook(page);
 
-    await chooseChapter(page, "Nr. 34");
+  await chooseChapter(page, "Nr. 34");
 
-    await expect.poll(() => getMediaPositionMs(page)).toBe(18_000);
-  });
-
-  test("the title bar follows playback into the next chapter", async ({
-    page,
-  }) => {
-    await openAudiobook(page);
-    await chooseChapter(page, "Nr. 34");
-    await expect(getChapterButton(page)).toContainText("Nr. 34");
-
-    await pressButton(page, "Play");
-
-    await expect(getChapterButton(page)).toContainText("Im Restaurant");
-  });
-
-  test("a film without chapters has a plain title", async ({ page }) => {
-    await openFilm(page);
-
-    await expect(page.getByRole("heading", { name: "Film" })).toBeVisible();
-    await expect(getChapterButton(page)).toBeHidden();
-  });
+  await expect.poll(() => getMediaPositionMs(page)).toBe(18_000);
 });
 
-test.describe("while casting", () => {
-  test.use({ standIns: ["caster"] });
+test("the title bar follows playback into the next chapter", async ({
+  page,
+}) => {
+  await openAudiobook(page);
+  await chooseChapter(page, "Nr. 34");
+  await expect(getChapterButton(page)).toContainText("Nr. 34");
 
-  test("the remote seeks to a chapter", async ({ page }) => {
-    await openAudiobook(page);
-    await pressButton(page, "Cast");
-    await submitTvCode(page, FAKE_TV_CODE);
-    await expect(getButton(page, "Disconnect")).toBeVisible();
-    await pressButton(page, "Pause");
+  await pressButton(page, "Play");
 
-    await chooseChapter(page, "Im Restaurant");
+  await expect(getChapterButton(page)).toContainText("Im Restaurant");
+});
 
-    await expect(page.getByRole("slider", { name: "Seek" })).toHaveAttribute(
-      "aria-valuenow",
-      "20000",
-    );
-  });
+test("a film without chapters has a plain title", async ({ page }) => {
+  await openFilm(page);
+
+  await expect(page.getByRole("heading", { name: "Film" })).toBeVisible();
+  await expect(getChapterButton(page)).toBeHidden();
 });

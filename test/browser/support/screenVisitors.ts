@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { FAKE_TV_CODE } from "@/dev/stand-ins/createFakeCaster";
 
+import { getChapterButton, openAudiobook } from "./audiobook";
 import { submitTvCode } from "./cast";
 import { getButton, pressButton } from "./controls";
 import { getDictionaryEntry, importDictionary, lookUpWord } from "./dictionary";
@@ -74,6 +75,16 @@ const visitPlayer: ScreenVisitor = async (page, onScreen) => {
   }
 };
 
+const visitAudiobook: ScreenVisitor = async (page, onScreen) => {
+  await openAudiobook(page);
+  await onScreen("Audiobook");
+  await getChapterButton(page).click();
+  await onScreen("Chapters");
+  await closeAllSheets(page);
+  await pressButton(page, "Sleep timer");
+  await onScreen("Sleep timer");
+};
+
 const visitSubtitleTools: ScreenVisitor = async (page, onScreen) => {
   await subscribeToPremium(page);
   await openFilm(page, { trackA: buildNumberedRows("Zeile") });
@@ -125,6 +136,7 @@ export const SCREEN_VISITORS = {
   "the empty home tabs and the Paywall": visitEmptyHome,
   "Settings and its screens": visitSettings,
   "the Player and its sheets": visitPlayer,
+  "an audiobook and its sheets": visitAudiobook,
   "the subtitle tools": visitSubtitleTools,
   "Clip, Clips and Cast": visitClipsAndCast,
   "Saved, Review and the Library": visitSavedAndLibrary,

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { writeChapterMetadata } from "@/dev/fixtures/writeChapterMetadata";
+import { formatTimestamp } from "@/src/domain/export/formatTimestamp";
 import { normalizeChapters } from "@/src/domain/media/chapters";
 
 import { IMPLEMENTATIONS, test } from "./toolkitFixture";
@@ -9,9 +10,15 @@ const DURATION_MS = 6000;
 const CHAPTERS = [
   { startMs: 0, title: "Prólogo" },
   { startMs: 1250, title: "第二章" },
-  { startMs: 4000, title: "الفصل <3>" },
+  { startMs: 4000, title: "الفصل<3>" },
 ];
 const TONE_INPUT = `-f lavfi -i sine=duration=${DURATION_MS / 1000}`;
+
+/** FFmpeg writes chapters as Vorbis comments only for Opus. */
+const VORBIS_COMMENT_OPTIONS = CHAPTERS.map(
+  ({ startMs, title }, index) =>
+    `-metadata CHAPTER00${index}=${formatTimestamp(startMs, ".")} -metadata CHAPTER00${index}NAME=${title}`,
+).join(" ");
 
 const readChapters = async (toolkit, sourceUri) => {
   const { container } = await toolkit.callToolkit("probeMedia", sourceUri);
@@ -35,7 +42,8 @@ for (const implementation of IMPLEMENTATIONS) {
       ["book.mka", "-c:a aac"],
       ["book.webm", "-c:a libopus"],
       ["book.opus", "-c:a libopus"],
-      ["book.ogg", "-c:a libvorbis"],
+      ["book.ogg", `-c:a libvorbis ${VORBIS_COMMENT_OPTIONS}`],
+      ["book.flac", VORBIS_COMMENT_OPTIONS],
     ]) {
       test(`reads ${fileName}`, async ({ toolkit }, testInfo) => {
         const metadataPath = writeChapterMetadata(
