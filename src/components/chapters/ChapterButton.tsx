@@ -32,7 +32,7 @@ const ChapterButton = ({ session, mediaTitle, chapters }: Props): ReactNode => {
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {mediaTitle}
         </AppText>
         <View style={styles.chapterRow}>
