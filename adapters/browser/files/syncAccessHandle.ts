@@ -13,10 +13,16 @@ type WorkerFileHandle = FileSystemFileHandle & {
   createSyncAccessHandle(): Promise<SyncAccessHandle>;
 };
 
+/** Chromium never settles `createSyncAccessHandle` if its file handle is garbage collected first. */
+const retainedFileHandles = new Set<FileSystemFileHandle>();
+
 export const openSyncAccessHandle = async (
   appUri: string,
   options?: FileSystemGetFileOptions,
 ): Promise<SyncAccessHandle> => {
   const file = (await getFileHandle(appUri, options)) as WorkerFileHandle;
-  return file.createSyncAccessHandle();
+  retainedFileHandles.add(file);
+  return file
+    .createSyncAccessHandle()
+    .finally(() => retainedFileHandles.delete(file));
 };
