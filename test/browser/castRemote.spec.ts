@@ -1,5 +1,5 @@
 import { chooseChapter, openAudiobook } from "./support/audiobook";
-import { castToTv, expectPaused, pauseTv, test } from "./support/cast";
+import { castToTv, expectPaused, pauseTv, seekTv, test } from "./support/cast";
 import { getButton, pressButton } from "./support/controls";
 import { expect } from "./support/fixtures";
 import {
@@ -151,9 +151,7 @@ test("Play next casts the next episode, and the remote follows it", async ({
   ]);
   await openItem(page, "Ep 1");
   await castToTv(page, tv);
-  await tv
-    .locator("video")
-    .evaluate((video: HTMLVideoElement) => (video.currentTime = 89.5));
+  await seekTv(tv, 89.5);
 
   await pressButton(page, "Play next");
 

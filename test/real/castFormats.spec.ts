@@ -3,7 +3,7 @@ import { statSync } from "node:fs";
 
 import { generateMedia } from "@/dev/fixtures/generateMedia";
 
-import { castToTv, test } from "../browser/support/cast";
+import { castToTv, seekTv, test } from "../browser/support/cast";
 import { expect } from "../browser/support/fixtures";
 import { importFiles, openItem } from "../browser/support/library";
 import { getMediaPositionMs } from "../browser/support/player";
@@ -47,12 +47,7 @@ const countSentBytes = (phone: Page) =>
   });
 
 const seekAndPlay = async (tv: Page, targetSeconds: number) => {
-  await tv
-    .locator("video")
-    .evaluate(
-      (video: HTMLVideoElement, seconds) => (video.currentTime = seconds),
-      targetSeconds,
-    );
+  await seekTv(tv, targetSeconds);
   await expect
     .poll(() => getMediaPositionMs(tv))
     .toBeGreaterThan(targetSeconds * 1000 + 300);
@@ -92,3 +87,32 @@ for (const [tvServiceWorkers, expectedSource] of [
     }
   });
 }
+
+test("a seek while the TV reads a Matroska index leaves later seeks partial", async ({
+  page,
+  tv,
+}) => {
+  const mediaPath = generateLongMedia("mkv", ENCODINGS.mkv);
+  const sizeBytes = statSync(mediaPath).size;
+  await page.goto("/");
+  await importFiles(page, [mediaPath]);
+  await openItem(page, "Long");
+  await expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(0);
+  const counter = await countSentBytes(page);
+  // The index is at the end of the file, and the TV reads it to seek to the phone's position.
+  await tv.evaluate((indexOffset) => {
+    navigator.serviceWorker.addEventListener("message", ({ data }) => {
+      if (data.offset > indexOffset)
+        document.dispatchEvent(
+          new KeyboardEvent("keydown", { key: "MediaFastForward" }),
+        );
+    });
+  }, sizeBytes * 0.99);
+  await castToTv(page, tv);
+  await expect.poll(() => getMediaPositionMs(tv)).toBeGreaterThan(10_000);
+
+  await seekAndPlay(tv, SEEK_TARGET_SECONDS);
+
+  const { byteCount } = await counter.jsonValue();
+  expect(byteCount).toBeLessThan(sizeBytes / 2);
+});

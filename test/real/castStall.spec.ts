@@ -1,4 +1,4 @@
-import { castToTv, test } from "../browser/support/cast";
+import { castToTv, seekTv, test } from "../browser/support/cast";
 import { pressButton } from "../browser/support/controls";
 import { expect } from "../browser/support/fixtures";
 import { getMediaPositionMs } from "../browser/support/player";
@@ -17,9 +17,7 @@ test("returns to the phone at the position where the TV stalled", async ({
     .fill(`${streamServer.url}/stall/film.mp4`);
   await pressButton(page, "Play");
   await castToTv(page, tv);
-  await tv
-    .locator("video")
-    .evaluate((video: HTMLVideoElement) => (video.currentTime = 80));
+  await seekTv(tv, 80);
 
   await expect(page.getByText(/Cuewren TV stopped playing/)).toBeVisible({
     timeout: 60_000,

@@ -8,7 +8,23 @@ export const createElementTransport = (
   signal: AbortSignal,
 ): Transport => {
   let isOwnSeek = false;
-  const getPositionMs = (): number => element.currentTime * 1000;
+  let hasCompletedSeek = false;
+  let deferredPositionMs: number | null = null;
+
+  const getPositionMs = (): number =>
+    deferredPositionMs ?? element.currentTime * 1000;
+
+  // Chromium reads a Matroska index once, during the first seek. If another seek aborts that read,
+  // each later seek scans the file up to its target.
+  const seekTo = (positionMs: number): void => {
+    if (element.seeking && !hasCompletedSeek) {
+      deferredPositionMs = positionMs;
+      return;
+    }
+    deferredPositionMs = null;
+    isOwnSeek = true;
+    element.currentTime = positionMs / 1000;
+  };
 
   const reportPosition = (): void =>
     onEvent({ type: "position", positionMs: getPositionMs() });
@@ -29,7 +45,10 @@ export const createElementTransport = (
           onEvent({ type: "externalSeek", positionMs: getPositionMs() });
       },
       seeked() {
-        if (!element.seeking) isOwnSeek = false;
+        if (element.seeking) return;
+        isOwnSeek = false;
+        hasCompletedSeek = true;
+        if (deferredPositionMs !== null) seekTo(deferredPositionMs);
       },
       ended() {
         if (element.ended) onEvent({ type: "ended" });
@@ -43,9 +62,6 @@ export const createElementTransport = (
     // The promise rejects when autoplay is blocked or a pause interrupts it.
     play: () => void element.play().catch(reportPlaying),
     pause: () => element.pause(),
-    seekTo(positionMs) {
-      isOwnSeek = true;
-      element.currentTime = positionMs / 1000;
-    },
+    seekTo,
   };
 };

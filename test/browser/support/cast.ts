@@ -61,3 +61,13 @@ export const pauseTv = async (phone: Page, tv: Page) => {
   await expectPaused(tv, true);
   await expect(getButton(phone, "Play")).toBeVisible();
 };
+
+/** Seeks the TV's media element directly, once the TV has finished its own seek. */
+export const seekTv = async (tv: Page, positionSeconds: number) => {
+  const video = tv.locator("video");
+  await expect(video).toHaveJSProperty("seeking", false);
+  await video.evaluate(
+    (element: HTMLVideoElement, seconds) => (element.currentTime = seconds),
+    positionSeconds,
+  );
+};
