@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { startTemporaryBackend } from "@/dev/server/startTemporaryBackend";
 
+import { getChapterButton, openAudiobook } from "./support/audiobook";
 import { expect, test } from "./support/fixtures";
 import { FILM_PATH, importFiles, openItem } from "./support/library";
 import { getMediaPositionMs } from "./support/player";
@@ -32,6 +33,15 @@ test.describe("after one visit", () => {
     await openItem(page, "film");
     await page.reload();
     await expect.poll(() => getMediaPositionMs(page)).toBeGreaterThan(0);
+  });
+
+  test("an import reads chapters without the server", async ({
+    page,
+    backend,
+  }) => {
+    await backend.suspend();
+    await openAudiobook(page);
+    await expect(getChapterButton(page)).toContainText("Ankunft");
   });
 
   test("the cached app is still cross-origin isolated", async ({

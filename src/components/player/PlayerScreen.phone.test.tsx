@@ -36,7 +36,7 @@ const DISPLAY = {
 };
 
 /** Renders the Player for a stream and pauses it once it has loaded. */
-const renderPlayer = async (mediaInfoOverrides = {}) => {
+const renderPlayer = async (mediaInfoOverrides = {}, itemOverrides = {}) => {
   const player = createFakePlayer(mediaInfoOverrides);
   const context = await createTestContext({
     createPlayer: () => player,
@@ -45,6 +45,7 @@ const renderPlayer = async (mediaInfoOverrides = {}) => {
   const item = await seedMediaItem(context, {
     source: "stream",
     uri: "https://example.com/film.mp4",
+    ...itemOverrides,
   });
   await seedTrack(context, [[0, 60_000, "Guten Morgen"]]);
 
@@ -116,6 +117,23 @@ test("choosing an audio track selects it in the player", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "Spanish" }));
   await screen.findByRole("radio", { name: "Spanish", checked: true });
   expect(player.audioTrackIndex).toBe(1);
+});
+
+test("pressing the current chapter opens the list of chapters", async () => {
+  const chapters = [
+    { startMs: 0, title: "Ankunft" },
+    { startMs: 50_000, title: "Nr. 34" },
+  ];
+  await renderPlayer({}, { chapters });
+  fireEvent.press(screen.getByText("Ankunft"));
+  expect(screen.getByRole("heading", { name: "Chapters" })).toBeOnTheScreen();
+});
+
+test("choosing a sleep timer displays its remaining time", async () => {
+  await renderPlayer({ aspectRatio: null }, { hasVideo: false });
+  fireEvent.press(screen.getByLabelText("Sleep timer"));
+  fireEvent.press(screen.getByRole("radio", { name: "30 minutes" }));
+  expect(await screen.findByText("30 min")).toBeOnTheScreen();
 });
 
 test.each([
