@@ -22,7 +22,7 @@ export const createBrowserMediaToolkit = ({
   const ffmpegRunner = createWasmFfmpegRunner();
 
   return {
-    getPlaybackCapabilities: async () => getBrowserCapabilities(),
+    getPlaybackCapabilities: getBrowserCapabilities,
     decodeAudio: decodeAudioWithMediabunny,
 
     async probeMedia(sourceUri, signal) {
