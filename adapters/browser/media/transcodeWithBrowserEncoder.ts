@@ -2,6 +2,7 @@ import compact from "lodash/compact";
 
 import {
   buildAudioOptions,
+  buildMuxerOptions,
   buildSourceArguments,
   VIDEO_FILTER_OPTIONS,
   VIDEO_MAP_OPTIONS,
@@ -32,13 +33,21 @@ const AUDIO_PROGRESS_FRACTION = 0.15;
  */
 const NULL_OUTPUT_OPTIONS = formatOptions({ c: "copy", f: "null" }).concat("-");
 
+const MP4_ONLY_CODECS = ["flac", "opus", "vorbis"];
+
+/** In MP4, MP3 from an AVI would keep its WAVE header, for which Firefox ignores the track. */
+const chooseAudioContainer = ({ probe }: ConversionRequest): "mov" | "mp4" =>
+  probe.audioTracks.some(({ codec }) => MP4_ONLY_CODECS.includes(codec))
+    ? "mp4"
+    : "mov";
+
 const buildAudioArguments = (
   request: ConversionRequest,
   audioUri: string,
 ): FfmpegArgument[] => [
   ...buildSourceArguments(request.sourceUri),
   ...buildAudioOptions(request),
-  ...formatOptions({ map_chapters: -1, f: "mp4" }),
+  ...buildMuxerOptions(chooseAudioContainer(request)),
   { uri: audioUri, access: "write" },
   ...VIDEO_MAP_OPTIONS,
   ...NULL_OUTPUT_OPTIONS,

@@ -72,6 +72,10 @@ export const buildAudioOptions = ({
       return [...streamOptions, ...codecOptions];
     });
 
+/** Without `strict`, the MP4 muxer refuses MP3 below 16 kHz and, before FFmpeg 6, FLAC. */
+export const buildMuxerOptions = (container: string): string[] =>
+  formatOptions({ map_chapters: -1, strict: "experimental", f: container });
+
 export const buildConversionArguments = (
   request: ConversionRequest,
   encoderOptions: readonly string[],
@@ -79,6 +83,6 @@ export const buildConversionArguments = (
   ...buildSourceArguments(request.sourceUri),
   ...buildVideoOptions(request, encoderOptions),
   ...buildAudioOptions(request),
-  ...formatOptions({ map_chapters: -1, f: request.plan.container }),
+  ...buildMuxerOptions(request.plan.container),
   { uri: request.outputUri, access: "write" },
 ];

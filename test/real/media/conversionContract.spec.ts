@@ -20,6 +20,9 @@ import {
 } from "./mediaSignals";
 import { getTestUri, IMPLEMENTATIONS, test } from "./toolkitFixture";
 
+/** The fields that FFmpeg's AVI muxer appends to the WAVE header of 48 kHz MP3. */
+const MP3_WAVE_HEADER = Buffer.from("010002000000800401007105", "hex");
+
 const convertSource = async (toolkit, sourceUri) =>
   toolkit.writeOutput(
     "convertMedia",
@@ -244,3 +247,30 @@ test("a browser with shared memory transcodes video with its own encoder", async
     readFileSync(await convertSource(toolkit, sourceUri), "latin1"),
   ).not.toContain("x264 - core");
 });
+
+test("the browser copies MP3 from an AVI without the header that Firefox rejects", async ({
+  toolkit,
+}) => {
+  const sourceUri = await toolkit.generateSource(
+    "film.avi",
+    `${buildPictureInput()} ${buildSoundInput(buildTone(440))} -c:v mpeg4 -c:a libmp3lame`,
+  );
+  const convertedPath = await convertSource(toolkit, sourceUri);
+  expect(listStreams(convertedPath)).toContainEqual(
+    expect.objectContaining({ codec_name: "mp3" }),
+  );
+  expect(readFileSync(convertedPath).includes(MP3_WAVE_HEADER)).toBe(false);
+});
+
+for (const encoder of ["flac", "libopus"]) {
+  test(`the browser keeps ${encoder} audio when FFmpeg decodes the video`, async ({
+    toolkit,
+  }) => {
+    const sourceUri = await toolkit.generateSource(
+      "film.mkv",
+      `${buildPictureInput()} ${buildSoundInput(buildTone(440))} -c:v mpeg4 -c:a ${encoder}`,
+    );
+    const samples = decodeFile(await convertSource(toolkit, sourceUri));
+    expect(measureFrequency(samples)).toBeCloseTo(440, -1);
+  });
+}
