@@ -5,6 +5,7 @@ export const buildProbe = (container, video, audioCodecs, overrides = {}) => ({
   hasVideo: video !== null,
   hasCoverArt: false,
   isVariableBitrateMp3: false,
+  needsRemux: false,
   videoTrack: video && {
     codec: "h264",
     codecTag: "",

@@ -31,7 +31,14 @@ export const createBrowserMediaToolkit = ({
         signal,
         async (api, source) => api.probeInput(source),
       );
-      return probe ?? probeWithFfmpeg(ffmpegRunner, sourceUri, signal);
+      if (probe) return probe;
+      // Even if the file plays, extracts and clips need a copy that Mediabunny can read.
+      const ffmpegProbe = await probeWithFfmpeg(
+        ffmpegRunner,
+        sourceUri,
+        signal,
+      );
+      return { ...ffmpegProbe, needsRemux: true };
     },
 
     readChapters: ({ sourceUri, container }, signal) =>

@@ -113,6 +113,8 @@ const describeReport = ({
   return {
     container: CONTAINERS_BY_DEMUXER[demuxer] ?? "other",
     durationMs: Math.round(format.duration * 1000),
+    // A file that was written as a stream has neither a duration nor a seek index.
+    needsRemux: format.duration === 0,
     hasVideo: videoStream !== undefined,
     hasCoverArt: streams.some(({ disposition }) => disposition.attached_pic),
     videoTrack: videoStream ? describeVideoStream(videoStream, demuxer) : null,

@@ -111,6 +111,12 @@ test("a variable-bitrate MP3 is remuxed, which gives it an exact index", () => {
   ).toMatchObject({ container: "mp4", audioActions: ["copy"] });
 });
 
+test("a playable file that needs a remux keeps its codecs", () => {
+  expect(
+    planForBrowser("matroska", "h264", ["aac"], { needsRemux: true }),
+  ).toMatchObject({ videoAction: "copy", audioActions: ["copy"] });
+});
+
 test("an MP4 whose first audio track is disabled is remuxed", () => {
   const audioTracks = [{ codec: "aac", channelCount: 2, isDefault: false }];
   expect(

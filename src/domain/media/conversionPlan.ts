@@ -37,11 +37,17 @@ const canDecodeVideo = (
     (pixelFormat === "10-bit" && tenBitCodecs.includes(codec)));
 
 const canPlayDirectly = (
-  { container, videoTrack, audioTracks, isVariableBitrateMp3 }: MediaProbe,
+  {
+    container,
+    videoTrack,
+    audioTracks,
+    isVariableBitrateMp3,
+    needsRemux,
+  }: MediaProbe,
   capabilities: PlaybackCapabilities,
 ): boolean => {
   const codecs = capabilities.codecsByContainer[container];
-  if (!codecs) return false;
+  if (!codecs || needsRemux) return false;
   // Players estimate seek targets in such a file, so a repeated line would start seconds off.
   if (isVariableBitrateMp3) return false;
   // Chromium skips a disabled track, so another language or silence would play as track 0.

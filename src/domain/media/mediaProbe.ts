@@ -37,6 +37,8 @@ export type MediaProbe = {
   hasVideo: boolean;
   hasCoverArt: boolean;
   isVariableBitrateMp3: boolean;
+  /** True when the platform cannot seek in this file or extract from it, whatever its codecs. */
+  needsRemux: boolean;
   /** The first video track. Cover art is not a video track. */
   videoTrack: VideoTrackProbe | null;
   audioTracks: AudioTrackProbe[];

@@ -45,6 +45,16 @@ const FORMAT_TABLE = [
     "video video remux",
   ],
   [
+    "hevc-10bit-flac.mkv",
+    `${HEVC_FILM} -pix_fmt yuv420p10le -c:a flac`,
+    "video video audio",
+  ],
+  [
+    "no-duration.webm",
+    `${FILM} -c:v libvpx -c:a libopus -live 1`,
+    "remux remux both",
+  ],
+  [
     "vp9-opus.webm",
     `${FILM} -c:v libvpx-vp9 -deadline realtime -pix_fmt yuv420p -c:a libopus`,
     "direct direct both",
@@ -67,6 +77,11 @@ const FORMAT_TABLE = [
     "both both both",
   ],
   ["mpeg2-ac3.vob", `${FILM} -c:v mpeg2video -c:a ac3`, "both both video"],
+  [
+    "mpeg1-mp3.mpg",
+    `${FILM} -c:v mpeg1video -c:a libmp3lame`,
+    "video video both",
+  ],
   ["h264-aac.flv", `${H264_FILM} -c:a aac`, "remux remux remux"],
   ["wmv2-wma.wmv", `${FILM} -c:v wmv2 -c:a wmav2`, "both both both"],
   [
@@ -76,6 +91,7 @@ const FORMAT_TABLE = [
   ],
   ["constant-bitrate.mp3", SOUND, "direct direct direct"],
   ["variable-bitrate.mp3", `${SOUND} -q:a 4`, "remux remux audio"],
+  ["layer2.mp2", SOUND, "audio audio audio"],
   ["aac.m4a", SOUND, "direct direct direct"],
   ["aac.m4b", SOUND, "direct direct direct"],
   ["alac.m4a", `${SOUND} -c:a alac`, "audio audio direct"],
@@ -83,6 +99,7 @@ const FORMAT_TABLE = [
   ["lossless.flac", SOUND, "direct direct direct"],
   ["opus.ogg", `${SOUND} -c:a libopus`, "direct direct audio"],
   ["vorbis.ogg", `${SOUND} -c:a libvorbis`, "direct direct audio"],
+  ["flac.oga", `${SOUND} -c:a flac`, "remux direct audio"],
   ["pcm.wav", SOUND, "direct direct direct"],
   ["wmav2.wma", SOUND, "audio audio audio"],
 ];

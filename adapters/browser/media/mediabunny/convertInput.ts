@@ -17,6 +17,7 @@ import type {
 } from "@/src/services/mediaToolkit";
 
 import { prepareAacEncoding, preparePlaybackEncoding } from "./audioEncoding";
+import { canIdentifyAllTracks } from "./canIdentifyAllTracks";
 import { executeConversion } from "./executeConversion";
 import { getH264Settings } from "./h264Encoding";
 import {
@@ -26,7 +27,6 @@ import {
   openAudioTrack,
   openInput,
 } from "./openInput";
-import { canIdentifyAllTracks } from "./probeInput";
 
 const buildH264Options = async (
   track: InputVideoTrack,

@@ -9,7 +9,6 @@ import {
   MATROSKA,
   MP3,
   MP4,
-  MPEG_TS,
   OGG,
   QTFF,
   WAVE,
@@ -28,6 +27,7 @@ import {
 } from "@/src/domain/media/variableBitrate";
 import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 
+import { canIdentifyAllTracks } from "./canIdentifyAllTracks";
 import { type MediaSource, openInput } from "./openInput";
 import { parsePixelFormat } from "./parsePixelFormat";
 
@@ -49,9 +49,6 @@ const FFMPEG_CODEC_NAMES: Partial<Record<string, string>> = {
   "pcm-s24": "pcm_s24le",
   "pcm-f32": "pcm_f32le",
 };
-
-/** The first page of every stream precedes all other pages in an Ogg file. */
-const OGG_HEADER_BYTES = 4096;
 
 const getCodec = async (track: InputTrack): Promise<string> => {
   const codec = (await track.getCodec()) ?? "unknown";
@@ -82,33 +79,6 @@ const describeAudioTrack = async (
   language: normalizeLanguageTag(await track.getLanguageCode()),
   label: await track.getName(),
 });
-
-/**
- * Tells whether Mediabunny identifies every track of `file`. Its MPEG-TS and Ogg demuxers omit tracks
- * of unknown codecs (MPEG-2, Theora), which would turn a film into an audio file.
- */
-export const canIdentifyAllTracks = async (
-  input: Input,
-  file: Blob,
-): Promise<boolean> => {
-  try {
-    const format = await input.getFormat();
-    if (format === MPEG_TS) return false;
-    if (format === OGG) {
-      const header = await file.slice(0, OGG_HEADER_BYTES).text();
-      if (/theora|video|OVP80/.test(header)) return false;
-    }
-    const tracks = [
-      ...(await input.getVideoTracks()),
-      ...(await input.getAudioTracks()),
-    ];
-    const codecs = await Promise.all(tracks.map((track) => track.getCodec()));
-    return codecs.length > 0 && !codecs.includes(null);
-  } catch {
-    // FFmpeg decides whether a file that Mediabunny cannot parse is damaged.
-    return false;
-  }
-};
 
 const getDurationMs = async (input: Input): Promise<number> => {
   const [firstTrack] = await input.getTracks();
@@ -142,6 +112,9 @@ export const probeInput = async (
   return {
     container,
     durationMs: await getDurationMs(input),
+    // Chromium treats a WebM without a duration, such as a browser's recording, as a live stream.
+    needsRemux:
+      container === "matroska" && !(await input.getDurationFromMetadata()),
     hasVideo: videoTrack !== undefined,
     hasCoverArt: images.length > 0,
     isVariableBitrateMp3:
