@@ -2,6 +2,7 @@
 export const buildProbe = (container, video, audioCodecs, overrides = {}) => ({
   container,
   durationMs: 60_000,
+  startMs: 0,
   hasVideo: video !== null,
   hasCoverArt: false,
   isVariableBitrateMp3: false,

@@ -38,6 +38,7 @@ const reportSchema = z.object({
   streams: z.array(streamSchema),
   format: z.object({
     format_name: z.string(),
+    start_time: z.coerce.number().nonnegative().catch(0),
     duration: z.coerce.number().nonnegative().catch(0),
   }),
 });
@@ -113,6 +114,7 @@ const describeReport = ({
   return {
     container: CONTAINERS_BY_DEMUXER[demuxer] ?? "other",
     durationMs: Math.round(format.duration * 1000),
+    startMs: Math.round(format.start_time * 1000),
     // A file that was written as a stream has neither a duration nor a seek index.
     needsRemux: format.duration === 0,
     hasVideo: videoStream !== undefined,

@@ -31,12 +31,13 @@ const createMediaItem = async (
   const uri = await persistMediaFile(context, file, controls);
   let createdUris = [uri];
   try {
+    const { timelineOffsetMs, ...preparedFields } = await prepareMedia(
+      context,
+      { mediaId: id, sourceUri: uri },
+      controls,
+    );
     const item: MediaItem = {
-      ...(await prepareMedia(
-        context,
-        { mediaId: id, sourceUri: uri },
-        controls,
-      )),
+      ...preparedFields,
       id,
       uri,
       source: "local",
@@ -58,6 +59,7 @@ const createMediaItem = async (
       ...(await readEmbeddedTracks(context, batch, {
         uri,
         fileName: file.name,
+        timelineOffsetMs,
       })),
     ];
     throwIfCancelled(controls.signal);

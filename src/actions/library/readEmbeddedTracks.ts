@@ -1,11 +1,14 @@
 import uniq from "lodash/uniq";
 
+import { applyOffset } from "@/src/domain/export/applyOffset";
 import type { ImportedTrack } from "@/src/domain/subtitles/parseSubtitles";
 import { describeLanguage } from "@/src/domain/text/languages";
 
 import type { AppContext } from "../appContext";
 import type { ImportBatch } from "./importProblem";
 import { readEmbeddedSubtitles } from "../subtitles/readEmbeddedSubtitles";
+
+type MediaFile = { uri: string; fileName: string; timelineOffsetMs: number };
 
 const formatTrackList = (
   tracks: readonly { language: string; codecName: string }[],
@@ -21,7 +24,7 @@ const formatTrackList = (
 export const readEmbeddedTracks = async (
   context: AppContext,
   { controls, onProblem }: ImportBatch,
-  { uri, fileName }: { uri: string; fileName: string },
+  { uri, fileName, timelineOffsetMs }: MediaFile,
 ): Promise<ImportedTrack[]> => {
   controls.setLabel("Reading subtitles");
   const { tracks, pictureTracks, unreadableTracks } =
@@ -34,5 +37,8 @@ export const readEmbeddedTracks = async (
     const message = `Some of its subtitles couldn't be read: ${formatTrackList(unreadableTracks)}.`;
     onProblem({ fileName, message, severity: "notice" });
   }
-  return tracks;
+  return tracks.map((track) => ({
+    ...track,
+    cues: applyOffset(track.cues, timelineOffsetMs),
+  }));
 };

@@ -1,4 +1,5 @@
 import difference from "lodash/difference";
+import omit from "lodash/omit";
 
 import type { MediaItem } from "@/src/data/mediaItem";
 import { listItemFileUris } from "@/src/domain/library/itemFileUris";
@@ -23,7 +24,11 @@ export const refreshMediaItem = async (
       { mediaId: item.id, sourceUri: source.uri },
       controls,
     );
-    const changes = { ...source, ...prepared, audioTrackCopy: null };
+    const changes = {
+      ...source,
+      ...omit(prepared, "timelineOffsetMs"),
+      audioTrackCopy: null,
+    };
     candidateUris.push(...listItemFileUris(changes));
     await database.runTransaction((transaction) => {
       // The record can change during the conversion.

@@ -9,13 +9,17 @@ import type { AppContext } from "../appContext";
 export const loadChapters = async (
   { services }: AppContext,
   source: ChapterSource,
-  durationMs: number,
+  timeline: { durationMs: number; timelineOffsetMs: number },
   signal: AbortSignal,
 ): Promise<Chapter[]> => {
   if (source.container === "other") return [];
   try {
     const markers = await services.media.readChapters(source, signal);
-    return normalizeChapters(markers, durationMs);
+    const shiftedMarkers = markers.map(({ startMs, title }) => ({
+      startMs: Math.max(0, startMs + timeline.timelineOffsetMs),
+      title,
+    }));
+    return normalizeChapters(shiftedMarkers, timeline.durationMs);
   } catch (error) {
     throwIfCancelled(signal);
     console.warn(error);

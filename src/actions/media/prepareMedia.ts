@@ -22,7 +22,10 @@ type PreparedMedia = Pick<
   | "chapters"
   | "convertedUri"
   | "thumbnailUri"
->;
+> & {
+  /** Converts a timestamp of the source to a position in the playable file. */
+  timelineOffsetMs: number;
+};
 
 /**
  * Makes a local file playable on this platform and verifies that it decodes. It commits no record,
@@ -74,14 +77,16 @@ export const prepareMedia = async (
     // A source without an index has only an estimated duration; its copy has the exact one.
     const { durationMs } = playable.probe;
     const { container, hasVideo } = probe;
+    const timelineOffsetMs = plan ? -probe.startMs : 0;
     return {
       durationMs,
+      timelineOffsetMs,
       hasVideo,
       audioTracks,
       chapters: await loadChapters(
         context,
         { sourceUri, container },
-        durationMs,
+        { durationMs, timelineOffsetMs },
         signal,
       ),
       convertedUri,

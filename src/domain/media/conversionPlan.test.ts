@@ -117,6 +117,16 @@ test("a playable file that needs a remux keeps its codecs", () => {
   ).toMatchObject({ videoAction: "copy", audioActions: ["copy"] });
 });
 
+test("a file whose timestamps start late is remuxed", () => {
+  expect(
+    planForBrowser("matroska", "h264", ["aac"], { startMs: 1400 }),
+  ).toMatchObject({ videoAction: "copy", audioActions: ["copy"] });
+});
+
+test("encoder delay causes no conversion", () => {
+  expect(planForBrowser("mp3", null, ["mp3"], { startMs: 138 })).toBeNull();
+});
+
 test("an MP4 whose first audio track is disabled is remuxed", () => {
   const audioTracks = [{ codec: "aac", channelCount: 2, isDefault: false }];
   expect(

@@ -27,6 +27,9 @@ export type ConversionPlan = {
   audioActions: TrackAction[];
 };
 
+/** Encoder delay and frame reordering stay below this. */
+const MAX_DIRECT_START_MS = 200;
+
 const canDecodeVideo = (
   { codec, pixelFormat }: VideoTrackProbe,
   container: Container,
@@ -37,19 +40,16 @@ const canDecodeVideo = (
     (pixelFormat === "10-bit" && tenBitCodecs.includes(codec)));
 
 const canPlayDirectly = (
-  {
-    container,
-    videoTrack,
-    audioTracks,
-    isVariableBitrateMp3,
-    needsRemux,
-  }: MediaProbe,
+  probe: MediaProbe,
   capabilities: PlaybackCapabilities,
 ): boolean => {
+  const { container, videoTrack, audioTracks } = probe;
   const codecs = capabilities.codecsByContainer[container];
-  if (!codecs || needsRemux) return false;
+  if (!codecs || probe.needsRemux) return false;
   // Players estimate seek targets in such a file, so a repeated line would start seconds off.
-  if (isVariableBitrateMp3) return false;
+  if (probe.isVariableBitrateMp3) return false;
+  // A player counts positions from timestamp 0, whereas extracts count them from the first timestamp.
+  if (probe.startMs > MAX_DIRECT_START_MS) return false;
   // Chromium skips a disabled track, so another language or silence would play as track 0.
   if (container === "mp4" && audioTracks[0]?.isDefault === false) return false;
   const canPlayVideo =

@@ -34,6 +34,8 @@ export type MediaProbe = {
   container: Container;
   /** 0 when the source does not state it, as in a live stream. */
   durationMs: number;
+  /** The first timestamp of a local file. A converted copy moves it to 0. */
+  startMs: number;
   hasVideo: boolean;
   hasCoverArt: boolean;
   isVariableBitrateMp3: boolean;

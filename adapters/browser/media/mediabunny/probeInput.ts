@@ -28,7 +28,7 @@ import {
 import { normalizeLanguageTag } from "@/src/domain/text/normalizeLanguageTag";
 
 import { canIdentifyAllTracks } from "./canIdentifyAllTracks";
-import { type MediaSource, openInput } from "./openInput";
+import { getTimestampSeconds, type MediaSource, openInput } from "./openInput";
 import { parsePixelFormat } from "./parsePixelFormat";
 
 const CONTAINERS = new Map<InputFormat, Container>([
@@ -85,7 +85,7 @@ const getDurationMs = async (input: Input): Promise<number> => {
   if (!firstTrack || (await firstTrack.isLive())) return 0;
   const endSeconds =
     (await input.getDurationFromMetadata()) || (await input.computeDuration());
-  const startSeconds = Math.max(0, await input.getFirstTimestamp());
+  const startSeconds = await getTimestampSeconds(input, 0);
   return Math.round(Math.max(0, endSeconds - startSeconds) * 1000);
 };
 
@@ -112,6 +112,10 @@ export const probeInput = async (
   return {
     container,
     durationMs: await getDurationMs(input),
+    startMs:
+      source instanceof Blob
+        ? Math.round((await getTimestampSeconds(input, 0)) * 1000)
+        : 0,
     // Chromium treats a WebM without a duration, such as a browser's recording, as a live stream.
     needsRemux:
       container === "matroska" && !(await input.getDurationFromMetadata()),

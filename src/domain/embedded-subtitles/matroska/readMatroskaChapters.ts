@@ -1,7 +1,5 @@
 import { MAX_CHAPTER_COUNT } from "@/src/data/chapter";
 
-import type { ByteReader } from "../../files/byteReader";
-import type { ChapterMarker } from "../../media/chapters";
 import {
   getChild,
   getStringChild,
@@ -10,6 +8,8 @@ import {
 } from "./ebml";
 import { ELEMENT_ID } from "./elementIds";
 import { openSegment, readTopLevelElement } from "./segment";
+import type { ByteReader } from "../../files/byteReader";
+import type { ChapterMarker } from "../../media/chapters";
 
 const MAX_EDITION_COUNT = 100;
 const NANOSECONDS_PER_MILLISECOND = 1_000_000;
