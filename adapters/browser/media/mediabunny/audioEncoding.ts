@@ -15,15 +15,10 @@ import {
   getAacChannelCount,
 } from "@/src/domain/media/encodingSettings";
 
+import { copyChannels } from "./decodeAudioChunks";
+
 /** The rates that every AAC encoder accepts. */
 const ENCODABLE_SAMPLE_RATES = [44_100, AAC_SAMPLE_RATE];
-
-const copyChannels = (sample: AudioSample): Float32Array[] =>
-  Array.from({ length: sample.numberOfChannels }, (_value, planeIndex) => {
-    const channel = new Float32Array(sample.numberOfFrames);
-    sample.copyTo(channel, { planeIndex, format: "f32-planar" });
-    return channel;
-  });
 
 /** Mediabunny's own downmix drops the centre channel, which carries the dialogue, from layouts other than 5.1. */
 const downmixSample = (sample: AudioSample): AudioSample =>

@@ -1,4 +1,4 @@
-import { expose } from "comlink";
+import { expose, proxy, transfer } from "comlink";
 
 import type { AudioSource } from "@/src/services/mediaToolkit";
 
@@ -9,7 +9,6 @@ import { canEncodeRawVideo, encodeRawVideo } from "./encodeRawVideo";
 import { disposeInputs, type MediaSource } from "./openInput";
 import { probeInput } from "./probeInput";
 import { renderClip } from "./renderClip";
-import { proxyIterator, type ValueReader } from "../../workers/remoteIteration";
 
 const mediabunnyWorkerApi = {
   canConvertFile,
@@ -22,11 +21,14 @@ const mediabunnyWorkerApi = {
   probeInput,
   renderClip,
 
-  openAudioReader: (
-    source: MediaSource,
-    request: AudioSource,
-  ): ValueReader<Float32Array> =>
-    proxyIterator(decodeAudioChunks(source, request)),
+  /** Returns a function that decodes the next chunk on each call, and returns null after the last. */
+  openAudioReader(source: MediaSource, request: AudioSource) {
+    const chunks = decodeAudioChunks(source, request);
+    return proxy(async (): Promise<Float32Array | null> => {
+      const { done, value } = await chunks.next();
+      return done ? null : transfer(value, [value.buffer]);
+    });
+  },
 };
 
 export type MediabunnyWorkerApi = typeof mediabunnyWorkerApi;

@@ -9,7 +9,6 @@ import type { AudioSource } from "@/src/services/mediaToolkit";
 import type { MediabunnyWorkerApi } from "./mediabunny.worker";
 import type { MediaSource } from "./openInput";
 import { getFile } from "../../files/originFileSystem";
-import { prefetchValues } from "../../workers/remoteIteration";
 import { runInWorker, startWorker } from "../../workers/startWorker";
 
 const resolveSource = async (sourceUri: string): Promise<MediaSource> =>
@@ -58,7 +57,11 @@ export async function* decodeAudioWithMediabunny(
     const readChunk = await worker.callWorker((api) =>
       api.openAudioReader(source, request),
     );
-    yield* prefetchValues(() => worker.callWorker(() => readChunk()));
+    while (true) {
+      const chunk = await worker.callWorker(async () => readChunk());
+      if (!chunk) return;
+      yield chunk;
+    }
   } catch (error) {
     worker.terminateWorker();
     throw translateError(error, request.sourceUri);
